@@ -1,0 +1,5 @@
+export const accountRequestSchemas = {};
+
+export interface AccountResponses {}
+
+export type AccountErrorCode = never;

@@ -1,0 +1,22 @@
+import * as z from 'zod';
+import {createTeamRequestSchema} from '../common/callable';
+import {
+  createOptionalTextSchema,
+  epochMsSchema,
+  idSchema,
+} from '../common/fields';
+import {AVAILABILITY_STATUSES, MAX_AVAILABILITY_NOTE_LENGTH} from './models';
+
+export const availabilityRequestSchemas = {
+  setAvailability: createTeamRequestSchema({
+    eventId: idSchema,
+    playerId: idSchema,
+    status: z.enum(AVAILABILITY_STATUSES),
+    note: createOptionalTextSchema(MAX_AVAILABILITY_NOTE_LENGTH),
+    changedAt: epochMsSchema,
+  }),
+};
+
+export interface AvailabilityResponses {}
+
+export type AvailabilityErrorCode = 'availabilityLocked';

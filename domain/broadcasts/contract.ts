@@ -1,0 +1,5 @@
+export const broadcastRequestSchemas = {};
+
+export interface BroadcastResponses {}
+
+export type BroadcastErrorCode = never;

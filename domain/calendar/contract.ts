@@ -1,0 +1,5 @@
+export const calendarRequestSchemas = {};
+
+export interface CalendarResponses {}
+
+export type CalendarErrorCode = never;

@@ -1,0 +1,5 @@
+export const chatRequestSchemas = {};
+
+export interface ChatResponses {}
+
+export type ChatErrorCode = never;

@@ -1,0 +1,5 @@
+export const destinationRequestSchemas = {};
+
+export interface DestinationResponses {}
+
+export type DestinationErrorCode = never;

@@ -1,0 +1,17 @@
+export const STREAM_PLATFORMS = ['youtube', 'facebook_page'] as const;
+export type StreamPlatform = (typeof STREAM_PLATFORMS)[number];
+
+/** The client-readable part of a destination. Its encrypted secrets are in `destinationSecrets`. */
+export interface Destination {
+  id: string;
+  teamId: string;
+  ownerUserId: string;
+  platform: StreamPlatform;
+  label: string;
+  /** The YouTube channel ID, or the Facebook Page URL. */
+  externalId: string;
+  ingestUrl: string | null;
+  teamShared: boolean;
+  approvedBy: string | null;
+  status: 'connected' | 'needs_reconnect';
+}

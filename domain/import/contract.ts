@@ -1,0 +1,5 @@
+export const importRequestSchemas = {};
+
+export interface ImportResponses {}
+
+export type ImportErrorCode = never;

@@ -1,0 +1,5 @@
+export const mediaRequestSchemas = {};
+
+export interface MediaResponses {}
+
+export type MediaErrorCode = never;

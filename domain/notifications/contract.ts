@@ -1,0 +1,5 @@
+export const notificationRequestSchemas = {};
+
+export interface NotificationResponses {}
+
+export type NotificationErrorCode = never;

@@ -1,0 +1,5 @@
+export const rosterRequestSchemas = {};
+
+export interface RosterResponses {}
+
+export type RosterErrorCode = 'jerseyNumberTaken' | 'playerLimitReached';

@@ -1,0 +1,5 @@
+export const scheduleRequestSchemas = {};
+
+export interface ScheduleResponses {}
+
+export type ScheduleErrorCode = 'endNotAfterStart' | 'eventLimitReached';

@@ -1,0 +1,5 @@
+export const scoringRequestSchemas = {};
+
+export interface ScoringResponses {}
+
+export type ScoringErrorCode = never;

@@ -1,0 +1,5 @@
+export const teamRequestSchemas = {};
+
+export interface TeamResponses {}
+
+export type TeamErrorCode = never;
