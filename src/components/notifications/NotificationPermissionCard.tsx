@@ -1,0 +1,5 @@
+/** Offers to turn on notifications, until the user has decided. */
+// TODO: implement.
+export function NotificationPermissionCard() {
+  return null;
+}

@@ -1,0 +1,85 @@
+import {useNavigation} from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type {ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useTeam} from '../../hooks/contexts';
+import {joinDetails} from '../../i18n/textFormat';
+import {colors, sizes, spacing} from '../../styles/tokens';
+import {Crest} from '../ui/Crest';
+import {HeaderBar} from '../ui/HeaderBar';
+import {OfflineBanner} from '../ui/OfflineBanner';
+import {RejectedWritesBanner} from '../ui/RejectedWritesBanner';
+import {Screen} from '../ui/Screen';
+import {Touchable} from '../ui/Touchable';
+import {Typography} from '../ui/Typography';
+
+function TeamSwitcher() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {team} = useTeam();
+  return (
+    <Touchable
+      aria-label={t('common.switchTeam', {teamName: team.name})}
+      onPress={() => navigation.navigate('TeamPicker')}
+      style={styles.switcher}>
+      <Crest name={team.name} color={team.color} />
+      <View style={styles.shrinkable}>
+        <View style={styles.nameRow}>
+          <Typography
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.shrinkable}>
+            {team.name}
+          </Typography>
+          <View>
+            <ChevronDown size={16} color={colors.textSecondary} />
+          </View>
+        </View>
+        <Typography
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.4}>
+          {joinDetails(
+            team.sport !== 'other' && t(`common.sports.${team.sport}`),
+            team.seasonLabel,
+          )}
+        </Typography>
+      </View>
+    </Touchable>
+  );
+}
+
+interface TabScreenProps {
+  actions?: ReactNode;
+  offlineMessage?: string;
+  children?: ReactNode;
+}
+
+/** The frame of each tab: the team header, then the connection and write queue banners. */
+export function TabScreen({actions, offlineMessage, children}: TabScreenProps) {
+  return (
+    <Screen isAboveTabBar>
+      <HeaderBar actions={actions}>
+        <TeamSwitcher />
+      </HeaderBar>
+      <OfflineBanner message={offlineMessage} />
+      <RejectedWritesBanner />
+      {children}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: {
+    flexShrink: 1,
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+  },
+  nameRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
+  shrinkable: {flexShrink: 1},
+});

@@ -1,0 +1,5 @@
+/** The team's wins, losses and draws. */
+// TODO: implement.
+export function SeasonRecordCard() {
+  return null;
+}

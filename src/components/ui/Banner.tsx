@@ -1,0 +1,76 @@
+import type {LucideIcon} from 'lucide-react-native';
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  colors,
+  radii,
+  sizes,
+  spacing,
+  tones,
+  type Tone,
+} from '../../styles/tokens';
+import {Touchable} from './Touchable';
+import {Typography} from './Typography';
+
+interface BannerProps {
+  message: string;
+  tone?: Tone;
+  icon?: LucideIcon;
+  action?: {label: string; onPress(): void};
+  /** Spans the screen under a header, without rounded corners. */
+  isFullWidth?: boolean;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Banner({
+  message,
+  tone = 'warning',
+  icon: Icon = CircleAlert,
+  action,
+  isFullWidth,
+  style,
+}: BannerProps) {
+  const {foreground, background} = tones[tone];
+  return (
+    <View
+      style={[
+        styles.banner,
+        isFullWidth ? styles.fullWidth : styles.rounded,
+        {backgroundColor: colors[background]},
+        style,
+      ]}>
+      <Icon size={16} color={colors[foreground]} />
+      <Typography
+        role="alert"
+        aria-live="polite"
+        variant="secondary"
+        color={foreground}
+        style={styles.message}>
+        {message}
+      </Typography>
+      {action && (
+        <Touchable onPress={action.onPress} style={styles.action}>
+          <Typography variant="secondaryStrong">{action.label}</Typography>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  fullWidth: {marginBottom: spacing.sm},
+  rounded: {minHeight: sizes.touchTarget, borderRadius: radii.card},
+  message: {flex: 1, paddingVertical: spacing.sm},
+  action: {
+    minHeight: sizes.touchTarget,
+    minWidth: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,4 @@
+// TODO: implement with the chat feature.
+export function useUnreadMessageCount(): number {
+  return 0;
+}

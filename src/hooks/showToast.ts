@@ -1,0 +1,13 @@
+import {AccessibilityInfo} from 'react-native';
+import Toast from 'react-native-toast-message';
+
+export type ToastTone = 'success' | 'error' | 'info';
+
+export function showToast(text: string, tone: ToastTone = 'success'): void {
+  Toast.show({
+    type: tone,
+    text1: text,
+    visibilityTime: tone === 'error' ? 6000 : 3000,
+  });
+  AccessibilityInfo.announceForAccessibility(text);
+}

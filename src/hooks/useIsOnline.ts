@@ -1,0 +1,6 @@
+import {useStore} from 'zustand';
+import {useRuntime} from './contexts';
+
+export function useIsOnline(): boolean {
+  return useStore(useRuntime().connectionStore, state => state.isOnline);
+}

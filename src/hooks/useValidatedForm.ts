@@ -1,0 +1,66 @@
+import {zodResolver} from '@hookform/resolvers/zod';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldValues,
+  type Path,
+} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import type * as z from 'zod';
+import {DomainError} from '../../domain/common/errors';
+import {formatValidationIssue} from '../i18n/errorText';
+import {useErrorText} from './useErrorText';
+
+interface ValidatedFormOptions<Input extends FieldValues, Output> {
+  schema: z.ZodType<Output, Input>;
+  defaultValues: DefaultValues<Input>;
+  onSubmit(values: Output): Promise<unknown>;
+}
+
+/**
+ * A form that is validated by a domain schema. An error from `onSubmit` appears on the field that it
+ * names, or else as `submitError`. The entered values always remain.
+ */
+export function useValidatedForm<Input extends FieldValues, Output>({
+  schema,
+  defaultValues,
+  onSubmit,
+}: ValidatedFormOptions<Input, Output>) {
+  const {t} = useTranslation();
+  const getErrorText = useErrorText();
+  const form = useForm<Input, unknown, Output>({
+    defaultValues,
+    resolver: zodResolver(schema, {
+      error: issue => formatValidationIssue(t, issue),
+    }),
+  });
+  const {errors, isSubmitting, isDirty} = form.formState;
+
+  const validateAndSubmit = form.handleSubmit(async values => {
+    try {
+      await onSubmit(values);
+    } catch (error) {
+      const field =
+        error instanceof DomainError ? error.details.field : undefined;
+      const errorPath =
+        field && field in form.getValues() ? (field as Path<Input>) : 'root';
+      form.setError(errorPath, {message: getErrorText(error)});
+    }
+  });
+
+  async function submitForm() {
+    // The keyboard's return key can submit while the button is disabled.
+    if (!isSubmitting) {
+      await validateAndSubmit();
+    }
+  }
+
+  return {
+    form,
+    control: form.control,
+    submitForm,
+    isSubmitting,
+    isDirty,
+    submitError: errors.root?.message,
+  };
+}

@@ -1,0 +1,20 @@
+import {createInstance, type i18n} from 'i18next';
+import {en} from './en';
+
+declare module 'i18next' {
+  interface CustomTypeOptions {
+    resources: {translation: typeof en};
+  }
+}
+
+export function createI18n(): i18n {
+  const instance = createInstance();
+  void instance.init({
+    lng: 'en',
+    resources: {en: {translation: en}},
+    initAsync: false,
+    // React Native renders text as text, so HTML escaping would only corrupt names such as O'Neil.
+    interpolation: {escapeValue: false},
+  });
+  return instance;
+}

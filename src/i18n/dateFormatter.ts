@@ -1,0 +1,72 @@
+import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
+import {toZonedTime} from 'date-fns-tz/toZonedTime';
+import type {EpochMs} from '../../domain/common/time';
+import type {RegionSettings} from '../services/deviceServices';
+
+/** The examples are for en-US. */
+const DATE_STYLES = {
+  /** 5:30 PM */
+  time: {hour: 'numeric', minute: '2-digit'},
+  /** Sat */
+  weekday: {weekday: 'short'},
+  /** 13 */
+  dayOfMonth: {day: 'numeric'},
+  /** March */
+  month: {month: 'long'},
+  /** March 2027 */
+  monthAndYear: {month: 'long', year: 'numeric'},
+  /** Mar 13 */
+  shortDate: {month: 'short', day: 'numeric'},
+  /** Sat, Mar 13 */
+  date: {weekday: 'short', month: 'short', day: 'numeric'},
+  /** Sat, Mar 13, 2027 */
+  dateWithYear: {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    year: 'numeric',
+  },
+  /** Sat, Mar 13, 5:30 PM */
+  dateAndTime: {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+    minute: '2-digit',
+  },
+} satisfies Record<string, Intl.DateTimeFormatOptions>;
+
+export type DateStyle = keyof typeof DATE_STYLES;
+
+/** Formats instants in the device's locale and clock format. `timeZone` defaults to the device's. */
+export interface DateFormatter extends RegionSettings {
+  formatDate(instant: EpochMs, style: DateStyle, timeZone?: string): string;
+  /** 0 for today, 1 for tomorrow and -1 for yesterday. */
+  countDaysFromToday(instant: EpochMs, timeZone?: string): number;
+}
+
+export function createDateFormatter(settings: RegionSettings): DateFormatter {
+  // Constructing an Intl.DateTimeFormat costs far more than formatting with one.
+  const formatByKey = new Map<string, Intl.DateTimeFormat>();
+  const hourCycle = settings.is24HourClock ? 'h23' : 'h12';
+  return {
+    ...settings,
+    formatDate(instant, style, timeZone = settings.timeZone) {
+      const key = `${style} ${timeZone}`;
+      const format =
+        formatByKey.get(key) ??
+        new Intl.DateTimeFormat(settings.locale, {
+          ...DATE_STYLES[style],
+          timeZone,
+          hourCycle,
+        });
+      formatByKey.set(key, format);
+      return format.format(instant);
+    },
+    countDaysFromToday: (instant, timeZone = settings.timeZone) =>
+      differenceInCalendarDays(
+        toZonedTime(instant, timeZone),
+        toZonedTime(Date.now(), timeZone),
+      ),
+  };
+}

@@ -1,0 +1,5 @@
+import type {AccountErrorCode} from '../../../domain/accounts/contract';
+
+export const accounts = {} as const;
+
+export const accountErrors: Record<AccountErrorCode, string> = {};

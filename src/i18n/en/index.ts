@@ -1,0 +1,48 @@
+import {common, commonErrors, validation} from './common';
+import {accounts, accountErrors} from './accounts';
+import {teams, teamErrors} from './teams';
+import {roster, rosterErrors} from './roster';
+import {schedule, scheduleErrors} from './schedule';
+import {availability, availabilityErrors} from './availability';
+import {fileImport, importErrors} from './fileImport';
+import {calendar, calendarErrors} from './calendar';
+import {chat, chatErrors} from './chat';
+import {notifications, notificationErrors} from './notifications';
+import {scoring, scoringErrors} from './scoring';
+import {destinations, destinationErrors} from './destinations';
+import {broadcasts, broadcastErrors} from './broadcasts';
+import {media, mediaErrors} from './media';
+
+export const en = {
+  common,
+  validation,
+  accounts,
+  teams,
+  roster,
+  schedule,
+  availability,
+  fileImport,
+  calendar,
+  chat,
+  notifications,
+  scoring,
+  destinations,
+  broadcasts,
+  media,
+  errors: {
+    ...commonErrors,
+    ...accountErrors,
+    ...teamErrors,
+    ...rosterErrors,
+    ...scheduleErrors,
+    ...availabilityErrors,
+    ...importErrors,
+    ...calendarErrors,
+    ...chatErrors,
+    ...notificationErrors,
+    ...scoringErrors,
+    ...destinationErrors,
+    ...broadcastErrors,
+    ...mediaErrors,
+  },
+};

@@ -1,0 +1,5 @@
+import type {MediaErrorCode} from '../../../domain/media/contract';
+
+export const media = {} as const;
+
+export const mediaErrors: Record<MediaErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type {ScoringErrorCode} from '../../../domain/scoring/contract';
+
+export const scoring = {} as const;
+
+export const scoringErrors: Record<ScoringErrorCode, string> = {};

@@ -1,0 +1,5 @@
+import type {ScreenDefinitions} from '../routeTypes';
+
+export type ChatRoutes = {MessageReports: undefined};
+
+export const chatScreens: ScreenDefinitions<ChatRoutes> = {};

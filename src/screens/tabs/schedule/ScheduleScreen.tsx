@@ -1,0 +1,6 @@
+import {TabScreen} from '../../../components/tabs/TabScreen';
+
+// TODO: implement.
+export function ScheduleScreen() {
+  return <TabScreen />;
+}

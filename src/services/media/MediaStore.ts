@@ -1,0 +1,16 @@
+import type {VideoReference} from '../../../domain/media/embedUrl';
+
+export interface PhotoReference {
+  kind: 'photo';
+  teamId: string;
+  playerId: string;
+  photoKey: string;
+}
+
+export interface MediaStore {
+  /** Stores the photo and makes it the player's. Repeating the call has no further effect. */
+  put(photo: PhotoReference, jpegBase64: string): Promise<void>;
+  /** Resolves a photo to an image URI, and a video to its embed URL. */
+  urlFor(media: PhotoReference | VideoReference): Promise<string>;
+  remove(photo: PhotoReference): Promise<void>;
+}

@@ -1,0 +1,6 @@
+import type {VideoWebViewProps} from '../video/VideoWebView';
+
+// TODO: implement with the video player.
+export function NativeVideoWebView(_props: VideoWebViewProps) {
+  return null;
+}

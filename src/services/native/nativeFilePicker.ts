@@ -1,0 +1,27 @@
+import {
+  errorCodes,
+  isErrorWithCode,
+  pick,
+} from '@react-native-documents/picker';
+import type {FilePicker} from '../deviceServices';
+
+export const nativeFilePicker: FilePicker = {
+  async pickFile() {
+    try {
+      const [file] = await pick();
+      return {
+        name: file.name ?? '',
+        byteCount: file.size ?? 0,
+        readText: async () => (await fetch(file.uri)).text(),
+      };
+    } catch (error) {
+      if (
+        isErrorWithCode(error) &&
+        error.code === errorCodes.OPERATION_CANCELED
+      ) {
+        return null;
+      }
+      throw error;
+    }
+  },
+};

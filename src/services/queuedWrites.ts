@@ -1,0 +1,143 @@
+import type {Auth} from 'firebase/auth';
+import {serverTimestamp} from 'firebase/firestore';
+import type {TeamPreferences} from '../../domain/accounts/models';
+import {DomainError, hasErrorCode} from '../../domain/common/errors';
+import type {CallableRequest} from '../../domain/contract';
+import {
+  getTeamDocumentPath,
+  getTeamPreferencesPath,
+  getUserPath,
+} from '../../domain/paths';
+import type {MediaStore, PhotoReference} from './media/MediaStore';
+import type {UserContext} from './UserContext';
+
+interface WritePayloads {
+  availability: Omit<CallableRequest<'setAvailability'>, 'teamId'>;
+  message: {clientId: string; body: string};
+  photo: {playerId: string; photoKey: string; jpegBase64: string};
+  preferences: Partial<TeamPreferences>;
+}
+
+export type WriteKind = keyof WritePayloads;
+
+/** A change that can wait for a connection. Sending one twice has the effect of sending it once. */
+export type Write<Kind extends WriteKind = WriteKind> = {
+  [EachKind in Kind]: {
+    kind: EachKind;
+    teamId: string;
+    /** What the write changes. A later write with the same kind, team and target replaces a queued one. */
+    targetId: string;
+    payload: WritePayloads[EachKind];
+  };
+}[Kind];
+
+export function createWriteSender(
+  {userId, database, callFunction}: UserContext,
+  auth: Auth,
+  mediaStore: MediaStore,
+) {
+  async function canRead(path: string) {
+    try {
+      await database.fetchDocument(path);
+      return true;
+    } catch (error) {
+      if (hasErrorCode(error, 'notPermitted')) {
+        return false;
+      }
+      throw error;
+    }
+  }
+
+  /** Rules give no reason for a denial, so the reason is derived from what the user can still read. */
+  async function assertMembership(teamId: string) {
+    if (await canRead(getTeamDocumentPath(teamId, 'memberships', userId))) {
+      return;
+    }
+    if (await canRead(getUserPath(userId))) {
+      throw new DomainError(
+        'notMember',
+        `user is not a member of teamId ${teamId}`,
+      );
+    }
+    throw new DomainError(
+      'unauthenticated',
+      'Firestore rules refuse the ID token',
+    );
+  }
+
+  async function sendMessage({
+    teamId,
+    payload: {clientId, body},
+  }: Write<'message'>) {
+    const path = getTeamDocumentPath(teamId, 'messages', clientId);
+    const message = {
+      id: clientId,
+      clientId,
+      teamId,
+      authorId: userId,
+      body,
+      sentAt: serverTimestamp(),
+      deleted: false,
+    };
+    try {
+      await database.mergeDocument(path, message);
+    } catch (error) {
+      if (!hasErrorCode(error, 'notPermitted')) {
+        throw error;
+      }
+      await assertMembership(teamId);
+      // Rules also deny a resend of a message whose first response was lost. That message is delivered.
+      if (!(await database.fetchDocument(path))) {
+        throw new DomainError(
+          'featureDisabled',
+          `chat is disabled in teamId ${teamId}`,
+        );
+      }
+    }
+  }
+
+  async function sendPreferences({teamId, payload}: Write<'preferences'>) {
+    try {
+      await database.mergeDocument(
+        getTeamPreferencesPath(userId, teamId),
+        payload,
+      );
+    } catch (error) {
+      if (hasErrorCode(error, 'notPermitted')) {
+        await assertMembership(teamId);
+      }
+      throw error;
+    }
+  }
+
+  function sendPhoto({
+    teamId,
+    payload: {jpegBase64, ...photoIds},
+  }: Write<'photo'>) {
+    const photo: PhotoReference = {kind: 'photo', teamId, ...photoIds};
+    return mediaStore.put(photo, jpegBase64);
+  }
+
+  return async function sendWrite(write: Write): Promise<void> {
+    await auth.authStateReady();
+    if (auth.currentUser?.uid !== userId) {
+      throw new DomainError(
+        'unauthenticated',
+        'the owner of the write queue is not signed in',
+      );
+    }
+    switch (write.kind) {
+      case 'availability':
+        return callFunction('setAvailability', {
+          teamId: write.teamId,
+          ...write.payload,
+        });
+      case 'message':
+        return sendMessage(write);
+      case 'photo':
+        return sendPhoto(write);
+      case 'preferences':
+        return sendPreferences(write);
+    }
+  };
+}

@@ -1,0 +1,2 @@
+// TODO: define with the video player.
+export interface VideoWebViewProps {}

@@ -1,0 +1,144 @@
+import {getTeamPath, getTeamPreferencesPath} from '../../domain/paths';
+import type {Membership} from '../../domain/teams/models';
+import {createDatabase} from '../services/firebase/database';
+import type {MediaStore} from '../services/media/MediaStore';
+import type {PushService} from '../services/notifications/PushService';
+import {createOwnMembershipsQuery} from '../services/queries/teamQueries';
+import {createWriteSender} from '../services/queuedWrites';
+import {getUserStorage} from '../services/recordStorage';
+import {getTeamStorage, type UserContext} from '../services/UserContext';
+import type {AppRuntime} from './appRuntime';
+import {loadQueryCache, type CacheEntry, type QueryCache} from './queryCache';
+import {
+  createScoreVisibilityStore,
+  type ScoreVisibilityStore,
+} from './scoreVisibilityStore';
+import {
+  loadTeamSelectionStore,
+  type TeamSelectionStore,
+} from './teamSelectionStore';
+import {loadWriteQueue, type WriteQueue} from './writeQueue';
+
+/** The stores and services of one signed-in user. */
+export interface UserSession extends UserContext {
+  queryCache: QueryCache;
+  writeQueue: WriteQueue;
+  teamSelectionStore: TeamSelectionStore;
+  scoreVisibilityStore: ScoreVisibilityStore;
+  mediaStore: MediaStore;
+  pushService: PushService;
+  /** Stops all network activity and frees Firestore's memory. The stored cache and queue remain. */
+  dispose(): Promise<void>;
+  /** Disposes the session and removes everything that the device holds for this user. */
+  clearDeviceData(): Promise<void>;
+}
+
+function listTeamIds(membershipsEntry: CacheEntry | undefined): string[] {
+  return ((membershipsEntry?.documents ?? []) as Membership[]).map(
+    ({teamId}) => teamId,
+  );
+}
+
+async function clearTeamData(session: UserSession, teamId: string) {
+  const teamPath = getTeamPath(teamId);
+  const preferencesPath = getTeamPreferencesPath(session.userId, teamId);
+  session.queryCache.removeEntries(
+    key =>
+      key === teamPath ||
+      key.startsWith(`${teamPath}/`) ||
+      key === preferencesPath,
+  );
+  if (session.teamSelectionStore.getState().selectedTeamId === teamId) {
+    session.teamSelectionStore.selectTeam(null);
+  }
+  await Promise.all([
+    getTeamStorage(session.storage, teamId).clearRecords(),
+    session.pushService.clearTeam(teamId),
+  ]);
+}
+
+/** Keeps the user's memberships current, and clears a team from the device when its membership ends. */
+function watchMemberships(session: UserSession) {
+  const query = createOwnMembershipsQuery(session.userId);
+  let knownTeamIds = listTeamIds(session.queryCache.getState()[query.key]);
+  session.queryCache.subscribeToQuery(query);
+  session.queryCache.subscribe(entries => {
+    if (!entries[query.key]?.isSynced) {
+      return;
+    }
+    const teamIds = listTeamIds(entries[query.key]);
+    const removedTeamIds = knownTeamIds.filter(
+      teamId => !teamIds.includes(teamId),
+    );
+    knownTeamIds = teamIds;
+    removedTeamIds.forEach(teamId =>
+      clearTeamData(session, teamId).catch(session.crashReporter.recordError),
+    );
+  });
+}
+
+/** Opens the user's stored data. It awaits no network request. */
+export async function loadUserSession(
+  runtime: AppRuntime,
+  userId: string,
+): Promise<UserSession> {
+  const {services, connectionStore, callFunction} = runtime;
+  const {crashReporter, firebase} = services;
+  const database = createDatabase(firebase.openFirestore());
+  const storage = getUserStorage(runtime.storage, userId);
+  const context: UserContext = {
+    userId,
+    database,
+    callFunction,
+    storage,
+    crashReporter,
+  };
+  const mediaStore = services.createMediaStore(context);
+  const pushService = services.createPushService(context);
+
+  const [queryCache, teamSelectionStore, writeQueue] = await Promise.all([
+    loadQueryCache(context),
+    loadTeamSelectionStore(context),
+    loadWriteQueue({
+      storage,
+      crashReporter,
+      isOnline: () => connectionStore.getState().isOnline,
+      sendWrite: createWriteSender(context, firebase.auth, mediaStore),
+    }),
+  ]);
+
+  const unsubscribeFromReconnect = connectionStore.onReconnect(() => {
+    database.resetConnection().catch(crashReporter.recordError);
+    writeQueue.flushQueue();
+  });
+
+  let disposal: Promise<void> | undefined;
+  function dispose() {
+    unsubscribeFromReconnect();
+    queryCache.dispose();
+    writeQueue.dispose();
+    disposal ??= database.close();
+    return disposal;
+  }
+
+  const session: UserSession = {
+    ...context,
+    queryCache,
+    writeQueue,
+    teamSelectionStore,
+    scoreVisibilityStore: createScoreVisibilityStore(),
+    mediaStore,
+    pushService,
+    dispose,
+    async clearDeviceData() {
+      await dispose();
+      await Promise.all([
+        storage.clearRecords(),
+        services.secretStorage.clearSecrets(userId),
+        pushService.clearAll(),
+      ]);
+    },
+  };
+  watchMemberships(session);
+  return session;
+}

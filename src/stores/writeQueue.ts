@@ -1,0 +1,216 @@
+import {createStore, type StoreApi} from 'zustand/vanilla';
+import {DomainError, type ErrorDetails} from '../../domain/common/errors';
+import {SECOND_MS, type EpochMs} from '../../domain/common/time';
+import type {ErrorCode} from '../../domain/contract';
+import type {CrashReporter} from '../services/deviceServices';
+import type {Write, WriteKind} from '../services/queuedWrites';
+import type {RecordStorage} from '../services/recordStorage';
+
+export const MAX_QUEUE_LENGTH = 2000;
+
+const FIRST_RETRY_DELAY_MS = 0.5 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
+
+/** A delivered item stays in memory this long, so that it is shown until a listener reports the change. */
+const DELIVERED_RETENTION_MS = 5 * SECOND_MS;
+
+const RETRYABLE_ERROR_CODES: ErrorCode[] = [
+  'offline',
+  'unauthenticated',
+  'rateLimited',
+  'unexpected',
+];
+
+export type QueueItem<Kind extends WriteKind = WriteKind> = Write<Kind> & {
+  id: string;
+  sequence: number;
+  enqueuedAt: EpochMs;
+  status: 'pending' | 'delivered' | 'rejected';
+  /** Why the server refused the write. It is set for status `rejected`. */
+  rejection: ErrorDetails | null;
+};
+
+/** One user's unsent writes, stored on the device. Writes of one kind are sent one at a time, in order. */
+export interface WriteQueue extends StoreApi<{items: QueueItem[]}> {
+  /** Adds the write to the state synchronously, and resolves when it is stored on the device. */
+  enqueueWrite(write: Write): Promise<void>;
+  /** Sends the first pending write of each kind now, without waiting for an attempt that is in flight. */
+  flushQueue(): void;
+  retryItem(itemId: string): void;
+  discardItem(itemId: string): void;
+  dispose(): void;
+}
+
+interface WriteQueueDependencies {
+  storage: RecordStorage;
+  crashReporter: CrashReporter;
+  isOnline(): boolean;
+  sendWrite(write: Write): Promise<void>;
+}
+
+/** A send that is in flight or is waiting for its retry. */
+interface Attempt {
+  retryTimer?: ReturnType<typeof setTimeout>;
+}
+
+export async function loadWriteQueue({
+  storage: userStorage,
+  crashReporter,
+  isOnline,
+  sendWrite,
+}: WriteQueueDependencies): Promise<WriteQueue> {
+  const storage = userStorage.getNamespace('queue');
+  const storedItems = [...(await storage.readAllRecords<QueueItem>()).values()];
+  storedItems.sort((first, second) => first.sequence - second.sequence);
+
+  const store = createStore(() => ({items: storedItems}));
+  const attemptByKind = new Map<WriteKind, Attempt>();
+  const retentionTimers = new Set<ReturnType<typeof setTimeout>>();
+  let lastSequence = storedItems.at(-1)?.sequence ?? 0;
+  let isDisposed = false;
+
+  const findItem = (itemId: string) =>
+    store.getState().items.find(item => item.id === itemId);
+
+  function removeFromState({sequence}: QueueItem) {
+    store.setState(({items}) => ({
+      items: items.filter(item => item.sequence !== sequence),
+    }));
+  }
+
+  function setItemStatus(
+    item: QueueItem,
+    status: QueueItem['status'],
+    rejection: ErrorDetails | null = null,
+  ) {
+    const isReplacedOrDiscarded = findItem(item.id)?.sequence !== item.sequence;
+    if (isReplacedOrDiscarded) {
+      return;
+    }
+    const updatedItem = {...item, status, rejection};
+    store.setState(({items}) => ({
+      items: items.map(other => (other.id === item.id ? updatedItem : other)),
+    }));
+    const storageUpdate =
+      status === 'delivered'
+        ? storage.removeRecords([item.id])
+        : storage.writeRecord(item.id, updatedItem);
+    storageUpdate.catch(crashReporter.recordError);
+  }
+
+  function markDelivered(item: QueueItem) {
+    setItemStatus(item, 'delivered');
+    const timer = setTimeout(() => {
+      retentionTimers.delete(timer);
+      removeFromState(item);
+    }, DELIVERED_RETENTION_MS);
+    retentionTimers.add(timer);
+  }
+
+  async function attemptSend(item: QueueItem): Promise<ErrorDetails | null> {
+    try {
+      await sendWrite(item);
+      return null;
+    } catch (error) {
+      const failure: ErrorDetails =
+        error instanceof DomainError ? error.details : {code: 'unexpected'};
+      if (failure.code === 'unexpected' && !isDisposed) {
+        crashReporter.recordError(error);
+      }
+      return failure;
+    }
+  }
+
+  async function sendNextItem(
+    kind: WriteKind,
+    retryDelayMs = FIRST_RETRY_DELAY_MS,
+  ) {
+    clearTimeout(attemptByKind.get(kind)?.retryTimer);
+    attemptByKind.delete(kind);
+    const item = store
+      .getState()
+      .items.find(other => other.kind === kind && other.status === 'pending');
+    if (!item || isDisposed || !isOnline()) {
+      return;
+    }
+
+    const attempt: Attempt = {};
+    attemptByKind.set(kind, attempt);
+    const failure = await attemptSend(item);
+    if (attemptByKind.get(kind) !== attempt) {
+      return;
+    }
+
+    if (failure && RETRYABLE_ERROR_CODES.includes(failure.code)) {
+      const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+      attempt.retryTimer = setTimeout(
+        () => sendNextItem(kind, nextDelayMs),
+        retryDelayMs,
+      );
+      return;
+    }
+    if (failure) {
+      setItemStatus(item, 'rejected', failure);
+    } else {
+      markDelivered(item);
+    }
+    void sendNextItem(kind);
+  }
+
+  function flushQueue() {
+    const kinds = new Set(store.getState().items.map(item => item.kind));
+    kinds.forEach(kind => sendNextItem(kind));
+  }
+
+  flushQueue();
+
+  return {
+    ...store,
+    flushQueue,
+    async enqueueWrite(write) {
+      const id = `${write.kind}/${write.teamId}/${write.targetId}`;
+      const otherItems = store.getState().items.filter(item => item.id !== id);
+      if (otherItems.length >= MAX_QUEUE_LENGTH) {
+        throw new DomainError(
+          'queueFull',
+          `write queue holds ${MAX_QUEUE_LENGTH} items`,
+          {values: {limit: MAX_QUEUE_LENGTH}},
+        );
+      }
+      const item: QueueItem = {
+        ...write,
+        id,
+        sequence: ++lastSequence,
+        enqueuedAt: Date.now(),
+        status: 'pending',
+        rejection: null,
+      };
+      store.setState({items: [...otherItems, item]});
+      const storageUpdate = storage.writeRecord(id, item);
+      if (!attemptByKind.has(write.kind)) {
+        void sendNextItem(write.kind);
+      }
+      await storageUpdate;
+    },
+    retryItem(itemId) {
+      const item = findItem(itemId);
+      if (item && item.status !== 'delivered') {
+        setItemStatus(item, 'pending');
+        void sendNextItem(item.kind);
+      }
+    },
+    discardItem(itemId) {
+      const item = findItem(itemId);
+      if (item) {
+        removeFromState(item);
+        storage.removeRecords([itemId]).catch(crashReporter.recordError);
+      }
+    },
+    dispose() {
+      isDisposed = true;
+      attemptByKind.forEach(attempt => clearTimeout(attempt.retryTimer));
+      attemptByKind.clear();
+      retentionTimers.forEach(timer => clearTimeout(timer));
+    },
+  };
+}
