@@ -1,0 +1,6 @@
+import type {VideoWebViewProps} from '../../src/services/video/VideoWebView';
+
+// TODO: implement with the video player.
+export function BrowserVideoWebView(_props: VideoWebViewProps) {
+  return null;
+}

@@ -1,0 +1,2 @@
+// TODO: start the YouTube, RTMP and encoder servers.
+export async function startStreamingServers(): Promise<void> {}

@@ -1,0 +1,105 @@
+import {initializeApp} from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  writeBatch,
+  deleteDoc,
+} from 'firebase/firestore';
+import {HOST, PORTS} from '../../dev/config';
+import {EMULATOR_FIREBASE_OPTIONS} from '../../dev/emulatorClients';
+import {
+  getTeamCollectionPath,
+  getTeamDocumentPath,
+  type TeamCollectionName,
+  type TeamDocuments,
+} from '../../domain/paths';
+
+// Arranges and inspects emulator data. The emulator applies no rules to the token "owner".
+export const adminFirestore = getFirestore(
+  initializeApp(EMULATOR_FIREBASE_OPTIONS, 'admin'),
+);
+connectFirestoreEmulator(adminFirestore, HOST, PORTS.firestore, {
+  mockUserToken: 'owner',
+});
+
+const BATCH_SIZE = 500;
+
+/** Creates each document, or sets the given fields of an existing one. */
+export async function writeDocuments(
+  fieldsByPath: Record<string, object>,
+): Promise<void> {
+  const entries = Object.entries(fieldsByPath);
+  for (let index = 0; index < entries.length; index += BATCH_SIZE) {
+    const batch = writeBatch(adminFirestore);
+    for (const [path, fields] of entries.slice(index, index + BATCH_SIZE)) {
+      batch.set(doc(adminFirestore, path), fields, {merge: true});
+    }
+    await batch.commit();
+  }
+}
+
+export type TeamDocumentLists = {
+  [Name in TeamCollectionName]?: (Partial<TeamDocuments[Name]> & {
+    id: string;
+  })[];
+};
+
+export function writeTeamDocuments(
+  teamId: string,
+  documentLists: TeamDocumentLists,
+): Promise<void> {
+  const entries = Object.entries(documentLists).flatMap(
+    ([collectionName, documents]) =>
+      documents.map(fields => [
+        getTeamDocumentPath(
+          teamId,
+          collectionName as TeamCollectionName,
+          fields.id,
+        ),
+        fields,
+      ]),
+  );
+  return writeDocuments(Object.fromEntries(entries));
+}
+
+export function deleteDocument(path: string): Promise<void> {
+  return deleteDoc(doc(adminFirestore, path));
+}
+
+export async function readDocument<Document>(
+  path: string,
+): Promise<Document | undefined> {
+  return (await getDoc(doc(adminFirestore, path))).data() as
+    Document | undefined;
+}
+
+export async function readCollection<Document>(
+  path: string,
+): Promise<Document[]> {
+  return (await getDocs(collection(adminFirestore, path))).docs.map(
+    snapshot => snapshot.data() as Document,
+  );
+}
+
+export function readTeamDocument<Name extends TeamCollectionName>(
+  teamId: string,
+  collectionName: Name,
+  documentId: string,
+) {
+  return readDocument<TeamDocuments[Name]>(
+    getTeamDocumentPath(teamId, collectionName, documentId),
+  );
+}
+
+export function readTeamCollection<Name extends TeamCollectionName>(
+  teamId: string,
+  collectionName: Name,
+) {
+  return readCollection<TeamDocuments[Name]>(
+    getTeamCollectionPath(teamId, collectionName),
+  );
+}

@@ -1,0 +1,8 @@
+export const WINDOW_SIZES = {
+  tablet: {width: 1194, height: 834},
+  tabletPortrait: {width: 834, height: 1194},
+  phone: {width: 390, height: 844},
+  phoneLandscape: {width: 844, height: 390},
+} as const;
+
+export type WindowSizeName = keyof typeof WINDOW_SIZES;
