@@ -1,5 +1,14 @@
 import type {EpochMs} from '../common/time';
 
+/** The longest side of a stored photo, in pixels. */
+export const MAX_PHOTO_DIMENSION = 512;
+export const MAX_PHOTO_BYTES = 150_000;
+
+/** In base64 characters. It holds an incompressible RGBA PNG of MAX_PHOTO_DIMENSION squared. */
+export const MAX_PHOTO_UPLOAD_LENGTH = 1_500_000;
+
+export const MAX_LINK_REQUESTS_PER_MEMBER = 5;
+
 export interface Player {
   id: string;
   teamId: string;

@@ -1,1 +1,10 @@
-export {};
+export {
+  deletePlayerLinkRequest,
+  linkFamily,
+  requestPlayerLink,
+  unlinkFamily,
+} from './familyLinks';
+export {removePlayerPhoto, setPlayerPhoto} from './playerPhotos';
+export {removePlayer} from './removePlayer';
+export {savePlayer} from './savePlayer';
+export {setFilmingDeclined} from './setFilmingDeclined';

@@ -1,0 +1,48 @@
+import {assertPermission} from '../../../domain/teams/permissions';
+import {
+  countDocuments,
+  getTeamCollection,
+  readDocuments,
+  readOptionalDocument,
+} from '../common/database';
+import {createTeamCallable} from '../common/teamTransaction';
+import {
+  assertNumberAvailable,
+  assertPlayerLimit,
+  createPlayer,
+  readEditablePlayer,
+  updatePlayer,
+} from './playerRecords';
+
+export const savePlayer = createTeamCallable(
+  'savePlayer',
+  'viewTeam',
+  async ({teamId, playerId, isNew, details}, context) => {
+    const {transaction} = context;
+    const players = getTeamCollection(teamId, 'players');
+    // A retried creation finds its own player, and updates it.
+    const shouldCreate =
+      isNew &&
+      !(await readOptionalDocument(transaction, players.doc(playerId)));
+    if (shouldCreate) {
+      assertPermission(context, 'manageTeam');
+      assertPlayerLimit((await countDocuments(transaction, players)) + 1);
+    } else {
+      await readEditablePlayer(context, playerId);
+    }
+
+    if (details.number !== null) {
+      const playersWithNumber = await readDocuments(
+        transaction,
+        players.where('number', '==', details.number),
+      );
+      assertNumberAvailable(
+        details.number,
+        playersWithNumber.filter(({id}) => id !== playerId),
+      );
+    }
+
+    const writePlayer = shouldCreate ? createPlayer : updatePlayer;
+    writePlayer(context, playerId, details);
+  },
+);
