@@ -14,6 +14,7 @@ export interface Message {
   deleted: boolean;
 }
 
+/** A team has at most one. Pinning another replaces it. */
 export interface Announcement {
   id: string;
   teamId: string;
@@ -22,10 +23,26 @@ export interface Announcement {
   createdAt: EpochMs;
 }
 
+export const REPORT_REASONS = [
+  'inappropriate',
+  'bullying',
+  'spam',
+  'other',
+] as const;
+export type ReportReason = (typeof REPORT_REASONS)[number];
+
+/** It holds no copy of the text, so that deleting the message erases the text everywhere. */
 export interface MessageReport {
   id: string;
   teamId: string;
   messageId: string;
+  reason: ReportReason;
   submittedBy: string;
   createdAt: EpochMs;
 }
+
+/** The only change that a sent message can undergo. */
+export const ERASED_MESSAGE_FIELDS = {
+  body: '',
+  deleted: true,
+} satisfies Partial<Message>;

@@ -24,8 +24,9 @@ export type NotificationContent =
   | {kind: 'finalScore'; event: EventSummary; result: GameResult}
   | {kind: 'replayPublished'; mediaItemId: string; title: string};
 
-/** Chat alerts come from the messages themselves and have no notification document. */
-export type NotificationKind = NotificationContent['kind'] | 'chat';
+/** The device derives `chat` and `eventReminder` from messages and events, so they have no document. */
+export type NotificationKind =
+  NotificationContent['kind'] | 'chat' | 'eventReminder';
 
 /** An outbox entry, written in the transaction that makes the change and deleted after delivery. */
 export interface NotificationJob {
@@ -37,6 +38,20 @@ export interface NotificationJob {
   /** `null` addresses every member. */
   recipientUserIds: string[] | null;
   createdAt: EpochMs;
+}
+
+/** One member's copy of a job. `id` equals the job's ID, so a repeated delivery adds no second copy. */
+export interface UserNotification {
+  id: string;
+  teamId: string;
+  teamName: string;
+  teamTimeZone: string;
+  content: NotificationContent;
+  actorUserId: string | null;
+  isEmailPending: boolean;
+  createdAt: EpochMs;
+  /** Stored as a Timestamp for the TTL policy. The app's Firestore reader converts it. */
+  expiresAt: EpochMs;
 }
 
 export function summarizeEvent({

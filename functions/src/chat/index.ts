@@ -1,1 +1,6 @@
-export {};
+export {pinAnnouncement, unpinAnnouncement} from './announcements';
+export {
+  dismissMessageReports,
+  removeMessage,
+  reportMessage,
+} from './moderation';

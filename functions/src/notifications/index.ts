@@ -1,1 +1,1 @@
-export {};
+export {deliverNotificationJob} from './deliverNotificationJob';

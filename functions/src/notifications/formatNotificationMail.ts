@@ -1,0 +1,116 @@
+import {hasTimeChanged} from '../../../domain/notifications/delivery';
+import type {
+  EventSummary,
+  NotificationContent,
+  UserNotification,
+} from '../../../domain/notifications/models';
+import type {Mail} from '../common/mail';
+
+interface MailContent {
+  topic: string;
+  /** A `false` entry is skipped, so a paragraph can be conditional. */
+  paragraphs: (string | false)[];
+}
+
+function formatEventTime({start, timing}: EventSummary, timeZone: string) {
+  const startDate = new Date(start);
+  const day = startDate.toLocaleDateString('en-US', {
+    timeZone,
+    weekday: 'long',
+    month: 'long',
+    day: 'numeric',
+  });
+  const timeByTiming = {
+    timed: startDate.toLocaleTimeString('en-US', {
+      timeZone,
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZoneName: 'short',
+    }),
+    allDay: 'all day',
+    timeToBeDecided: 'time to be decided',
+  };
+  return `${day}, ${timeByTiming[timing]}`;
+}
+
+function formatTimeAndLocation(event: EventSummary, timeZone: string) {
+  return [formatEventTime(event, timeZone), event.location]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+function describeOtherEvents(eventCount: number, participle: string) {
+  const subject =
+    eventCount === 2
+      ? '1 later event was'
+      : `${eventCount - 1} later events were`;
+  return eventCount > 1 && `${subject} also ${participle}.`;
+}
+
+function getMailContent(
+  content: NotificationContent,
+  timeZone: string,
+): MailContent {
+  switch (content.kind) {
+    case 'eventMoved': {
+      const {event, previousEvent, eventCount} = content;
+      const change = hasTimeChanged(previousEvent, event) ? 'time' : 'location';
+      return {
+        topic: `${event.title} has moved`,
+        paragraphs: [
+          `"${event.title}" has a new ${change}.`,
+          `Now: ${formatTimeAndLocation(event, timeZone)}\nWas: ${formatTimeAndLocation(previousEvent, timeZone)}`,
+          describeOtherEvents(eventCount, 'moved'),
+          'Open Fieldlight to see the schedule or change your answer.',
+        ],
+      };
+    }
+    case 'eventCancelled':
+      return {
+        topic: `${content.event.title} is cancelled`,
+        paragraphs: [
+          `"${content.event.title}" is cancelled.`,
+          `Was: ${formatTimeAndLocation(content.event, timeZone)}`,
+          describeOtherEvents(content.eventCount, 'cancelled'),
+          'Open Fieldlight to see the schedule.',
+        ],
+      };
+    case 'replyNeeded':
+      return {
+        topic: `Reply needed for ${content.event.title}`,
+        paragraphs: [
+          `Your team is waiting for your answer for "${content.event.title}".`,
+          formatTimeAndLocation(content.event, timeZone),
+          "Open Fieldlight and choose Going, Maybe or Can't go.",
+        ],
+      };
+    case 'announcement':
+      return {topic: 'New announcement', paragraphs: [content.body]};
+    case 'liveNow':
+      return {
+        topic: `${content.event.title} is live now`,
+        paragraphs: [
+          `"${content.event.title}" is live now.`,
+          'Open Fieldlight and go to Watch.',
+        ],
+      };
+    default:
+      throw new Error(`notification kind ${content.kind} has no e-mail text`);
+  }
+}
+
+export function formatNotificationMail({
+  content,
+  teamName,
+  teamTimeZone,
+}: Pick<UserNotification, 'content' | 'teamName' | 'teamTimeZone'>): Omit<
+  Mail,
+  'to'
+> {
+  const {topic, paragraphs} = getMailContent(content, teamTimeZone);
+  const footer = `You get this e-mail as a member of ${teamName} on Fieldlight. To turn it off, open Team settings, then Notifications.`;
+  return {
+    subject: `${teamName}: ${topic}`,
+    text: [...paragraphs.filter(Boolean), footer].join('\n\n'),
+  };
+}
