@@ -15,8 +15,11 @@ export const availabilityRequestSchemas = {
     note: createOptionalTextSchema(MAX_AVAILABILITY_NOTE_LENGTH),
     changedAt: epochMsSchema,
   }),
+  remindFamilies: createTeamRequestSchema({eventId: idSchema}),
 };
 
-export interface AvailabilityResponses {}
+export interface AvailabilityResponses {
+  remindFamilies: {recipientCount: number};
+}
 
 export type AvailabilityErrorCode = 'availabilityLocked';

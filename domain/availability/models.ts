@@ -17,3 +17,13 @@ export interface Availability {
   updatedBy: string | null;
   updatedAt: EpochMs;
 }
+
+/** The part of an availability record that exists from the tap on, before the server has stored it. */
+export type AvailabilityAnswer = Pick<
+  Availability,
+  'eventId' | 'playerId' | 'status' | 'note' | 'changedAt'
+>;
+
+/** A player without a record counts as `no_reply`. */
+export const REPLY_STATUSES = [...AVAILABILITY_STATUSES, 'no_reply'] as const;
+export type ReplyStatus = (typeof REPLY_STATUSES)[number];

@@ -1,5 +1,13 @@
-export const calendarRequestSchemas = {};
+import {createTeamRequestSchema} from '../common/callable';
 
-export interface CalendarResponses {}
+export const calendarRequestSchemas = {
+  getCalendarLink: createTeamRequestSchema({}),
+  resetCalendarLink: createTeamRequestSchema({}),
+};
+
+export interface CalendarResponses {
+  getCalendarLink: {url: string};
+  resetCalendarLink: {url: string};
+}
 
 export type CalendarErrorCode = never;

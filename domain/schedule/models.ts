@@ -44,3 +44,7 @@ export interface TeamEvent {
   sequence: number;
   updatedAt: EpochMs;
 }
+
+/** Which occurrences of a series an operation applies to: one, or one and all later ones. */
+export const SERIES_SCOPES = ['single', 'following'] as const;
+export type SeriesScope = (typeof SERIES_SCOPES)[number];

@@ -1,1 +1,2 @@
+export {remindFamilies} from './remindFamilies';
 export {setAvailability} from './setAvailability';

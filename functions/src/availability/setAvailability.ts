@@ -1,8 +1,7 @@
 import {
+  assertAvailabilityOpen,
   getAvailabilityId,
-  isAvailabilityLocked,
 } from '../../../domain/availability/availability';
-import {DomainError} from '../../../domain/common/errors';
 import {assertCanActForPlayer} from '../../../domain/teams/permissions';
 import {
   getTeamCollection,
@@ -37,12 +36,7 @@ export const setAvailability = createTeamCallable(
     if (storedAvailability && storedAvailability.changedAt > changedAt) {
       return;
     }
-    if (isAvailabilityLocked(event)) {
-      throw new DomainError(
-        'availabilityLocked',
-        `eventId ${event.id} has status ${event.status}`,
-      );
-    }
+    assertAvailabilityOpen(event);
     transaction.set(reference, {
       ...change,
       id: reference.id,

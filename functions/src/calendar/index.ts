@@ -1,1 +1,2 @@
-export {};
+export {calendarFeed} from './calendarFeed';
+export {getCalendarLink, resetCalendarLink} from './calendarLinks';

@@ -1,1 +1,4 @@
-export {};
+export {cancelEvent} from './cancelEvent';
+export {deleteEvent} from './deleteEvent';
+export {restoreEvent} from './restoreEvent';
+export {saveEvent} from './saveEvent';

@@ -13,4 +13,8 @@ describePermissions(availabilityRequestSchemas, {
       changedAt: Date.now(),
     }),
   },
+  remindFamilies: {
+    allowedActors: STAFF,
+    createRequest: ({teamId, game}) => ({teamId, eventId: game.id}),
+  },
 });

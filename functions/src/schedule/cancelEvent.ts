@@ -1,0 +1,66 @@
+import type {ScopedEventRequest} from '../../../domain/schedule/contract';
+import {reviseEvent} from '../../../domain/schedule/eventChanges';
+import type {TeamEvent} from '../../../domain/schedule/models';
+import {
+  reconcileStreaming,
+  STREAMING_SECRETS,
+} from '../broadcasts/reconcileStreaming';
+import {createUserCallable} from '../common/callable';
+import {
+  runTeamTransaction,
+  type TeamTransaction,
+} from '../common/teamTransaction';
+import {removeGameFromSeason} from '../scoring/seasonTotals';
+import {notifyOfEvents} from './eventNotifications';
+import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
+
+async function markCancelled(context: TeamTransaction, events: TeamEvent[]) {
+  const gameStateByEventId = await readGameStates(
+    context,
+    events.filter(({result}) => result),
+  );
+  for (const event of events) {
+    const gameState = gameStateByEventId.get(event.id);
+    if (gameState) {
+      removeGameFromSeason(context, event, gameState);
+    }
+  }
+  writeEvents(
+    context,
+    events.map(event =>
+      reviseEvent(event, {status: 'cancelled', result: null}, context.now),
+    ),
+  );
+  notifyOfEvents(context, 'eventCancelled', events);
+}
+
+/** Cancels the requested events and ends their broadcasts. Returns them all, even those cancelled before. */
+export async function cancelScopedEvents(
+  request: ScopedEventRequest,
+  userId: string,
+): Promise<TeamEvent[]> {
+  const {teamId} = request;
+  const scopedEvents = await runTeamTransaction(
+    {teamId, userId, permission: 'manageTeam'},
+    async context => {
+      const events = await readScopedEvents(context, request);
+      await markCancelled(
+        context,
+        events.filter(({status}) => status !== 'cancelled'),
+      );
+      return events;
+    },
+  );
+  if (scopedEvents.some(({type}) => type === 'game')) {
+    await reconcileStreaming(teamId);
+  }
+  return scopedEvents;
+}
+
+export const cancelEvent = createUserCallable(
+  'cancelEvent',
+  async (request, {userId}) => {
+    await cancelScopedEvents(request, userId);
+  },
+  {secrets: STREAMING_SECRETS},
+);

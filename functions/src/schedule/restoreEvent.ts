@@ -1,0 +1,42 @@
+import {reviseEvent} from '../../../domain/schedule/eventChanges';
+import type {TeamEvent} from '../../../domain/schedule/models';
+import type {GameState} from '../../../domain/scoring/models';
+import {
+  createTeamCallable,
+  type TeamTransaction,
+} from '../common/teamTransaction';
+import {addGameToSeason} from '../scoring/seasonTotals';
+import {notifyOfEvents} from './eventNotifications';
+import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
+
+function restoreStatus(
+  context: TeamTransaction,
+  event: TeamEvent,
+  gameState: GameState | undefined,
+): TeamEvent {
+  if (gameState?.isFinal) {
+    const result = addGameToSeason(context, event, gameState);
+    return reviseEvent(event, {status: 'final', result}, context.now);
+  }
+  return reviseEvent(
+    event,
+    {status: gameState ? 'live' : 'scheduled'},
+    context.now,
+  );
+}
+
+export const restoreEvent = createTeamCallable(
+  'restoreEvent',
+  'manageTeam',
+  async (request, context) => {
+    const cancelledEvents = (await readScopedEvents(context, request)).filter(
+      ({status}) => status === 'cancelled',
+    );
+    const gameStateByEventId = await readGameStates(context, cancelledEvents);
+    const restoredEvents = cancelledEvents.map(event =>
+      restoreStatus(context, event, gameStateByEventId.get(event.id)),
+    );
+    writeEvents(context, restoredEvents);
+    notifyOfEvents(context, 'eventAdded', restoredEvents);
+  },
+);

@@ -1,0 +1,140 @@
+import type {TFunction} from 'i18next';
+import type {EpochMs} from '../../domain/common/time';
+import {
+  getStartDate,
+  toWallClockPeriod,
+  type EventPeriod,
+} from '../../domain/schedule/eventPeriod';
+import {
+  countDaysBetween,
+  parseAsUtc,
+  toWallClock,
+  type CalendarDate,
+} from '../../domain/schedule/zonedTime';
+import type {DateFormatter, DateStyle} from './dateFormatter';
+import {joinDetails} from './textFormat';
+
+type EventStart = Pick<EventPeriod, 'start' | 'timing'>;
+
+const RELATIVE_DAY_NAMES = ['yesterday', 'today', 'tomorrow'] as const;
+
+/** Formats event times in the device's zone, with the team's time beside them where the two differ. */
+export function createEventTimeFormatter(
+  t: TFunction,
+  {formatDate, timeZone: deviceTimeZone}: DateFormatter,
+  teamTimeZone: string,
+) {
+  /** An event without a time of day is on the same date for every viewer. */
+  function getDisplayTimeZone({timing}: EventStart) {
+    return timing === 'timed' ? deviceTimeZone : teamTimeZone;
+  }
+
+  function isTeamTimeDifferent(instant: EpochMs) {
+    return (
+      deviceTimeZone !== teamTimeZone &&
+      formatDate(instant, 'dateAndTime') !==
+        formatDate(instant, 'dateAndTime', teamTimeZone)
+    );
+  }
+
+  function getDisplayDate(event: EventStart): CalendarDate {
+    return getStartDate(event, getDisplayTimeZone(event));
+  }
+
+  function formatCalendarDate(date: CalendarDate, style: DateStyle) {
+    return formatDate(parseAsUtc(date), style, 'UTC');
+  }
+
+  function formatRelativeDate(date: CalendarDate) {
+    const today = toWallClock(Date.now(), deviceTimeZone).date;
+    const dayName = RELATIVE_DAY_NAMES[countDaysBetween(today, date) + 1];
+    const isThisYear = date.slice(0, 4) === today.slice(0, 4);
+    return dayName
+      ? t(`schedule.time.${dayName}`)
+      : formatCalendarDate(date, isThisYear ? 'date' : 'dateWithYear');
+  }
+
+  /** "5:30 PM", or "8:30 PM (5:30 PM team time)". */
+  function formatTime(instant: EpochMs) {
+    const localTime = formatDate(instant, 'time');
+    return isTeamTimeDifferent(instant)
+      ? t('schedule.time.withTeamTime', {
+          localTime,
+          teamTime: formatDate(instant, 'time', teamTimeZone),
+        })
+      : localTime;
+  }
+
+  /** As `formatTime`, or "All day" or "Time TBD". */
+  function formatStartTime({start, timing}: EventStart): string {
+    return timing === 'timed'
+      ? formatTime(start)
+      : t(`schedule.time.${timing}`);
+  }
+
+  /** "Sat, Mar 13, 5:30 PM". It names no relative day, so it stays true in a notification. */
+  function formatStart(event: EventStart): string {
+    return t('schedule.time.dayAndTime', {
+      day: formatCalendarDate(getDisplayDate(event), 'date'),
+      time: formatStartTime(event),
+    });
+  }
+
+  function formatPeriodInZone(
+    period: EventPeriod,
+    timeZone: string,
+    formatDay: (date: CalendarDate) => string,
+  ): string {
+    const {start, end, timing} = toWallClockPeriod(period, timeZone);
+    const [firstDay, lastDay] = [formatDay(start.date), formatDay(end.date)];
+    const isSingleDay = start.date === end.date;
+    if (timing !== 'timed') {
+      return joinDetails(
+        isSingleDay
+          ? firstDay
+          : t('schedule.time.range', {start: firstDay, end: lastDay}),
+        t(`schedule.time.${timing}`),
+      );
+    }
+    const startTime = formatDate(period.start, 'time', timeZone);
+    const endTime = formatDate(period.end, 'time', timeZone);
+    return t('schedule.time.range', {
+      start: t('schedule.time.dayAndTime', {day: firstDay, time: startTime}),
+      end: isSingleDay
+        ? endTime
+        : t('schedule.time.dayAndTime', {day: lastDay, time: endTime}),
+    });
+  }
+
+  /** "Today, 10:00 AM – 11:15 AM". */
+  function formatPeriod(period: EventPeriod): string {
+    return formatPeriodInZone(
+      period,
+      getDisplayTimeZone(period),
+      formatRelativeDate,
+    );
+  }
+
+  /** The period in the team's zone, or `null` if the device shows the same. */
+  function formatTeamPeriod(period: EventPeriod): string | null {
+    if (period.timing !== 'timed' || !isTeamTimeDifferent(period.start)) {
+      return null;
+    }
+    return t('schedule.time.teamPeriod', {
+      period: formatPeriodInZone(period, teamTimeZone, date =>
+        formatCalendarDate(date, 'date'),
+      ),
+    });
+  }
+
+  return {
+    getDisplayDate,
+    formatCalendarDate,
+    formatRelativeDate,
+    formatTime,
+    formatStartTime,
+    formatStart,
+    formatPeriod,
+    formatTeamPeriod,
+  };
+}
