@@ -5,3 +5,7 @@ import type {Side} from './models';
 export function getTeamSide({isHome}: Pick<TeamEvent, 'isHome'>): Side {
   return isHome === false ? 'away' : 'home';
 }
+
+export function getOppositeSide(side: Side): Side {
+  return side === 'home' ? 'away' : 'home';
+}

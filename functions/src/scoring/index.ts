@@ -1,1 +1,3 @@
-export {};
+export {applyScoreChange} from './applyScoreChange';
+export {enterGameResult} from './enterGameResult';
+export {reopenGame} from './reopenGame';

@@ -1,21 +1,69 @@
+import {FieldValue} from 'firebase-admin/firestore';
 import type {GameResult, TeamEvent} from '../../../domain/schedule/models';
-import type {GameState} from '../../../domain/scoring/models';
+import {getSideScores} from '../../../domain/scoring/gameState';
+import type {ActionTotals, GameState} from '../../../domain/scoring/models';
+import {convertToResult, getGameOutcome} from '../../../domain/scoring/results';
+import {getTeamSide} from '../../../domain/scoring/sides';
+import {getTeamCollection, getTeamReference} from '../common/database';
 import type {TeamTransaction} from '../common/teamTransaction';
 
+const RECORD_FIELD_BY_OUTCOME = {
+  win: 'record.wins',
+  loss: 'record.losses',
+  draw: 'record.draws',
+} as const;
+
+/** Uses an increment, because one transaction can count several games. */
+function incrementRecord(
+  {transaction, team}: TeamTransaction,
+  result: GameResult,
+  amount: number,
+) {
+  transaction.update(
+    getTeamReference(team.id),
+    RECORD_FIELD_BY_OUTCOME[getGameOutcome(result)],
+    FieldValue.increment(amount),
+  );
+}
+
+function writePlayerTotals(
+  {transaction, team}: TeamTransaction,
+  playerId: string,
+  eventId: string,
+  totals: ActionTotals | FieldValue,
+) {
+  transaction.set(
+    getTeamCollection(team.id, 'playerStatistics').doc(playerId),
+    {id: playerId, playerId, totalsByEventId: {[eventId]: totals}},
+    {merge: true},
+  );
+}
+
 /** Counts a final game in the team's record and the players' statistics. It makes no read. */
-// TODO: implement.
 export function addGameToSeason(
-  _context: TeamTransaction,
-  _event: TeamEvent,
+  context: TeamTransaction,
+  event: TeamEvent,
   gameState: GameState,
 ): GameResult {
-  return {teamScore: gameState.homeScore, opponentScore: gameState.awayScore};
+  const result = convertToResult(getSideScores(gameState), getTeamSide(event));
+  incrementRecord(context, result, 1);
+  for (const [playerId, totals] of Object.entries(gameState.playerTotals)) {
+    writePlayerTotals(context, playerId, event.id, totals);
+  }
+  return result;
 }
 
 /** Reverses `addGameToSeason` for an event that has a `result`. It makes no read. */
-// TODO: implement.
 export function removeGameFromSeason(
-  _context: TeamTransaction,
-  _event: TeamEvent,
-  _gameState: GameState,
-): void {}
+  context: TeamTransaction,
+  event: TeamEvent,
+  gameState: GameState,
+): void {
+  if (!event.result) {
+    return;
+  }
+  incrementRecord(context, event.result, -1);
+  for (const playerId of Object.keys(gameState.playerTotals)) {
+    writePlayerTotals(context, playerId, event.id, FieldValue.delete());
+  }
+}

@@ -1,5 +1,124 @@
 import type {ScoringErrorCode} from '../../../domain/scoring/contract';
 
-export const scoring = {} as const;
+export const scoring = {
+  opponent: 'Opponent',
+  sides: {home: 'Home', away: 'Away'},
+  live: 'Live',
+  final: 'Final',
+  cancelled: 'Cancelled',
+  versus: 'VS',
+  matchup: '{{homeName}} versus {{awayName}}',
+  score: '{{homeName}} {{home}}, {{awayName}} {{away}}',
+  sets: 'Sets {{home}}–{{away}}',
+  setsWon_one: '1 set won',
+  setsWon_other: '{{count}} sets won',
+  outcomes: {win: 'Win', loss: 'Loss', draw: 'Draw'},
+  shortOutcomes: {win: 'W', loss: 'L', draw: 'D'},
+  resultChip: '{{outcome}} {{teamScore}}–{{opponentScore}}',
+  summary: {watch: 'Watch', keepScore: 'Keep score', goLive: 'Go live'},
+  actions: {
+    goal: 'Goal',
+    point: 'Point',
+    run: 'Run',
+    assist: 'Assist',
+    foul: 'Foul',
+    save: 'Save',
+    substitution: 'Substitution',
+  },
+  points_one: '1 point',
+  points_other: '{{count}} points',
+  totals: {
+    goal: 'Goals',
+    point: 'Points',
+    run: 'Runs',
+    assist: 'Assists',
+    foul: 'Fouls',
+    save: 'Saves',
+    substitution: 'Subs',
+  },
+  numberedPlayer: '#{{number}} {{name}}',
+  formerPlayer: 'Former player',
+  plays: {
+    title: 'Play by play',
+    periodStarted: '{{periodLabel}} started',
+    periodResumed: 'Back to {{periodLabel}}',
+    whoScored: 'Who scored?',
+    changeScorer: 'Change who scored',
+    showEarlier: 'Show earlier plays',
+    emptyTitle: 'No plays yet.',
+    emptyMessage: 'Every score and player action appears here.',
+  },
+  scoreboard: {
+    title: 'Scoreboard',
+    offline: 'Offline – changes paused.',
+    saving: 'Saving',
+    unsent: '{{count}} not sent yet',
+    dismiss: 'OK',
+    previousPeriod: 'Previous period',
+    nextPeriod: 'Next period',
+    sideScore: '{{side}} score {{score}}',
+    addPoints: '{{side}} +{{points}}',
+    deductPoint: '{{side}} −1',
+    moreControls: 'More scoring controls',
+    playerAction: 'Player action',
+    playerActionHint: 'Pick a player, then what they did.',
+    noPlayers: 'Add players to the roster to record who did what.',
+    undo: 'Undo',
+    undoChange: 'Undo {{change}}',
+    changes: {period: 'period change', credit: 'scorer', deduct: '−1'},
+    locked: 'This game is final. A coach or manager can reopen it.',
+    lockedForStaff: 'This game is final. Reopen it to make a correction.',
+    cancelledTitle: 'This game is cancelled.',
+    cancelledMessage: 'A coach or manager can restore it from the schedule.',
+    deletedTitle: 'This game has been deleted.',
+    backToSchedule: 'Back to Schedule',
+  },
+  finalDialog: {
+    title: 'End the game?',
+    message:
+      'The final score is {{score}}. This locks the scoreboard and tells the team.',
+    messageForSets:
+      'The result in sets is {{score}}. This locks the scoreboard and tells the team.',
+    confirm: 'End game',
+  },
+  reopen: {
+    button: 'Reopen game',
+    title: 'Reopen this game?',
+    message:
+      "It won't count in the season record or player totals until it is final again.",
+    confirm: 'Reopen',
+  },
+  result: {
+    enter: 'Enter result',
+    enterHint: 'Nobody kept score? Add just the final score.',
+    edit: 'Edit result',
+    title: 'Final score',
+    titleForSets: 'Sets won',
+    save: 'Save result',
+    remove: 'Remove result',
+  },
+  report: {
+    periodScores: 'Score by period',
+    total: 'Total',
+    sets: 'Sets',
+    playerTotals: 'Player totals',
+  },
+  season: {
+    record: 'Season record',
+    wins: 'Won',
+    losses: 'Lost',
+    draws: 'Drawn',
+    playerTotals: 'Season totals',
+  },
+} as const;
 
-export const scoringErrors: Record<ScoringErrorCode, string> = {};
+export const scoringErrors: Record<ScoringErrorCode, string> = {
+  scoreConflict: 'Score was updated by someone else.',
+  scoreboardLocked: scoring.scoreboard.locked,
+  gameNotScorable:
+    "This event is cancelled or isn't a game, so it can't have a score.",
+  gameAlreadyScored:
+    'Someone has kept score for this game. Correct it on the scoreboard.',
+  scoreEventLimitReached:
+    'A game can have up to {{limit}} score changes. Tap Final to end this one.',
+};
