@@ -1,1 +1,7 @@
-export {};
+export {saveHighlight, updateReplay} from './editing';
+export {
+  deleteMediaItem,
+  publishMediaItems,
+  unpublishMediaItem,
+} from './publishing';
+export {addLinkedReplay, setReplayVideoLink} from './videoLinks';

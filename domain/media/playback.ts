@@ -1,0 +1,57 @@
+import {HOUR_MS, type EpochMs} from '../common/time';
+import type {MediaItem, TimeRange} from './models';
+
+/** Neither embed API reports processing, so a missing video counts as processing for this long. */
+const PROCESSING_PERIOD_MS = 2 * HOUR_MS;
+
+export const EMBED_ERRORS = ['removed', 'notEmbeddable', 'loadFailed'] as const;
+export type EmbedError = (typeof EMBED_ERRORS)[number];
+
+export type PlaybackProblem =
+  EmbedError | 'processing' | 'expired' | 'linkMissing';
+
+/** What the player needs from a broadcast or a media item. */
+export interface PlayableVideo extends Pick<
+  MediaItem,
+  'platform' | 'playbackId' | 'pageUrl' | 'availableUntil'
+> {
+  /** `null` plays the whole video. */
+  range: TimeRange | null;
+  processingUntil: EpochMs | null;
+}
+
+export function getPlayableVideo(item: MediaItem): PlayableVideo {
+  const {platform, playbackId, pageUrl, availableUntil, durationSec} = item;
+  return {
+    platform,
+    playbackId,
+    pageUrl,
+    availableUntil,
+    range:
+      item.kind === 'highlight' ? {startSec: item.startSec, durationSec} : null,
+    processingUntil: item.createdAt + PROCESSING_PERIOD_MS,
+  };
+}
+
+export function isExpired(
+  {availableUntil}: Pick<MediaItem, 'availableUntil'>,
+  now: EpochMs,
+): boolean {
+  return availableUntil !== null && availableUntil <= now;
+}
+
+export function findPlaybackProblem(
+  video: PlayableVideo,
+  embedError: EmbedError | null,
+  now: EpochMs,
+): PlaybackProblem | null {
+  if (isExpired(video, now)) {
+    return 'expired';
+  }
+  if (video.playbackId === null) {
+    return 'linkMissing';
+  }
+  const isProcessing =
+    embedError === 'removed' && now < (video.processingUntil ?? 0);
+  return isProcessing ? 'processing' : embedError;
+}
