@@ -9,6 +9,15 @@ export const ACTIVE_BROADCAST_STATES: readonly BroadcastState[] = [
   'live',
 ];
 
+export const YOUTUBE_PRIVACY_STATUSES = [
+  'unlisted',
+  'public',
+  'private',
+] as const;
+export type YouTubePrivacyStatus = (typeof YOUTUBE_PRIVACY_STATUSES)[number];
+
+export const MAX_BROADCASTS_PER_GAME = 50;
+
 /** An interval in which no video reached the platform, and which the replay therefore lacks. */
 export interface ConnectionGap {
   start: EpochMs;
@@ -33,6 +42,10 @@ export interface Broadcast {
   playbackId: string | null;
   /** The Facebook Page, which viewers open while `playbackId` is `null`. */
   pageUrl: string | null;
+  /** False if the channel does not allow embedding, so that viewers must open YouTube. */
+  isEmbeddable: boolean;
+  /** Whether the broadcast left a replay that still needs its Facebook video link. */
+  isReplayLinkMissing: boolean;
   state: BroadcastState;
   connectionGaps: ConnectionGap[];
   /** The moments that were marked with "Highlight". */
@@ -40,4 +53,8 @@ export interface Broadcast {
   createdAt: EpochMs;
   startedAt: EpochMs | null;
   endedAt: EpochMs | null;
+}
+
+export function isBroadcastActive({state}: Pick<Broadcast, 'state'>): boolean {
+  return ACTIVE_BROADCAST_STATES.includes(state);
 }

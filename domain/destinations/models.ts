@@ -15,3 +15,5 @@ export interface Destination {
   approvedBy: string | null;
   status: 'connected' | 'needs_reconnect';
 }
+
+export const MAX_DESTINATIONS_PER_TEAM = 50;

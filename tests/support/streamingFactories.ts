@@ -32,6 +32,8 @@ export function buildBroadcast(overrides: Partial<Broadcast> = {}): Broadcast {
     streamProviderId: 'stream',
     playbackId: 'video000001',
     pageUrl: null,
+    isEmbeddable: true,
+    isReplayLinkMissing: false,
     state: 'live',
     connectionGaps: [],
     highlightMarks: [],

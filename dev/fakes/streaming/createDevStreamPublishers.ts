@@ -1,6 +1,6 @@
 import type {StreamPublisher} from '../../../src/services/streaming/StreamPublisher';
+import {DevPublisherView} from './DevPublisherView';
 
-// TODO: implement with the streaming feature.
 export function createDevStreamPublishers(): StreamPublisher[] {
-  return [];
+  return [{canDrawOverlay: true, PublisherView: DevPublisherView}];
 }

@@ -1,2 +1,8 @@
-// TODO: start the YouTube, RTMP and encoder servers.
-export async function startStreamingServers(): Promise<void> {}
+import {startEncoderServer} from './encoderServer';
+import {startRtmpIngest} from './rtmpIngest';
+import {startYouTubeServer} from './youtubeServer';
+
+export async function startStreamingServers(): Promise<void> {
+  const ingest = await startRtmpIngest();
+  await Promise.all([startYouTubeServer(ingest), startEncoderServer(ingest)]);
+}

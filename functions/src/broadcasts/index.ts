@@ -1,1 +1,4 @@
-export {};
+export {failStaleBroadcasts} from './failStaleBroadcasts';
+export {endBroadcast, setBroadcastVideoLink} from './manageBroadcast';
+export {sendBroadcastHeartbeat} from './sendBroadcastHeartbeat';
+export {startBroadcast} from './startBroadcast';
