@@ -1,7 +1,7 @@
 import {DomainError} from '../common/errors';
 import type {Player} from '../roster/models';
 import type {TeamEvent} from '../schedule/models';
-import type {AvailabilityAnswer, ReplyStatus} from './models';
+import type {AvailabilityAnswer, PlayerAnswer, ReplyStatus} from './models';
 
 export type PlayersByReply = Record<ReplyStatus, Player[]>;
 
@@ -36,6 +36,23 @@ export function selectLatestAnswers<Answer extends AvailabilityAnswer>(
   return answerById;
 }
 
+export function getReplyStatus(
+  answer: AvailabilityAnswer | undefined,
+): ReplyStatus {
+  return answer?.status ?? 'no_reply';
+}
+
+export function listPlayerAnswers(
+  eventId: string,
+  players: readonly Player[],
+  answerById: ReadonlyMap<string, AvailabilityAnswer>,
+): PlayerAnswer[] {
+  return players.map(player => ({
+    player,
+    answer: answerById.get(getAvailabilityId(eventId, player.id)),
+  }));
+}
+
 /** Puts every roster player in exactly one group, in roster order. */
 export function groupPlayersByReply(
   players: readonly Player[],
@@ -48,7 +65,7 @@ export function groupPlayersByReply(
     no_reply: [],
   };
   for (const player of players) {
-    groups[answerByPlayerId.get(player.id)?.status ?? 'no_reply'].push(player);
+    groups[getReplyStatus(answerByPlayerId.get(player.id))].push(player);
   }
   return groups;
 }

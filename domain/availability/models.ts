@@ -1,4 +1,5 @@
 import type {EpochMs} from '../common/time';
+import type {Player} from '../roster/models';
 
 export const AVAILABILITY_STATUSES = ['going', 'maybe', 'cant_go'] as const;
 export type AvailabilityStatus = (typeof AVAILABILITY_STATUSES)[number];
@@ -27,3 +28,8 @@ export type AvailabilityAnswer = Pick<
 /** A player without a record counts as `no_reply`. */
 export const REPLY_STATUSES = [...AVAILABILITY_STATUSES, 'no_reply'] as const;
 export type ReplyStatus = (typeof REPLY_STATUSES)[number];
+
+export interface PlayerAnswer {
+  player: Player;
+  answer?: AvailabilityAnswer;
+}

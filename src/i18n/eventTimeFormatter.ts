@@ -1,10 +1,11 @@
 import type {TFunction} from 'i18next';
-import type {EpochMs} from '../../domain/common/time';
+import {MINUTE_MS, type EpochMs} from '../../domain/common/time';
 import {
   getStartDate,
   toWallClockPeriod,
   type EventPeriod,
 } from '../../domain/schedule/eventPeriod';
+import type {TeamEvent} from '../../domain/schedule/models';
 import {
   countDaysBetween,
   parseAsUtc,
@@ -127,14 +128,36 @@ export function createEventTimeFormatter(
     });
   }
 
+  /** "Until Mar 14" for an event that spans several of the team's days, or else `null`. */
+  function formatLastDay(period: EventPeriod): string | null {
+    const {start, end} = toWallClockPeriod(period, teamTimeZone);
+    return start.date === end.date
+      ? null
+      : t('schedule.time.untilDay', {
+          day: formatCalendarDate(end.date, 'shortDate'),
+        });
+  }
+
+  function formatArrival({
+    start,
+    timing,
+    arrivalMinutes,
+  }: TeamEvent): string | null {
+    return timing === 'timed' && arrivalMinutes
+      ? t('schedule.time.arriveBy', {
+          time: formatTime(start - arrivalMinutes * MINUTE_MS),
+        })
+      : null;
+  }
+
   return {
     getDisplayDate,
     formatCalendarDate,
-    formatRelativeDate,
-    formatTime,
     formatStartTime,
     formatStart,
     formatPeriod,
     formatTeamPeriod,
+    formatLastDay,
+    formatArrival,
   };
 }

@@ -2,17 +2,22 @@ import {useMemo} from 'react';
 import {createEventAvailabilityQuery} from '../../services/queries/scheduleQueries';
 import {useTeam} from '../contexts';
 import {useQuery} from '../useQuery';
+import {useLatestAnswers} from './useLatestAnswers';
 
+/** Every player's answer to one event, including the user's queued answers. */
 export function useEventAvailability(eventId: string) {
   const {documents, ...queryStatus} = useQuery(
     createEventAvailabilityQuery(useTeam().team.id, eventId),
   );
+  const answerById = useLatestAnswers(documents);
   const availabilityByPlayerId = useMemo(
     () =>
       new Map(
-        documents.map(availability => [availability.playerId, availability]),
+        [...answerById.values()]
+          .filter(answer => answer.eventId === eventId)
+          .map(answer => [answer.playerId, answer]),
       ),
-    [documents],
+    [answerById, eventId],
   );
   return {...queryStatus, availabilityByPlayerId};
 }

@@ -6,12 +6,17 @@ import {useQuery} from '../useQuery';
 
 /** The loaded pages of today's and later events, by start. */
 export function useUpcomingEvents() {
-  const {documents, ...queryStatus} = useQuery(
-    createUpcomingEventsQuery(useTeam().team.id, useStartOfToday()),
+  const startOfToday = useStartOfToday();
+  const query = useQuery(
+    createUpcomingEventsQuery(useTeam().team.id, startOfToday),
   );
+  // A result that was stored on an earlier day holds events that have ended since.
   const events = useMemo(
-    () => [...documents].sort((first, second) => first.start - second.start),
-    [documents],
+    () =>
+      query.documents
+        .filter(({end}) => end > startOfToday)
+        .sort((first, second) => first.start - second.start),
+    [query.documents, startOfToday],
   );
-  return {...queryStatus, events};
+  return {...query, events};
 }

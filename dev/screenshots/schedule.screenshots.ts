@@ -1,0 +1,91 @@
+import {HOUR_MS} from '../../domain/common/time';
+import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {test} from '../../tests/support/browserTest';
+import {buildGameState} from '../../tests/support/scoringFactories';
+import {createSeasonFixture} from '../../tests/support/seasonFixture';
+import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
+import {captureScreen, suspendRequests} from './captureScreen';
+
+const GAME_ROW = {name: /^vs Oak Park United/};
+
+test('schedule of a manager', async ({openApp}) => {
+  const {manager, teamId, events} = await createSeasonFixture();
+  await writeTeamDocuments(teamId, {
+    events: events
+      .filter(({title}) => title === 'Set pieces')
+      .map(({id}) => ({id, status: 'cancelled'})),
+  });
+  const page = await openApp({user: manager, teamId});
+  await page.getByText('Noor Haddad').waitFor();
+  await captureScreen(page, 'schedule', 'staff');
+
+  await page.getByRole('radio', {name: 'Past'}).click();
+  await page.getByText('at Hillcrest SC').waitFor();
+  await captureScreen(page, 'schedule', 'past');
+
+  await page.getByRole('button', {name: 'More options'}).click();
+  await captureScreen(page, 'schedule', 'menu');
+
+  await page.getByRole('button', {name: 'Availability grid'}).click();
+  await page.getByText('Player', {exact: true}).waitFor();
+  await captureScreen(page, 'availability-grid', 'filled');
+});
+
+test('schedule of a parent of two players', async ({openApp}) => {
+  const {family, teamId} = await createSeasonFixture();
+  const page = await openApp({user: family, teamId});
+  await page.getByText('Noor Haddad').waitFor();
+  await captureScreen(page, 'schedule', 'family');
+
+  await page
+    .getByRole('button', {name: /Answer for/})
+    .nth(1)
+    .click();
+  await captureScreen(page, 'schedule', 'answering');
+
+  await page.getByRole('button', {name: 'Done'}).click();
+  await page.context().setOffline(true);
+  await page.getByText(/You're offline/).waitFor();
+  await captureScreen(page, 'schedule', 'offline');
+});
+
+test('schedule with a live game, seen from another time zone', async ({
+  openApp,
+}) => {
+  const {scorekeeper, teamId, game} = await createSeasonFixture();
+  const start = Math.floor(Date.now() / HOUR_MS) * HOUR_MS;
+  await writeTeamDocuments(teamId, {
+    events: [{id: game.id, status: 'live', start, end: start + 2 * HOUR_MS}],
+    gameStates: [
+      buildGameState({eventId: game.id, homeScore: 2, awayScore: 1}),
+    ],
+  });
+  const page = await openApp({
+    user: scorekeeper,
+    teamId,
+    timezoneId: 'America/New_York',
+  });
+  await page.getByRole('button', GAME_ROW).waitFor();
+  await captureScreen(page, 'schedule', 'live-in-another-zone');
+});
+
+test('schedule while loading', async ({openApp}) => {
+  const {family, teamId} = await createSeasonFixture();
+  const page = await openApp({user: family, teamId});
+  await page.getByRole('button', GAME_ROW).waitFor();
+  await suspendRequests(page, 'firestore');
+  await page.getByRole('radio', {name: 'Past'}).click();
+  await captureScreen(page, 'schedule', 'loading');
+});
+
+for (const memberName of ['coach', 'family'] as const) {
+  test(`empty schedule of a ${memberName}`, async ({openApp}) => {
+    const fixture = await createEmptyTeamFixture();
+    const page = await openApp({
+      user: fixture[memberName],
+      teamId: fixture.teamId,
+    });
+    await page.getByText('No events yet.').waitFor();
+    await captureScreen(page, 'schedule', `empty-${memberName}`);
+  });
+}

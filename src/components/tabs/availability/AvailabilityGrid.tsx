@@ -1,0 +1,77 @@
+import {FlashList} from '@shopify/flash-list';
+import {StyleSheet} from 'react-native';
+import {
+  getAvailabilityId,
+  listPlayerAnswers,
+} from '../../../../domain/availability/availability';
+import type {Player} from '../../../../domain/roster/models';
+import type {TeamEvent} from '../../../../domain/schedule/models';
+import {useTeam} from '../../../hooks/contexts';
+import {useLatestAnswers} from '../../../hooks/schedule/useLatestAnswers';
+import {useQueries, type QueryStatus} from '../../../hooks/useQuery';
+import {createEventAvailabilityQuery} from '../../../services/queries/scheduleQueries';
+import {spacing} from '../../../styles/tokens';
+import {GroupedRow} from '../../ui/Card';
+import {QueryBoundary} from '../../ui/QueryBoundary';
+import type {AnswerTarget} from './AnswerSheet';
+import {GridHeader} from './GridHeader';
+import {GridRow} from './GridRow';
+
+interface AvailabilityGridProps {
+  roster: QueryStatus & {players: Player[]};
+  events: TeamEvent[];
+  nameColumnWidth: number;
+  onPressCell(target: AnswerTarget): void;
+}
+
+export function AvailabilityGrid({
+  roster,
+  events,
+  ...rowProps
+}: AvailabilityGridProps) {
+  const {team} = useTeam();
+  const {players} = roster;
+  const {documents, isLoading} = useQueries(
+    events.map(({id}) => createEventAvailabilityQuery(team.id, id)),
+  );
+  const answerById = useLatestAnswers(documents);
+  const columns = events.map(event => ({
+    event,
+    goingCount: listPlayerAnswers(event.id, players, answerById).filter(
+      ({answer}) => answer?.status === 'going',
+    ).length,
+  }));
+
+  function renderPlayer({item: player, index}: {item: Player; index: number}) {
+    const cells = events.map(event => ({
+      event,
+      answer: answerById.get(getAvailabilityId(event.id, player.id)),
+    }));
+    return (
+      <GroupedRow isFirst={false} isLast={index === players.length - 1}>
+        <GridRow player={player} cells={cells} {...rowProps} />
+      </GroupedRow>
+    );
+  }
+
+  return (
+    <QueryBoundary
+      query={{...roster, isLoading: roster.isLoading || isLoading}}>
+      <GridHeader
+        columns={columns}
+        nameColumnWidth={rowProps.nameColumnWidth}
+      />
+      <FlashList
+        data={players}
+        renderItem={renderPlayer}
+        keyExtractor={player => player.id}
+        showsVerticalScrollIndicator={false}
+        contentContainerStyle={styles.content}
+      />
+    </QueryBoundary>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.xxl},
+});

@@ -1,0 +1,66 @@
+import {useTranslation} from 'react-i18next';
+import {availabilityRequestSchemas} from '../../../../domain/availability/contract';
+import type {PlayerAnswer} from '../../../../domain/availability/models';
+import {useSetAvailability} from '../../../hooks/schedule/useSetAvailability';
+import {useConfirmation} from '../../../hooks/useConfirmation';
+import {useValidatedForm} from '../../../hooks/useValidatedForm';
+import {formatReplyStatus} from '../../../i18n/scheduleText';
+import {Button} from '../../ui/Button';
+import {Sheet} from '../../ui/Sheet';
+import {FormTextField} from '../../ui/TextField';
+
+const noteSchema = availabilityRequestSchemas.setAvailability.pick({
+  note: true,
+});
+
+interface NoteSheetProps extends Required<PlayerAnswer> {
+  onClose(): void;
+}
+
+export function NoteSheet({player, answer, onClose}: NoteSheetProps) {
+  const {t} = useTranslation();
+  const setAvailability = useSetAvailability();
+  const requestConfirmation = useConfirmation();
+  const {control, submitForm, isDirty} = useValidatedForm({
+    schema: noteSchema,
+    defaultValues: {note: answer.note ?? ''},
+    async onSubmit({note}) {
+      setAvailability({...answer, note});
+      onClose();
+    },
+  });
+
+  async function requestClose() {
+    const shouldClose =
+      !isDirty ||
+      (await requestConfirmation({
+        title: t('common.unsavedChanges.title'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        isDestructive: true,
+      }));
+    if (shouldClose) {
+      onClose();
+    }
+  }
+
+  return (
+    <Sheet
+      title={t('availability.note.title', {name: player.firstName})}
+      subtitle={formatReplyStatus(t, answer.status)}
+      isVisible
+      onClose={requestClose}>
+      <FormTextField
+        control={control}
+        name="note"
+        label={t('availability.note.label')}
+        placeholder={t('availability.note.placeholder')}
+        hint={t('availability.note.hint')}
+        autoFocus
+        returnKeyType="done"
+        onSubmitEditing={submitForm}
+      />
+      <Button label={t('availability.note.save')} onPress={submitForm} />
+    </Sheet>
+  );
+}

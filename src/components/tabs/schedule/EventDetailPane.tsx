@@ -1,0 +1,51 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {formatEventHeading} from '../../../i18n/scheduleText';
+import {sizes, spacing} from '../../../styles/tokens';
+import {Typography} from '../../ui/Typography';
+import {EventActions} from './EventActions';
+import {EventDetail, type EventDetailProps} from './EventDetail';
+
+/** Event detail beside the list, under a bar with its title and actions. */
+export function EventDetailPane({event, onEditNote}: EventDetailProps) {
+  const {t} = useTranslation();
+  const {title, subtitle} = formatEventHeading(t, event);
+  return (
+    <>
+      <View style={styles.bar}>
+        <View style={styles.heading}>
+          <Typography
+            role="heading"
+            variant="title"
+            numberOfLines={1}
+            style={styles.title}>
+            {title}
+          </Typography>
+          <Typography variant="secondary" color="textSecondary">
+            {subtitle}
+          </Typography>
+        </View>
+        <EventActions event={event} variant="link" />
+      </View>
+      <EventDetail event={event} onEditNote={onEditNote} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {
+    minHeight: sizes.control,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    marginBottom: spacing.xs,
+  },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.md,
+    paddingHorizontal: spacing.xs,
+  },
+  title: {flexShrink: 1},
+});

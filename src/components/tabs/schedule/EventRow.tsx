@@ -1,0 +1,115 @@
+import isEqual from 'fast-deep-equal';
+import {memo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {PlayerAnswer} from '../../../../domain/availability/models';
+import type {TeamEvent} from '../../../../domain/schedule/models';
+import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
+import {useTeamColor} from '../../../hooks/useTeamColor';
+import {formatEventLabel, formatEventType} from '../../../i18n/scheduleText';
+import {joinDetails} from '../../../i18n/textFormat';
+import {colors, radii, spacing} from '../../../styles/tokens';
+import {Touchable} from '../../ui/Touchable';
+import {Typography} from '../../ui/Typography';
+import {AnswerChips} from '../availability/AnswerChips';
+import type {AnswerTarget} from '../availability/AnswerSheet';
+import {GameScoreChip} from '../scoring/GameScoreChip';
+import {EventDate} from './EventDate';
+
+interface EventRowProps {
+  event: TeamEvent;
+  ownAnswers: PlayerAnswer[];
+  isSelected: boolean;
+  onOpen(eventId: string): void;
+  onPressAnswers(target: AnswerTarget): void;
+}
+
+function EventRowView({
+  event,
+  ownAnswers,
+  isSelected,
+  onOpen,
+  onPressAnswers,
+}: EventRowProps) {
+  const {t} = useTranslation();
+  const teamColor = useTeamColor();
+  const {formatStart, formatStartTime, formatLastDay} = useEventTimeFormatter();
+  const isCancelled = event.status === 'cancelled';
+  const hasScore = event.status === 'live' || event.status === 'final';
+  return (
+    <View style={[styles.row, isSelected && styles.selected]}>
+      <Touchable
+        aria-label={formatEventLabel(t, event, formatStart(event))}
+        aria-selected={isSelected}
+        onPress={() => onOpen(event.id)}
+        style={styles.summary}>
+        <EventDate event={event} />
+        <View
+          style={[
+            styles.accent,
+            event.type === 'game' &&
+              !isCancelled && {backgroundColor: teamColor},
+          ]}
+        />
+        <View style={styles.text}>
+          <Typography
+            variant="overline"
+            color="textSecondary"
+            numberOfLines={1}>
+            {joinDetails(formatEventType(t, event), formatLastDay(event))}
+          </Typography>
+          <Typography
+            variant="heading"
+            color={isCancelled ? 'textSecondary' : 'textPrimary'}
+            numberOfLines={2}
+            style={isCancelled && styles.cancelledTitle}>
+            {event.title}
+          </Typography>
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={2}>
+            {joinDetails(formatStartTime(event), event.location)}
+          </Typography>
+        </View>
+        {isCancelled && (
+          <Typography variant="secondaryStrong" size={12} color="error">
+            {t('schedule.statuses.cancelled')}
+          </Typography>
+        )}
+        {hasScore && <GameScoreChip event={event} />}
+      </Touchable>
+      {event.status === 'scheduled' && ownAnswers.length > 0 && (
+        <AnswerChips
+          event={event}
+          playerAnswers={ownAnswers}
+          onPress={onPressAnswers}
+        />
+      )}
+    </View>
+  );
+}
+
+/** `ownAnswers` is rebuilt on each render of the list, so the props are compared by value. */
+export const EventRow = memo(EventRowView, isEqual);
+
+const styles = StyleSheet.create({
+  row: {flexDirection: 'row'},
+  selected: {backgroundColor: colors.surfaceSelected},
+  summary: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  accent: {
+    width: 3,
+    alignSelf: 'stretch',
+    marginVertical: spacing.xs,
+    borderRadius: radii.full,
+    backgroundColor: colors.inactive,
+  },
+  text: {flex: 1},
+  cancelledTitle: {textDecorationLine: 'line-through'},
+});

@@ -1,0 +1,53 @@
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  convertToFormValues,
+  createBlankFormValues,
+  createEventFormSchema,
+} from '../../../domain/schedule/eventForm';
+import type {SeriesScope, TeamEvent} from '../../../domain/schedule/models';
+import {addCalendarDays, toWallClock} from '../../../domain/schedule/zonedTime';
+import {createId} from '../../services/createId';
+import {useSession, useTeam} from '../contexts';
+import {showToast} from '../showToast';
+import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
+import {useValidatedForm} from '../useValidatedForm';
+import {useReturnToSchedule} from './useReturnToSchedule';
+
+export interface EventFormSource {
+  /** The event whose details fill the form, or `null` for a blank form. */
+  event: TeamEvent | null;
+  isDuplicate: boolean;
+}
+
+export function useEventForm({event, isDuplicate}: EventFormSource) {
+  const {t} = useTranslation();
+  const {callFunction} = useSession();
+  const {id: teamId, timeZone} = useTeam().team;
+  const returnToSchedule = useReturnToSchedule();
+  const [newEventId] = useState(createId);
+  const [editScope, setEditScope] = useState<SeriesScope>('single');
+  const editedEvent = isDuplicate ? null : event;
+  const tomorrow = addCalendarDays(toWallClock(Date.now(), timeZone).date, 1);
+
+  const validatedForm = useValidatedForm({
+    schema: createEventFormSchema(timeZone),
+    defaultValues: event
+      ? convertToFormValues(event, timeZone)
+      : createBlankFormValues(tomorrow),
+    async onSubmit({recurrence, ...details}) {
+      await callFunction('saveEvent', {
+        teamId,
+        details,
+        ...(editedEvent
+          ? {eventId: editedEvent.id, editScope}
+          : {eventId: newEventId, recurrence}),
+      });
+      showToast(t('schedule.form.saved'));
+      returnToSchedule();
+    },
+  });
+  useUnsavedChangesGuard(validatedForm.isDirty && !validatedForm.isSubmitting);
+
+  return {...validatedForm, editedEvent, editScope, setEditScope};
+}
