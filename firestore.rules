@@ -92,6 +92,7 @@ service cloud.firestore {
       match /messages/{clientId} {
         function isValidMessage(message) {
           return message.keys().hasOnly(['id', 'teamId', 'authorId', 'body', 'clientId', 'sentAt', 'deleted'])
+            && clientId.matches('[A-Za-z0-9-]{1,128}')
             && message.id == clientId
             && message.clientId == clientId
             && message.teamId == teamId

@@ -1,16 +1,14 @@
-import {SECOND_MS, type EpochMs} from '../../domain/common/time';
+import type {EpochMs} from '../../domain/common/time';
 import type {CrashReporter} from './deviceServices';
 import type {RecordStorage} from './recordStorage';
 
 const OFFSET_KEY = 'clockOffsetMs';
 
-/** A smaller difference between two measurements is network delay, not a change of the device clock. */
-const OFFSET_TOLERANCE_MS = SECOND_MS;
-
 export interface ServerClock {
   /** The device time, corrected by the last known offset from the server. */
   getTime(): EpochMs;
-  recordServerTime(serverTime: EpochMs): void;
+  /** `serverTime` is from the response that just arrived for a request sent at device time `sentAt`. */
+  recordServerTime(serverTime: EpochMs, sentAt: EpochMs): void;
 }
 
 export async function loadServerClock(
@@ -20,10 +18,13 @@ export async function loadServerClock(
   let offsetMs = (await storage.readRecord<number>(OFFSET_KEY)) ?? 0;
   return {
     getTime: () => Date.now() + offsetMs,
-    recordServerTime(serverTime) {
-      const measuredOffsetMs = serverTime - Date.now();
-      if (Math.abs(measuredOffsetMs - offsetMs) > OFFSET_TOLERANCE_MS) {
-        offsetMs = measuredOffsetMs;
+    recordServerTime(serverTime, sentAt) {
+      // The server read its clock between the request and the response, which bounds the true offset.
+      // An offset inside the bounds is kept, so a slow response never moves the clock backwards.
+      const minOffsetMs = serverTime - Date.now();
+      const maxOffsetMs = serverTime - sentAt;
+      if (offsetMs < minOffsetMs || offsetMs > maxOffsetMs) {
+        offsetMs = Math.round((minOffsetMs + maxOffsetMs) / 2);
         storage
           .writeRecord(OFFSET_KEY, offsetMs)
           .catch(crashReporter.recordError);

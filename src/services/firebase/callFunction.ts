@@ -35,13 +35,14 @@ function convertFunctionsError({
 /** Returns a typed caller whose every failure is a DomainError. */
 export function createFunctionCaller(
   functions: Functions,
-  onServerTime?: (serverTime: EpochMs) => void,
+  onServerTime?: (serverTime: EpochMs, sentAt: EpochMs) => void,
 ): CallFunction {
   return async (name, request) => {
     const callable = httpsCallable<
       unknown,
       ResponseEnvelope<CallableResponse<typeof name>>
     >(functions, name);
+    const sentAt = Date.now();
     // The SDK's own timeout starts only after it has obtained an ID token.
     const {data} = await pTimeout(
       callable(request).catch(error =>
@@ -53,7 +54,7 @@ export function createFunctionCaller(
         `${name} did not respond in ${CALL_TIMEOUT_MS} ms`,
       ),
     );
-    onServerTime?.(data.serverTime);
+    onServerTime?.(data.serverTime, sentAt);
     return data.response;
   };
 }

@@ -1,0 +1,54 @@
+import {createDateFormatter} from './dateFormatter';
+
+const SETTINGS = {
+  locale: 'en-US',
+  timeZone: 'America/Los_Angeles',
+  is24HourClock: false,
+};
+const INSTANT = Date.parse('2027-03-17T00:30:00Z');
+
+afterEach(() => jest.useRealTimers());
+
+test('formats a time in the zone of the device', () => {
+  expect(createDateFormatter(SETTINGS).formatDate(INSTANT, 'time')).toMatch(
+    /^5:30\sPM$/,
+  );
+});
+
+test('follows the 24-hour setting of the device', () => {
+  expect(
+    createDateFormatter({...SETTINGS, is24HourClock: true}).formatDate(
+      INSTANT,
+      'time',
+    ),
+  ).toBe('17:30');
+});
+
+test('orders day and month by the locale of the device', () => {
+  expect(
+    createDateFormatter({...SETTINGS, locale: 'en-GB'}).formatDate(
+      INSTANT,
+      'shortDate',
+    ),
+  ).toBe('16 Mar');
+});
+
+test('formats in timeZone where one is given', () => {
+  expect(
+    createDateFormatter(SETTINGS).formatDate(
+      INSTANT,
+      'shortDate',
+      'Europe/Berlin',
+    ),
+  ).toBe('Mar 17');
+});
+
+test('countDaysFromToday counts calendar days, not periods of 24 hours', () => {
+  jest.useFakeTimers({now: Date.parse('2027-03-16T06:30:00Z')});
+
+  expect(
+    createDateFormatter(SETTINGS).countDaysFromToday(
+      Date.parse('2027-03-16T07:30:00Z'),
+    ),
+  ).toBe(1);
+});

@@ -1,0 +1,197 @@
+import {createMemoryStorage} from '../../dev/fakes/deviceFakes';
+import {DomainError} from '../../domain/common/errors';
+import type {AvailabilityStatus} from '../../domain/availability/models';
+import type {Write} from '../services/queuedWrites';
+import {createRecordStorage} from '../services/recordStorage';
+import {loadWriteQueue, MAX_QUEUE_LENGTH} from './writeQueue';
+
+jest.useFakeTimers();
+
+function buildMessageWrite(body: string): Write {
+  return {
+    kind: 'message',
+    teamId: 'hawks',
+    targetId: body,
+    payload: {clientId: body, body},
+  };
+}
+
+function buildAvailabilityWrite(status: AvailabilityStatus): Write {
+  return {
+    kind: 'availability',
+    teamId: 'hawks',
+    targetId: 'game_maya',
+    payload: {
+      eventId: 'game',
+      playerId: 'maya',
+      status,
+      note: null,
+      changedAt: 1,
+    },
+  };
+}
+
+async function setUpQueue({
+  isOnline = true,
+  deviceStorage = createMemoryStorage(),
+} = {}) {
+  const crashReporter = {recordError: jest.fn()};
+  const sendWrite = jest.fn<Promise<void>, [Write]>().mockResolvedValue();
+  const storage = createRecordStorage(deviceStorage, crashReporter);
+  const queue = await loadWriteQueue({
+    storage,
+    crashReporter,
+    sendWrite,
+    isOnline: () => isOnline,
+  });
+  const listSentTargets = async (elapsedMs = 0) => {
+    await jest.advanceTimersByTimeAsync(elapsedMs);
+    return sendWrite.mock.calls.map(([write]) => write.targetId);
+  };
+  return {queue, sendWrite, listSentTargets, deviceStorage};
+}
+
+test('a write is in the state before enqueueWrite resolves', async () => {
+  const {queue} = await setUpQueue();
+
+  void queue.enqueueWrite(buildMessageWrite('first'));
+
+  expect(queue.getState().items).toMatchObject([
+    {targetId: 'first', status: 'pending'},
+  ]);
+});
+
+test('writes that were queued offline are sent in order after a restart', async () => {
+  const {queue, deviceStorage} = await setUpQueue({isOnline: false});
+  await queue.enqueueWrite(buildMessageWrite('zebra'));
+  await queue.enqueueWrite(buildMessageWrite('apple'));
+
+  const {listSentTargets} = await setUpQueue({deviceStorage});
+
+  expect(await listSentTargets()).toEqual(['zebra', 'apple']);
+});
+
+test('an item of format version 1 is sent', async () => {
+  const deviceStorage = createMemoryStorage();
+  await deviceStorage.setItem(
+    'fieldlight/queue/message/hawks/a1',
+    '{"formatVersion":1,"data":{"kind":"message","teamId":"hawks","targetId":"a1","payload":{"clientId":"a1","body":"Hi"},"id":"message/hawks/a1","sequence":1,"enqueuedAt":1,"status":"pending","rejection":null}}',
+  );
+
+  const {sendWrite} = await setUpQueue({deviceStorage});
+
+  expect(sendWrite).toHaveBeenCalledWith(
+    expect.objectContaining({
+      kind: 'message',
+      payload: {clientId: 'a1', body: 'Hi'},
+    }),
+  );
+});
+
+test('a delivered write is not sent again after a restart', async () => {
+  const {queue, deviceStorage} = await setUpQueue();
+  await queue.enqueueWrite(buildMessageWrite('first'));
+  await jest.advanceTimersByTimeAsync(0);
+
+  const {listSentTargets} = await setUpQueue({deviceStorage});
+
+  expect(await listSentTargets()).toEqual([]);
+});
+
+test('a later write to the same target replaces the queued one', async () => {
+  const {queue} = await setUpQueue({isOnline: false});
+  await queue.enqueueWrite(buildAvailabilityWrite('going'));
+
+  await queue.enqueueWrite(buildAvailabilityWrite('maybe'));
+
+  expect(queue.getState().items).toMatchObject([{payload: {status: 'maybe'}}]);
+});
+
+test('a write that replaces one in flight is still sent', async () => {
+  const {queue, sendWrite} = await setUpQueue();
+
+  await Promise.all([
+    queue.enqueueWrite(buildAvailabilityWrite('going')),
+    queue.enqueueWrite(buildAvailabilityWrite('maybe')),
+  ]);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(sendWrite.mock.lastCall).toMatchObject([{payload: {status: 'maybe'}}]);
+});
+
+test.each(['offline', 'unauthenticated', 'unexpected'] as const)(
+  'a write that fails with %s is retried before the next one',
+  async code => {
+    const {queue, sendWrite, listSentTargets} = await setUpQueue();
+    sendWrite.mockRejectedValueOnce(new DomainError(code, 'injected failure'));
+
+    await queue.enqueueWrite(buildMessageWrite('first'));
+    await queue.enqueueWrite(buildMessageWrite('second'));
+
+    expect(await listSentTargets(1000)).toEqual(['first', 'first', 'second']);
+  },
+);
+
+test('flushQueue resends a write whose attempt has not settled', async () => {
+  const {queue, sendWrite, listSentTargets} = await setUpQueue();
+  sendWrite.mockReturnValueOnce(new Promise(() => {}));
+  await queue.enqueueWrite(buildMessageWrite('first'));
+
+  queue.flushQueue();
+
+  expect(await listSentTargets()).toEqual(['first', 'first']);
+});
+
+describe('a write that the server refuses', () => {
+  async function setUpRefusedWrite() {
+    const context = await setUpQueue();
+    context.sendWrite.mockRejectedValueOnce(
+      new DomainError('featureDisabled', 'chat is disabled'),
+    );
+    await context.queue.enqueueWrite(buildMessageWrite('refused'));
+    await jest.advanceTimersByTimeAsync(0);
+    return context;
+  }
+
+  test('keeps its text and reason across a restart', async () => {
+    const {deviceStorage} = await setUpRefusedWrite();
+
+    const {queue} = await setUpQueue({deviceStorage});
+
+    expect(queue.getState().items).toMatchObject([
+      {
+        status: 'rejected',
+        rejection: {code: 'featureDisabled'},
+        payload: {body: 'refused'},
+      },
+    ]);
+  });
+
+  test('does not block later writes', async () => {
+    const {queue, listSentTargets} = await setUpRefusedWrite();
+
+    await queue.enqueueWrite(buildMessageWrite('later'));
+
+    expect(await listSentTargets()).toEqual(['refused', 'later']);
+  });
+
+  test('leaves the device storage when it is discarded', async () => {
+    const {queue, deviceStorage} = await setUpRefusedWrite();
+
+    queue.discardItem('message/hawks/refused');
+    await jest.advanceTimersByTimeAsync(0);
+
+    expect(await deviceStorage.getAllKeys()).toEqual([]);
+  });
+});
+
+test('a full queue refuses a new write', async () => {
+  const {queue} = await setUpQueue({isOnline: false});
+  for (let index = 0; index < MAX_QUEUE_LENGTH; index += 1) {
+    await queue.enqueueWrite(buildMessageWrite(`message-${index}`));
+  }
+
+  await expect(
+    queue.enqueueWrite(buildMessageWrite('excess')),
+  ).rejects.toMatchObject({details: {code: 'queueFull'}});
+});
