@@ -37,3 +37,6 @@ body,
 * {
   scrollbar-width: none;
 }
+textarea {
+  field-sizing: content;
+}

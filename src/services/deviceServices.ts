@@ -61,7 +61,7 @@ export interface Display {
 }
 
 export interface PhotoPicker {
-  /** Resolves with a base64 JPEG that fits in `maxDimension` pixels, or `null` if the user cancels. */
+  /** Resolves with a base64 image that fits in `maxDimension` pixels, or `null` if the user cancels. */
   pickPhoto(
     source: 'camera' | 'library',
     maxDimension: number,

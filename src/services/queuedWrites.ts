@@ -14,7 +14,7 @@ import type {UserContext} from './UserContext';
 interface WritePayloads {
   availability: Omit<CallableRequest<'setAvailability'>, 'teamId'>;
   message: {clientId: string; body: string};
-  photo: {playerId: string; photoKey: string; jpegBase64: string};
+  photo: {playerId: string; photoKey: string; imageBase64: string};
   preferences: Partial<TeamPreferences>;
 }
 
@@ -112,10 +112,10 @@ export function createWriteSender(
 
   function sendPhoto({
     teamId,
-    payload: {jpegBase64, ...photoIds},
+    payload: {imageBase64, ...photoIds},
   }: Write<'photo'>) {
     const photo: PhotoReference = {kind: 'photo', teamId, ...photoIds};
-    return mediaStore.put(photo, jpegBase64);
+    return mediaStore.put(photo, imageBase64);
   }
 
   return async function sendWrite(write: Write): Promise<void> {

@@ -10,6 +10,10 @@ import {getTeamStorage, type UserContext} from '../services/UserContext';
 import type {AppRuntime} from './appRuntime';
 import {loadQueryCache, type CacheEntry, type QueryCache} from './queryCache';
 import {
+  createScoreChangeQueue,
+  type ScoreChangeQueue,
+} from './scoring/scoreChangeQueue';
+import {
   createScoreVisibilityStore,
   type ScoreVisibilityStore,
 } from './scoreVisibilityStore';
@@ -23,6 +27,7 @@ import {loadWriteQueue, type WriteQueue} from './writeQueue';
 export interface UserSession extends UserContext {
   queryCache: QueryCache;
   writeQueue: WriteQueue;
+  scoreChangeQueue: ScoreChangeQueue;
   teamSelectionStore: TeamSelectionStore;
   scoreVisibilityStore: ScoreVisibilityStore;
   mediaStore: MediaStore;
@@ -107,6 +112,10 @@ export async function loadUserSession(
     }),
   ]);
 
+  const scoreChangeQueue = createScoreChangeQueue(
+    callFunction,
+    connectionStore,
+  );
   const unsubscribeFromReconnect = connectionStore.onReconnect(() => {
     database.resetConnection().catch(crashReporter.recordError);
     writeQueue.flushQueue();
@@ -117,6 +126,7 @@ export async function loadUserSession(
     unsubscribeFromReconnect();
     queryCache.dispose();
     writeQueue.dispose();
+    scoreChangeQueue.dispose();
     disposal ??= database.close();
     return disposal;
   }
@@ -125,6 +135,7 @@ export async function loadUserSession(
     ...context,
     queryCache,
     writeQueue,
+    scoreChangeQueue,
     teamSelectionStore,
     scoreVisibilityStore: createScoreVisibilityStore(),
     mediaStore,

@@ -4,14 +4,14 @@ import {
   type RulesTestEnvironment,
 } from '@firebase/rules-unit-testing';
 import {
-  deleteDoc,
   doc,
-  setDoc,
+  writeBatch,
   type Firestore,
   type FirestoreError,
 } from 'firebase/firestore';
 import {HOST, PORTS} from '../../dev/config';
 import type {Membership} from '../../domain/teams/models';
+import {createAdminFirestore} from '../support/adminDatabase';
 import {buildMembership, buildPlayer, buildTeam} from '../support/factories';
 
 export const TEAM_PATH = 'teams/hawks';
@@ -59,6 +59,7 @@ export async function isAllowed(request: Promise<unknown>): Promise<boolean> {
 /** Loads the real rules into a project of its own, and seeds two teams and every actor. */
 export function setUpRulesEnvironment(projectId: string) {
   let environment: RulesTestEnvironment;
+  const adminFirestore = createAdminFirestore(projectId);
   const firestoreByActor = new Map<Actor, Firestore>();
 
   function getFirestore(actor: Actor): Firestore {
@@ -79,14 +80,15 @@ export function setUpRulesEnvironment(projectId: string) {
 
   /** Replaces each document with the rules disabled. `null` deletes it. */
   function seedDocuments(fieldsByPath: Record<string, object | null>) {
-    return environment.withSecurityRulesDisabled(async context => {
-      const firestore = context.firestore();
-      for (const [path, fields] of Object.entries(fieldsByPath)) {
-        await (fields
-          ? setDoc(doc(firestore, path), fields)
-          : deleteDoc(doc(firestore, path)));
+    const batch = writeBatch(adminFirestore);
+    for (const [path, fields] of Object.entries(fieldsByPath)) {
+      if (fields) {
+        batch.set(doc(adminFirestore, path), fields);
+      } else {
+        batch.delete(doc(adminFirestore, path));
       }
-    });
+    }
+    return batch.commit();
   }
 
   beforeAll(async () => {
@@ -127,8 +129,6 @@ export function setUpRulesEnvironment(projectId: string) {
     });
     await seedDocuments({[`${TEAM_PATH}/memberships/removedMember`]: null});
   });
-
-  afterAll(() => environment.cleanup());
 
   return {getFirestore, seedDocuments};
 }

@@ -8,9 +8,9 @@ import {
   getFirestore,
   writeBatch,
   deleteDoc,
+  type Firestore,
 } from 'firebase/firestore';
-import {HOST, PORTS} from '../../dev/config';
-import {EMULATOR_FIREBASE_OPTIONS} from '../../dev/emulatorClients';
+import {HOST, PORTS, PROJECT_ID} from '../../dev/config';
 import {
   getTeamCollectionPath,
   getTeamDocumentPath,
@@ -18,13 +18,18 @@ import {
   type TeamDocuments,
 } from '../../domain/paths';
 
-// Arranges and inspects emulator data. The emulator applies no rules to the token "owner".
-export const adminFirestore = getFirestore(
-  initializeApp(EMULATOR_FIREBASE_OPTIONS, 'admin'),
-);
-connectFirestoreEmulator(adminFirestore, HOST, PORTS.firestore, {
-  mockUserToken: 'owner',
-});
+/** A client that arranges and inspects data. The emulator applies no rules to the token "owner". */
+export function createAdminFirestore(projectId: string): Firestore {
+  const firestore = getFirestore(
+    initializeApp({projectId}, `admin-${projectId}`),
+  );
+  connectFirestoreEmulator(firestore, HOST, PORTS.firestore, {
+    mockUserToken: 'owner',
+  });
+  return firestore;
+}
+
+export const adminFirestore = createAdminFirestore(PROJECT_ID);
 
 const BATCH_SIZE = 500;
 

@@ -1,3 +1,4 @@
+import type {Timestamp} from 'firebase-admin/firestore';
 import type {CallableRequest} from 'firebase-functions/https';
 import {DomainError} from '../../../domain/common/errors';
 import {getPrivateCollection} from './database';
@@ -12,6 +13,7 @@ export interface Caller {
 interface TokenRevocation {
   /** A token whose `auth_time` is earlier than this is refused. In seconds since the Unix epoch. */
   validAfterSec: number;
+  expiresAt: Timestamp;
 }
 
 export function getTokenRevocationReference(userId: string) {

@@ -46,7 +46,7 @@ function RejectedItemCard({item}: {item: RejectedItem}) {
         <Avatar
           name=""
           size={64}
-          imageUri={`data:image/jpeg;base64,${item.payload.jpegBase64}`}
+          imageUri={`data:image/jpeg;base64,${item.payload.imageBase64}`}
         />
       )}
       {item.rejection && (
