@@ -6,14 +6,23 @@ import {App} from '../App';
 import {name as appName} from '../app.json';
 import {createDeviceServices} from '../src/createDeviceServices';
 import {captureNativeView} from '../src/services/native/captureNativeView';
+import {createNativeStreamingServices} from '../src/services/native/createNativeStreamingServices';
 import {createEmulatorClients} from './emulatorClients';
 import {createDevServices} from './fakes/createDevServices';
 
+/** `true` streams the real camera to the loopback ingest. See docs/device-builds.md. */
+const SHOULD_USE_NATIVE_PUBLISHERS = false;
+const NODE_MEDIA_LICENSE_KEYS = {android: '', ios: ''};
+
 const deviceServices = createDeviceServices();
+const devServices = createDevServices(captureNativeView);
 
 const services = {
   ...deviceServices,
-  ...createDevServices(captureNativeView),
+  ...devServices,
+  streaming: SHOULD_USE_NATIVE_PUBLISHERS
+    ? createNativeStreamingServices(NODE_MEDIA_LICENSE_KEYS)
+    : devServices.streaming,
   firebase: createEmulatorClients({
     persistence: getReactNativePersistence(deviceServices.storage),
   }),

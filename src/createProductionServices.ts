@@ -3,7 +3,7 @@ import {createDeviceServices} from './createDeviceServices';
 import type {AppServices} from './services/AppServices';
 import {createFirebaseClients} from './services/firebase/firebaseClients';
 import {createFirestoreMediaStore} from './services/media/createFirestoreMediaStore';
-import {crashlyticsCrashReporter} from './services/native/crashlyticsCrashReporter';
+import {startCrashlyticsReporter} from './services/native/crashReports/startCrashlyticsReporter';
 import {createNativeStreamingServices} from './services/native/createNativeStreamingServices';
 import {createNotifeePushService} from './services/native/createNotifeePushService';
 import type {ReleaseConfiguration} from './services/releaseConfiguration';
@@ -11,6 +11,7 @@ import type {ReleaseConfiguration} from './services/releaseConfiguration';
 export function createProductionServices(
   configuration: ReleaseConfiguration,
 ): AppServices {
+  const crashReporter = startCrashlyticsReporter();
   const deviceServices = createDeviceServices();
   return {
     ...deviceServices,
@@ -18,8 +19,10 @@ export function createProductionServices(
       configuration.firebase,
       getReactNativePersistence(deviceServices.storage),
     ),
-    crashReporter: crashlyticsCrashReporter,
-    streaming: createNativeStreamingServices(configuration),
+    crashReporter,
+    streaming: createNativeStreamingServices(
+      configuration.nodeMediaLicenseKeys,
+    ),
     supportEmail: configuration.supportEmail,
     createMediaStore: createFirestoreMediaStore,
     createPushService: createNotifeePushService,

@@ -1,6 +1,6 @@
 import * as z from 'zod';
 
-const requiredValueSchema = z.string().min(1);
+const requiredValueSchema = z.string().min(1, 'The value is empty');
 
 const releaseConfigurationSchema = z.object({
   firebase: z.object({
@@ -9,6 +9,10 @@ const releaseConfigurationSchema = z.object({
     appId: requiredValueSchema,
   }),
   supportEmail: z.email(),
+  /** A platform without a key does not offer the camera-only publisher. */
+  nodeMediaLicenseKeys: z
+    .object({android: z.string().optional(), ios: z.string().optional()})
+    .default({}),
 });
 
 export type ReleaseConfiguration = z.output<typeof releaseConfigurationSchema>;
