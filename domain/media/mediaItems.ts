@@ -47,6 +47,13 @@ export function listGameHighlights(items: readonly MediaItem[]): Highlight[] {
   );
 }
 
+export function sortOldestFirst(highlights: readonly Highlight[]): Highlight[] {
+  return [...highlights].sort(
+    (first, second) =>
+      first.createdAt - second.createdAt || first.startSec - second.startSec,
+  );
+}
+
 /** When the platform deletes a live video that started at `startedAt`, if it does. */
 export function getLiveVideoExpiry(
   platform: StreamPlatform,

@@ -1,5 +1,7 @@
+import type {Broadcast} from '../broadcasts/models';
 import {HOUR_MS, type EpochMs} from '../common/time';
 import type {MediaItem, TimeRange} from './models';
+import {getWatchUrl} from './videoLink';
 
 /** Neither embed API reports processing, so a missing video counts as processing for this long. */
 const PROCESSING_PERIOD_MS = 2 * HOUR_MS;
@@ -18,6 +20,8 @@ export interface PlayableVideo extends Pick<
   /** `null` plays the whole video. */
   range: TimeRange | null;
   processingUntil: EpochMs | null;
+  /** Whether the platform is already known to refuse the embed. */
+  isEmbedRefused: boolean;
 }
 
 export function getPlayableVideo(item: MediaItem): PlayableVideo {
@@ -30,7 +34,37 @@ export function getPlayableVideo(item: MediaItem): PlayableVideo {
     range:
       item.kind === 'highlight' ? {startSec: item.startSec, durationSec} : null,
     processingUntil: item.createdAt + PROCESSING_PERIOD_MS,
+    isEmbedRefused: false,
   };
+}
+
+export function getLiveVideo({
+  platform,
+  playbackId,
+  pageUrl,
+  isEmbeddable,
+}: Broadcast): PlayableVideo {
+  return {
+    platform,
+    playbackId,
+    pageUrl,
+    availableUntil: null,
+    range: null,
+    processingUntil: null,
+    isEmbedRefused: !isEmbeddable,
+  };
+}
+
+/** The video on its platform, or its Facebook Page while it has no link. */
+export function getPlatformUrl({
+  platform,
+  playbackId,
+  pageUrl,
+  range,
+}: PlayableVideo): string | null {
+  return playbackId
+    ? getWatchUrl({platform, playbackId}, range?.startSec)
+    : pageUrl;
 }
 
 export function isExpired(
@@ -50,6 +84,9 @@ export function findPlaybackProblem(
   }
   if (video.playbackId === null) {
     return 'linkMissing';
+  }
+  if (video.isEmbedRefused) {
+    return 'notEmbeddable';
   }
   const isProcessing =
     embedError === 'removed' && now < (video.processingUntil ?? 0);

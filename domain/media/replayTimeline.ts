@@ -3,8 +3,8 @@ import type {Replay, TimeRange} from './models';
 import {clampRange} from './timeRange';
 
 /** A scorekeeper taps some seconds after the play, so a range starts well before the tap. */
-export const PRE_ROLL_SEC = 20;
-export const POST_ROLL_SEC = 5;
+const PRE_ROLL_SEC = 20;
+const POST_ROLL_SEC = 5;
 
 export type ReplayTimeline = Pick<
   Replay,
@@ -60,6 +60,20 @@ export function applySyncOffset(
   return clampRange(
     {...range, startSec: range.startSec + syncOffsetSec},
     durationSec,
+  );
+}
+
+/** The usual range of a highlight whose play ends at `positionSec`. */
+export function getRangeAround(
+  positionSec: number,
+  videoDurationSec: number,
+): TimeRange {
+  return clampRange(
+    {
+      startSec: Math.max(0, positionSec - PRE_ROLL_SEC),
+      durationSec: PRE_ROLL_SEC + POST_ROLL_SEC,
+    },
+    videoDurationSec,
   );
 }
 

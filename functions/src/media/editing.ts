@@ -16,7 +16,6 @@ import {getEndSec} from '../../../domain/media/timeRange';
 import {
   countDocuments,
   getTeamCollection,
-  readDocument,
   readDocuments,
   readOptionalDocument,
 } from '../common/database';
@@ -58,7 +57,6 @@ function assertRangeInReplay(range: TimeRange, {durationSec}: Replay) {
     throw new DomainError(
       'highlightOutOfRange',
       `range ends at ${getEndSec(range)} s, after replay.durationSec ${durationSec}`,
-      {field: 'range'},
     );
   }
 }
@@ -89,7 +87,6 @@ export const saveHighlight = createTeamCallable(
   'manageTeam',
   async (request, {transaction, now}) => {
     const {teamId, highlightId, replayId, title, range} = request;
-    const playerIds = [...new Set(request.playerIds)];
     const [replay, storedItem, highlightCount, players] = await Promise.all([
       readReplay(transaction, teamId, replayId),
       readOptionalDocument(
@@ -100,15 +97,12 @@ export const saveHighlight = createTeamCallable(
         transaction,
         createReplayHighlightsQuery(teamId, replayId),
       ),
-      Promise.all(
-        playerIds.map(id =>
-          readDocument(
-            transaction,
-            getTeamCollection(teamId, 'players').doc(id),
-          ),
-        ),
-      ),
+      readDocuments(transaction, getTeamCollection(teamId, 'players')),
     ]);
+    // A stored highlight can name a player who has since left the roster.
+    const playerIds = [...new Set(request.playerIds)].filter(playerId =>
+      players.some(({id}) => id === playerId),
+    );
     assertRangeInReplay(range, replay);
     assertFilmingAllowed(playerIds, players);
 

@@ -7,6 +7,7 @@ import {
   getTeamCollection,
   readDocument,
   readDocuments,
+  readOptionalDocument,
 } from '../common/database';
 import {createTeamCallable} from '../common/teamTransaction';
 import {enqueueNotification} from '../notifications/enqueueNotification';
@@ -93,13 +94,18 @@ export const deleteMediaItem = createTeamCallable(
   'deleteMediaItem',
   'manageTeam',
   async ({teamId, mediaItemId}, {transaction}) => {
-    const items = await readItemWithHighlights(
-      transaction,
-      teamId,
+    const broadcastReference = getTeamCollection(teamId, 'broadcasts').doc(
       mediaItemId,
     );
+    const [items, broadcast] = await Promise.all([
+      readItemWithHighlights(transaction, teamId, mediaItemId),
+      readOptionalDocument(transaction, broadcastReference),
+    ]);
     for (const {id} of items) {
       transaction.delete(getMediaItemReference(teamId, id));
+    }
+    if (broadcast) {
+      transaction.update(broadcastReference, {isReplayLinkMissing: false});
     }
   },
 );

@@ -116,5 +116,8 @@ export const setReplayVideoLink = createTeamCallable(
     for (const item of [replay, ...highlights]) {
       writeMediaItem(transaction, {...item, playbackId});
     }
+    if (broadcast) {
+      transaction.update(broadcastReference, {isReplayLinkMissing: false});
+    }
   },
 );

@@ -16,6 +16,7 @@ const REPLAY_PAGE_SIZE = 16;
 const HIGHLIGHT_PAGE_SIZE = 36;
 const GAME_PAGE_SIZE = 20;
 const MAX_PLAYER_HIGHLIGHT_COUNT = 200;
+const MAX_MISSING_LINK_COUNT = 5;
 
 /** One more than the badge shows, so that it can read "99+". */
 const MAX_DRAFT_COUNT = 100;
@@ -97,6 +98,21 @@ export function createMediaItemQuery(
     ...createTeamDocumentQuery(teamId, 'mediaItems', mediaItemId),
     isTransient: true,
   };
+}
+
+export function createMissingLinkBroadcastsQuery(
+  teamId: string,
+  userId: string,
+) {
+  return createTeamQuery(teamId, 'broadcasts', 'ownWithMissingLink', {
+    filters: [
+      ['broadcasterId', '==', userId],
+      ['isReplayLinkMissing', '==', true],
+    ],
+    order: NEWEST_FIRST,
+    limit: MAX_MISSING_LINK_COUNT,
+    isTransient: true,
+  });
 }
 
 export function createGamesBeforeQuery(teamId: string, instant: EpochMs) {

@@ -24,8 +24,10 @@
       const videoId = parameters.has('href')
         ? parameters.get('href').match(/(\d+)\/?$/)[1]
         : location.pathname.split('/').pop();
+      const recordingUrl = `/recordings/${videoId}.mp4`;
       const startSec = Number(parameters.get('start'));
       let endSec = Number(parameters.get('end') ?? Infinity);
+      let loadedVersion;
 
       function postState(type) {
         const {currentTime, duration} = video;
@@ -39,13 +41,7 @@
         );
       }
 
-      for (const type of [
-        'loadedmetadata',
-        'playing',
-        'timeupdate',
-        'ended',
-        'error',
-      ]) {
+      for (const type of ['loadedmetadata', 'playing', 'timeupdate', 'error']) {
         video.addEventListener(type, () => postState(type));
       }
 
@@ -57,11 +53,32 @@
         }
       });
 
+      async function fetchRecordingVersion() {
+        return (await fetch(recordingUrl, {method: 'HEAD'})).headers.get(
+          'Content-Length',
+        );
+      }
+
+      async function loadRecording(positionSec) {
+        loadedVersion = await fetchRecordingVersion();
+        video.src = `${recordingUrl}?version=${loadedVersion}#t=${positionSec}`;
+      }
+
+      // The recording of a live stream grows, so playback continues in the longer file.
+      video.addEventListener('ended', async () => {
+        if ((await fetchRecordingVersion()) === loadedVersion) {
+          postState('ended');
+        } else {
+          await loadRecording(video.currentTime);
+        }
+      });
+
       const COMMANDS = {
-        load() {
-          video.src = `/recordings/${videoId}.mp4#t=${startSec}`;
+        load: () => loadRecording(startSec),
+        play() {
+          video.autoplay = true;
+          video.play().catch(console.warn);
         },
-        play: () => video.play().catch(console.warn),
         pause: () => video.pause(),
         seek(positionSec) {
           // As on YouTube, a seek cancels the `end` parameter.

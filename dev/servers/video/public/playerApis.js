@@ -32,7 +32,10 @@ class YouTubePlayer {
       throw new Error('the frame URL lacks enablejsapi=1');
     }
     const handlers = {
-      loadedmetadata: () => events.onReady({target: this}),
+      loadedmetadata: () => {
+        delete handlers.loadedmetadata;
+        events.onReady({target: this});
+      },
       ended: () =>
         events.onStateChange({target: this, data: YOUTUBE_STATE_ENDED}),
       error: () =>

@@ -1,0 +1,198 @@
+import type {Page} from '@playwright/test';
+import {DAY_MS} from '../../domain/common/time';
+import type {Replay} from '../../domain/media/models';
+import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {expect, test} from '../../tests/support/browserTest';
+import {readVideoState} from '../../tests/support/embeddedVideo';
+import {UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
+import {
+  addReplay,
+  createReplayFixture,
+} from '../../tests/support/replayFixture';
+import {buildBroadcast} from '../../tests/support/streamingFactories';
+import {createTeamFixture} from '../../tests/support/teamFixture';
+import {writeSampleRecording} from '../servers/video/writeSampleRecording';
+import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
+import {
+  createMediaSeasonFixture,
+  SAMPLE_DURATION_SEC,
+  SAMPLE_VIDEO_ID,
+} from './mediaSeasonFixture';
+
+const LONGEST_TITLE =
+  'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';
+
+function pressButton(page: Page, name: string | RegExp) {
+  return page.getByRole('button', {name, exact: true}).first().click();
+}
+
+function openWatchTab(page: Page) {
+  return page.getByRole('tab', {name: 'Watch'}).click();
+}
+
+function waitForPlayback(page: Page) {
+  return expect(async () =>
+    expect((await readVideoState(page)).firstPlayedSec).not.toBeNull(),
+  ).toPass();
+}
+
+test.beforeAll(() =>
+  writeSampleRecording(SAMPLE_VIDEO_ID, SAMPLE_DURATION_SEC),
+);
+
+test('Watch and the video player', async ({openApp}) => {
+  const {family, teamId} = await createMediaSeasonFixture();
+  const page = await openApp({user: family, teamId});
+  await openWatchTab(page);
+  await page.getByText(/^Started 5/).waitFor();
+  await captureScreen(page, 'watch', 'family');
+
+  await pressButton(page, /^Watch Hawks/);
+  await waitForPlayback(page);
+  await captureScreen(page, 'video-player', 'live');
+  await pressButton(page, 'Show score and plays');
+  await captureScreen(page, 'video-player', 'live-with-score');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'See all highlights');
+  await captureScreen(page, 'media-list', 'highlights');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'See all replays');
+  await captureScreen(page, 'media-list', 'replays');
+
+  await pressButton(page, /Part 1/);
+  await pressButton(page, /^Save/);
+  await waitForPlayback(page);
+  await captureScreen(page, 'video-player', 'replay', ALL_SIZE_NAMES);
+  await page.getByRole('radio', {name: 'Highlights'}).click();
+  await pressButton(page, 'Play all');
+  await waitForPlayback(page);
+  await captureScreen(page, 'video-player', 'play-all');
+  await pressButton(page, 'Full screen');
+  await captureScreen(page, 'video-player', 'full-screen', [
+    'tablet',
+    'phoneLandscape',
+  ]);
+});
+
+test('Review and publish', async ({openApp}) => {
+  const {coach, teamId} = await createMediaSeasonFixture();
+  const page = await openApp({user: coach, teamId});
+  await openWatchTab(page);
+  await page.getByText(/^Started 5/).waitFor();
+  await captureScreen(page, 'watch', 'coach');
+  await pressButton(page, /^Review and publish/);
+  await page.getByText('Publish all').waitFor();
+  await captureScreen(page, 'review-and-publish', 'drafts');
+
+  await page.setViewportSize({width: 390, height: 844});
+  await pressButton(page, /drafts$/);
+  await captureScreen(page, 'game-review', 'drafts');
+  await pressButton(page, /^Options for Save/);
+  await pressButton(page, 'Publish highlight');
+  await captureScreen(page, 'game-review', 'publish-dialog');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^1 Save/);
+  await waitForPlayback(page);
+  await captureScreen(page, 'highlight-editor', 'default');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Edit replay');
+  await waitForPlayback(page);
+  await captureScreen(page, 'replay-editor', 'default');
+  await pressButton(page, 'Back');
+
+  await page.getByRole('radio', {name: 'Part 2'}).click();
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Publish all');
+  await captureScreen(page, 'game-review', 'saving-with-missing-link');
+  await pressButton(page, 'Add link');
+  await page.getByLabel('Video link').fill('https://example.test/our-game');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'facebook-link', 'invalid');
+});
+
+test('Watch without videos', async ({openApp}) => {
+  const {coach, teamId, game} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await openWatchTab(page);
+  await page.getByText('Nothing to watch yet.').waitFor();
+  await captureScreen(page, 'watch', 'empty');
+  await pressButton(page, 'Review and publish');
+  await page.getByText('Nothing to review yet.').waitFor();
+  await captureScreen(page, 'review-and-publish', 'empty');
+  await pressButton(page, 'Add a video');
+  await page.getByText('No games played yet.').waitFor();
+  await captureScreen(page, 'add-video', 'no-games');
+  await writeTeamDocuments(teamId, {
+    events: [{id: game.id, start: Date.now() - DAY_MS}],
+  });
+  await page.getByText('Add as a draft').waitFor();
+  await captureScreen(page, 'add-video', 'default');
+});
+
+test('Watch while loading', async ({openApp}) => {
+  const {family, teamId} = await createTeamFixture();
+  const page = await openApp({user: family, teamId});
+  await page.getByRole('tab', {name: 'Watch'}).waitFor();
+  await suspendRequests(page, 'firestore');
+  await openWatchTab(page);
+  await captureScreen(page, 'watch', 'loading');
+});
+
+test('Watch with the longest text', async ({openApp}) => {
+  const fixture = await createTeamFixture({sport: 'baseball', color: 'maroon'});
+  const {broadcaster, teamId, game, highlight} = await addReplay(fixture, {
+    title: LONGEST_TITLE,
+    published: true,
+  });
+  const fields = {
+    ...UNLINKED_FACEBOOK_FIELDS,
+    teamId,
+    eventId: game.id,
+    broadcasterId: broadcaster.id,
+  };
+  await writeTeamDocuments(teamId, {
+    mediaItems: [{id: highlight.id, title: LONGEST_TITLE}],
+    broadcasts: [
+      buildBroadcast({...fields, title: LONGEST_TITLE}),
+      buildBroadcast({...fields, state: 'ended', isReplayLinkMissing: true}),
+    ],
+  });
+  const page = await openApp({user: broadcaster, teamId});
+  await openWatchTab(page);
+  await page.getByText('Add link').waitFor();
+  await captureScreen(page, 'watch', 'longest-text');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'watch', 'offline');
+  await pressButton(page, /^Regional/);
+  await captureScreen(page, 'video-player', 'offline');
+});
+
+test('videos that cannot play', async ({openApp}) => {
+  const {family, teamId, replay} = await createReplayFixture({
+    published: true,
+    playbackId: 'missing0001',
+  });
+  const page = await openApp({user: family, teamId});
+  await openWatchTab(page);
+  await pressButton(page, /^Hawks vs/);
+  const states: [string, Partial<Replay>, string][] = [
+    ['removed', {}, 'has been removed'],
+    ['processing', {createdAt: Date.now()}, 'still processing'],
+    [
+      'link-missing',
+      {...UNLINKED_FACEBOOK_FIELDS, availableUntil: Date.now() + 9 * DAY_MS},
+      'on the Facebook Page',
+    ],
+    ['expired', {availableUntil: Date.now() - DAY_MS}, 'has expired'],
+    ['unpublished', {published: false}, "isn't available any more"],
+  ];
+  for (const [stateName, fields, expectedText] of states) {
+    await writeTeamDocuments(teamId, {
+      mediaItems: [{id: replay.id, ...fields}],
+    });
+    await page.getByText(expectedText).waitFor();
+    await captureScreen(page, 'video-player', stateName);
+  }
+});

@@ -1,0 +1,59 @@
+import Star from 'lucide-react-native/icons/star';
+import {StyleSheet, View} from 'react-native';
+import type {Highlight} from '../../../../domain/media/models';
+import {getPlayerName} from '../../../../domain/roster/players';
+import {usePlayers} from '../../../hooks/roster/usePlayers';
+import {useTeamColor} from '../../../hooks/useTeamColor';
+import {getInitials} from '../../../i18n/textFormat';
+import {applyOpacity, colors, radii} from '../../../styles/tokens';
+import {Gradient} from '../../ui/Gradient';
+import {Typography} from '../../ui/Typography';
+
+/** The jersey tile and the text of a highlight, as children of a row. */
+export function HighlightSummary({
+  highlight,
+  details,
+}: {
+  highlight: Highlight;
+  details: string;
+}) {
+  const teamColor = useTeamColor();
+  const player = usePlayers().playerById.get(highlight.playerIds[0] ?? '');
+  return (
+    <>
+      <View
+        style={[styles.tile, {backgroundColor: applyOpacity(teamColor, 0.35)}]}>
+        <Gradient color={teamColor} startOpacity={1} />
+        {player ? (
+          <Typography variant="numeral" size={32} allowFontScaling={false}>
+            {player.number ?? getInitials(getPlayerName(player))}
+          </Typography>
+        ) : (
+          <View>
+            <Star size={24} color={colors.textPrimary} />
+          </View>
+        )}
+      </View>
+      <View style={styles.text}>
+        <Typography variant="bodyStrong" numberOfLines={2}>
+          {highlight.title}
+        </Typography>
+        <Typography variant="secondary" color="textSecondary" numberOfLines={1}>
+          {details}
+        </Typography>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: 56,
+    height: 56,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.input,
+    overflow: 'hidden',
+  },
+  text: {flex: 1, gap: 2},
+});

@@ -1,0 +1,25 @@
+import {useNavigation} from '@react-navigation/native';
+import Link from 'lucide-react-native/icons/link';
+import {useTranslation} from 'react-i18next';
+import {Banner} from '../../ui/Banner';
+
+export function MissingLinkBanner({
+  replayId,
+  message,
+}: {
+  replayId: string;
+  message: string;
+}) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <Banner
+      message={message}
+      icon={Link}
+      action={{
+        label: t('media.facebookLink.add'),
+        onPress: () => navigation.navigate('FacebookLink', {replayId}),
+      }}
+    />
+  );
+}

@@ -1,0 +1,102 @@
+import Radio from 'lucide-react-native/icons/radio';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  getLiveVideo,
+  getPlatformUrl,
+} from '../../../../../domain/media/playback';
+import {useTeam} from '../../../../hooks/contexts';
+import {useEvent} from '../../../../hooks/schedule/useEvent';
+import {useLiveBroadcast} from '../../../../hooks/watch/useLiveBroadcast';
+import {useScoreHiding} from '../../../../hooks/watch/useScoreHiding';
+import {joinDetails} from '../../../../i18n/textFormat';
+import {LiveBadge} from '../../../ui/LiveBadge';
+import {Chip} from '../../../ui/Chip';
+import {ScrollContent} from '../../../ui/ScrollContent';
+import {BroadcastVideoLinkButton} from '../../streaming/BroadcastVideoLinkButton';
+import {EndBroadcastButton} from '../../streaming/EndBroadcastButton';
+import {HiddenScorePanel, LiveScorePanel} from './LiveScorePanel';
+import {VideoDetails} from './VideoDetails';
+import {VideoNotice} from './VideoNotice';
+import {VideoSurface} from './VideoSurface';
+import {VideoUnavailable} from './VideoUnavailable';
+import {ViewerLayout} from './ViewerLayout';
+
+export function LivePlayer({broadcastId}: {broadcastId: string}) {
+  const {t} = useTranslation();
+  const {team} = useTeam();
+  const {broadcast, isActive, query, finishPlayback} =
+    useLiveBroadcast(broadcastId);
+  const {data: game} = useEvent(broadcast?.eventId ?? null);
+  const [isScoreShown, setIsScoreShown] = useState(false);
+  useScoreHiding(broadcast && !isScoreShown ? broadcast.eventId : null);
+  if (!broadcast) {
+    return <VideoUnavailable query={query} reason="streamEnded" />;
+  }
+
+  function renderPanel(header: ReactNode) {
+    if (!team.features.scorekeeping) {
+      return <ScrollContent hasGutter={false}>{header}</ScrollContent>;
+    }
+    return isScoreShown && game ? (
+      <LiveScorePanel
+        header={header}
+        game={game}
+        onHide={() => setIsScoreShown(false)}
+      />
+    ) : (
+      <HiddenScorePanel header={header} onShow={() => setIsScoreShown(true)} />
+    );
+  }
+
+  const video = getLiveVideo(broadcast);
+  const platformUrl = getPlatformUrl(video);
+  const isLive = broadcast.state === 'live';
+  return (
+    <ViewerLayout
+      title={t('media.kinds.live')}
+      subtitle={game?.title}
+      shareText={
+        isActive && platformUrl ? `${broadcast.title}\n${platformUrl}` : null
+      }
+      video={
+        isLive ? (
+          <VideoSurface
+            key={broadcast.playbackId}
+            video={video}
+            onEnded={finishPlayback}
+          />
+        ) : (
+          <VideoNotice
+            icon={Radio}
+            title={t('media.live.startingTitle')}
+            message={t('media.live.startingMessage')}
+          />
+        )
+      }
+      details={
+        <VideoDetails
+          title={broadcast.title}
+          subtitle={joinDetails(
+            game?.location,
+            t(`common.platforms.${broadcast.platform}`),
+          )}
+          badge={
+            isActive ? (
+              isLive && <LiveBadge label={t('media.live.badge')} />
+            ) : (
+              <Chip label={t('media.live.ending')} />
+            )
+          }>
+          {isActive && (
+            <>
+              <BroadcastVideoLinkButton broadcast={broadcast} />
+              <EndBroadcastButton broadcast={broadcast} />
+            </>
+          )}
+        </VideoDetails>
+      }
+      renderPanel={renderPanel}
+    />
+  );
+}

@@ -1,0 +1,52 @@
+import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import type {QueryStatus} from '../../../../hooks/useQuery';
+import {spacing} from '../../../../styles/tokens';
+import {Card} from '../../../ui/Card';
+import {QueryBoundary} from '../../../ui/QueryBoundary';
+import {ListSkeleton} from '../../../ui/Skeleton';
+import {Typography} from '../../../ui/Typography';
+
+/** A new first row must appear, rather than be inserted above the scroll position. */
+const SCROLL_ANCHORING = {disabled: true};
+
+interface PanelListProps<Item> extends Pick<
+  FlashListProps<Item>,
+  'data' | 'renderItem' | 'keyExtractor'
+> {
+  header: ReactNode;
+  query: QueryStatus;
+  emptyText: string;
+}
+
+/** The list beside or below a video, with its loading, error and empty states. */
+export function PanelList<Item>({
+  header,
+  query,
+  emptyText,
+  ...listProps
+}: PanelListProps<Item>) {
+  return (
+    <FlashList
+      {...listProps}
+      maintainVisibleContentPosition={SCROLL_ANCHORING}
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={<View>{header}</View>}
+      ListEmptyComponent={
+        <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={4} />}>
+          <Card style={styles.empty}>
+            <Typography color="textSecondary" align="center">
+              {emptyText}
+            </Typography>
+          </Card>
+        </QueryBoundary>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingBottom: spacing.xxl},
+  empty: {padding: spacing.xxl},
+});

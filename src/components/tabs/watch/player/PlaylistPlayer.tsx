@@ -1,0 +1,113 @@
+import {useCallback, useRef, useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  getPlatformUrl,
+  getPlayableVideo,
+} from '../../../../../domain/media/playback';
+import {useEvent} from '../../../../hooks/schedule/useEvent';
+import {useMediaItem} from '../../../../hooks/watch/useMediaItem';
+import type {Playlist} from '../../../../navigation/routes/watchRoutes';
+import {MediaSection} from '../MediaSection';
+import {GamePanel} from './GamePanel';
+import {HighlightList} from './HighlightList';
+import {MediaItemDetails} from './MediaItemDetails';
+import type {VideoHandle} from './VideoEmbed';
+import {VideoSurface} from './VideoSurface';
+import {VideoUnavailable} from './VideoUnavailable';
+import {ViewerLayout} from './ViewerLayout';
+
+interface PlaylistPlayerProps extends Playlist {
+  onIndexChange(index: number): void;
+}
+
+export function PlaylistPlayer({
+  mediaItemIds,
+  index = 0,
+  onIndexChange,
+}: PlaylistPlayerProps) {
+  const {t} = useTranslation();
+  const {data: item, ...itemQuery} = useMediaItem(mediaItemIds[index]);
+  const {data: game} = useEvent(item?.eventId ?? null);
+  const videoRef = useRef<VideoHandle>(null);
+  const [positionSec, setPositionSec] = useState(0);
+  const playFrom = useCallback(
+    (offsetSec: number) => videoRef.current?.playFrom(offsetSec),
+    [],
+  );
+  const playNextItem =
+    index + 1 < mediaItemIds.length
+      ? () => onIndexChange(index + 1)
+      : undefined;
+  if (!item) {
+    return (
+      <VideoUnavailable
+        query={itemQuery}
+        reason="withdrawn"
+        onSkip={playNextItem}
+      />
+    );
+  }
+
+  const video = getPlayableVideo(item);
+  const platformUrl = getPlatformUrl(video);
+  const renderPanel = (header: ReactNode) =>
+    item.kind === 'highlight' && mediaItemIds.length > 1 ? (
+      <HighlightList
+        query={itemQuery}
+        highlightIds={mediaItemIds}
+        playingId={item.id}
+        onPress={highlightId =>
+          onIndexChange(mediaItemIds.indexOf(highlightId))
+        }
+        header={
+          <>
+            {header}
+            <MediaSection
+              title={t('media.player.playlistPosition', {
+                position: index + 1,
+                total: mediaItemIds.length,
+              })}
+              titleVariant="heading"
+            />
+          </>
+        }
+      />
+    ) : (
+      <GamePanel
+        header={header}
+        item={item}
+        positionSec={positionSec}
+        onSeek={playFrom}
+      />
+    );
+
+  return (
+    <ViewerLayout
+      title={t(`media.kinds.${item.kind}`)}
+      subtitle={game?.title}
+      shareText={
+        item.published && platformUrl ? `${item.title}\n${platformUrl}` : null
+      }
+      video={
+        <VideoSurface
+          // The length restarts the first highlight when "Play all" is pressed while it is open.
+          key={`${item.id}/${mediaItemIds.length}`}
+          ref={videoRef}
+          video={video}
+          onProgress={progress =>
+            setPositionSec(Math.floor(progress.positionSec))
+          }
+          onEnded={playNextItem}
+        />
+      }
+      details={
+        <MediaItemDetails
+          item={item}
+          positionSec={positionSec}
+          onSeek={playFrom}
+        />
+      }
+      renderPanel={renderPanel}
+    />
+  );
+}

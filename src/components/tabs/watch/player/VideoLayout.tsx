@@ -1,0 +1,80 @@
+import type {ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from '../../../../hooks/useLayout';
+import {colors, radii, spacing} from '../../../../styles/tokens';
+import {Screen} from '../../../ui/Screen';
+import {ScrollContent} from '../../../ui/ScrollContent';
+import {VIDEO_ASPECT_RATIO} from '../videoSize';
+
+export interface VideoLayoutProps {
+  header: ReactNode;
+  video: ReactNode;
+  /** Stands under the video on a tablet in landscape, and scrolls with the panel otherwise. */
+  details: ReactNode;
+  /** Renders the scrolling panel, which starts with `panelHeader`. */
+  renderPanel(panelHeader: ReactNode): ReactNode;
+  isFullScreen?: boolean;
+}
+
+/** A video with a panel beside or below it. The video stays mounted through rotation and full screen. */
+export function VideoLayout({
+  header,
+  video,
+  details,
+  renderPanel,
+  isFullScreen = false,
+}: VideoLayoutProps) {
+  const {width, height, isCompact, isShort, gutter} = useLayout();
+  const isSideBySide = width > height;
+  const hasDetailsUnderVideo = isSideBySide && !isShort;
+  const isEdgeToEdge = isFullScreen || isCompact;
+  return (
+    <Screen>
+      {!isFullScreen && header}
+      <View style={[styles.fill, isSideBySide && styles.row]}>
+        <View
+          style={[
+            (isSideBySide || isFullScreen) && styles.fill,
+            !isEdgeToEdge && {paddingHorizontal: gutter},
+          ]}>
+          <View
+            style={[
+              styles.frame,
+              isFullScreen ? styles.fill : styles.inlineFrame,
+              !isEdgeToEdge && styles.roundedFrame,
+            ]}>
+            {video}
+          </View>
+          {hasDetailsUnderVideo && !isFullScreen && (
+            <ScrollContent hasGutter={false}>{details}</ScrollContent>
+          )}
+        </View>
+        <View
+          style={[
+            isSideBySide
+              ? styles.sidePanel
+              : [styles.fill, {marginLeft: gutter}],
+            {marginRight: gutter},
+            isFullScreen && styles.hidden,
+          ]}>
+          {renderPanel(
+            !hasDetailsUnderVideo && (
+              <View style={styles.panelHeader}>{details}</View>
+            ),
+          )}
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: {flex: 1},
+  row: {flexDirection: 'row'},
+  frame: {overflow: 'hidden', backgroundColor: colors.background},
+  inlineFrame: {aspectRatio: VIDEO_ASPECT_RATIO, marginBottom: spacing.lg},
+  roundedFrame: {borderRadius: radii.card},
+  sidePanel: {width: '31%', minWidth: 300},
+  panelHeader: {gap: spacing.md, paddingBottom: spacing.md},
+  hidden: {display: 'none'},
+});

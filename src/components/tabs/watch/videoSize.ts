@@ -1,0 +1,1 @@
+export const VIDEO_ASPECT_RATIO = 16 / 9;
