@@ -5,7 +5,19 @@ import {ACTION_TYPES, SIDES} from './models';
 
 const MAX_ENTERED_SCORE = 999;
 
-export const enteredScoreSchema = z.int().min(0).max(MAX_ENTERED_SCORE);
+const enteredScoreSchema = z.int().min(0).max(MAX_ENTERED_SCORE);
+
+const enteredScoreTextSchema = z
+  .string()
+  .trim()
+  .min(1)
+  .transform(Number)
+  .pipe(enteredScoreSchema);
+
+export const gameResultFormSchema = z.object({
+  teamScore: enteredScoreTextSchema,
+  opponentScore: enteredScoreTextSchema,
+});
 
 const pointsSchema = z.int().min(1).max(3);
 

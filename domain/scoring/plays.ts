@@ -1,5 +1,5 @@
 import {applyScoreEvent, createInitialGameState} from './gameState';
-import type {GameState, ScoreEvent, Side} from './models';
+import type {GameSnapshot, GameState, ScoreEvent, Side} from './models';
 import {isScoredBySets, type GameFormat} from './sports';
 
 /** An event that stands, with its later credits and deductions applied, and the state just after it. */
@@ -61,16 +61,15 @@ export function listPlays(
 
 /** The score that "−" takes a point from: the side's latest one among those in the displayed score. */
 export function findDeductiblePlay(
-  plays: readonly Play[],
+  {gameState, scoreEvents}: GameSnapshot,
   side: Side,
-  {period}: GameState,
   {sport}: GameFormat,
-): Play | undefined {
-  return plays
+): ScoreEvent | undefined {
+  return listEffectiveEvents(scoreEvents)
     .filter(
       play =>
         play.side === side &&
-        (!isScoredBySets(sport) || play.period === period),
+        (!isScoredBySets(sport) || play.period === gameState.period),
     )
     .pop();
 }

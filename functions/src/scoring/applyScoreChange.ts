@@ -14,6 +14,10 @@ import {
   createTeamCallable,
   type TeamTransaction,
 } from '../common/teamTransaction';
+import {
+  readHighlightCorrections,
+  writeHighlightCorrections,
+} from '../media/highlightCorrections';
 import {enqueueNotification} from '../notifications/enqueueNotification';
 import {
   createChangeContext,
@@ -130,9 +134,15 @@ export const applyScoreChange = createTeamCallable(
       // A device clock that runs ahead must not date a play in the future.
       changedAt: Math.min(changedAt, context.now),
     });
+    const highlightCorrections = await readHighlightCorrections(
+      context,
+      event,
+      update.scoreEvents,
+    );
     // This can read, so it comes before the transaction's other writes.
     await updateEventStatus(context, event, update.gameState);
     writeGame(context, update);
+    writeHighlightCorrections(context, highlightCorrections);
   },
   {minInstances: hotCallableMinInstances},
 );

@@ -35,6 +35,27 @@ export interface ScoreChangeQueue extends StoreApi<ScoreChangeQueueState> {
   dispose(): void;
 }
 
+export function listPendingChanges(
+  {pendingChanges}: ScoreChangeQueueState,
+  eventId: string,
+): PendingScoreChange[] {
+  return pendingChanges.filter(({request}) => request.eventId === eventId);
+}
+
+/** This device's confirmed and pending updates of one game, oldest first. */
+export function listLocalUpdates(
+  state: ScoreChangeQueueState,
+  eventId: string,
+): GameSnapshot[] {
+  const confirmedUpdate = state.confirmedUpdateByEventId[eventId];
+  const pendingUpdates = listPendingChanges(state, eventId).map(
+    ({update}) => update,
+  );
+  return confirmedUpdate
+    ? [confirmedUpdate, ...pendingUpdates]
+    : pendingUpdates;
+}
+
 export function createScoreChangeQueue(
   callFunction: CallFunction,
   connectionStore: Pick<ConnectionStore, 'getState' | 'onReconnect'>,

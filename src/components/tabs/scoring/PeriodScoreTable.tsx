@@ -1,0 +1,55 @@
+import {useTranslation} from 'react-i18next';
+import {
+  countSetsWon,
+  getSideScores,
+} from '../../../../domain/scoring/gameState';
+import type {Matchup} from '../../../../domain/scoring/matchup';
+import {SIDES, type GameState} from '../../../../domain/scoring/models';
+import {getShortPeriodLabel} from '../../../../domain/scoring/periods';
+import {hasRecordedPlays} from '../../../../domain/scoring/results';
+import {isScoredBySets} from '../../../../domain/scoring/sports';
+import {useTeam} from '../../../hooks/contexts';
+import {Crest} from '../../ui/Crest';
+import {StatisticsTable} from './StatisticsTable';
+
+export function PeriodScoreTable({
+  gameState,
+  matchup,
+}: {
+  gameState: GameState;
+  matchup: Matchup;
+}) {
+  const {t} = useTranslation();
+  const {team} = useTeam();
+  if (!hasRecordedPlays(gameState)) {
+    return null;
+  }
+  const {periodScores} = gameState;
+  const hasSets = isScoredBySets(team.sport);
+  const totals = hasSets ? countSetsWon(gameState) : getSideScores(gameState);
+  return (
+    <StatisticsTable
+      title={t(
+        hasSets ? 'scoring.report.setScores' : 'scoring.report.periodScores',
+      )}
+      columnLabels={[
+        ...periodScores.map((_, index) => getShortPeriodLabel(index + 1, team)),
+        t(hasSets ? 'scoring.report.sets' : 'scoring.report.total'),
+      ]}
+      minColumnWidth={30}
+      primaryColumnIndex={periodScores.length}
+      rows={SIDES.map(side => ({
+        id: side,
+        label: matchup[side].shortName,
+        leading: (
+          <Crest
+            name={matchup[side].name}
+            color={matchup[side].color}
+            size={28}
+          />
+        ),
+        values: [...periodScores.map(scores => scores[side]), totals[side]],
+      }))}
+    />
+  );
+}

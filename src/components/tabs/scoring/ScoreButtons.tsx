@@ -1,0 +1,75 @@
+import Minus from 'lucide-react-native/icons/minus';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import type {Side} from '../../../../domain/scoring/models';
+import {SPORT_RULES} from '../../../../domain/scoring/sports';
+import {useTeam} from '../../../hooks/contexts';
+import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
+import {colors, opacities, radii, sizes, spacing} from '../../../styles/tokens';
+import {Touchable} from '../../ui/Touchable';
+import {Typography} from '../../ui/Typography';
+
+interface ScoreButtonsProps {
+  scoreboard: ScoreboardModel;
+  side: Side;
+  /** Each button's height and minimum width. */
+  buttonSize?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+/** One side's "−" and the "+" buttons of the sport. */
+export function ScoreButtons({
+  scoreboard,
+  side,
+  buttonSize = sizes.scoringTouchTarget,
+  style,
+}: ScoreButtonsProps) {
+  const {t} = useTranslation();
+  const {pointValues} = SPORT_RULES[useTeam().team.sport];
+  const {isEditable, submitChange, deductPoint} = scoreboard;
+  const sideName = t(`scoring.sides.${side}`);
+  const buttonStyle = [styles.button, {width: buttonSize, height: buttonSize}];
+  return (
+    <View style={[styles.buttons, !isEditable && styles.disabled, style]}>
+      <Touchable
+        aria-label={t('scoring.scoreboard.deductPoint', {side: sideName})}
+        disabled={!isEditable}
+        onPress={() => deductPoint(side)}
+        style={[buttonStyle, pointValues.length > 1 && styles.stretched]}>
+        <Minus size={buttonSize * 0.36} color={colors.textPrimary} />
+      </Touchable>
+      {pointValues.map(points => (
+        <Touchable
+          key={points}
+          aria-label={t('scoring.scoreboard.addPoints', {
+            side: sideName,
+            points,
+          })}
+          disabled={!isEditable}
+          onPress={() => submitChange({type: 'score', side, points})}
+          style={[buttonStyle, styles.stretched, styles.addButton]}>
+          <Typography
+            variant="numeral"
+            size={buttonSize * 0.47}
+            color="textInverse"
+            allowFontScaling={false}>
+            {`+${points}`}
+          </Typography>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  disabled: {opacity: opacities.disabled},
+  button: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.card,
+    backgroundColor: colors.secondaryButton,
+  },
+  stretched: {flexGrow: 1},
+  addButton: {backgroundColor: colors.primaryButton},
+});

@@ -1,0 +1,89 @@
+import {useState} from 'react';
+import {StyleSheet} from 'react-native';
+import type {TeamEvent} from '../../../../domain/schedule/models';
+import type {Play} from '../../../../domain/scoring/plays';
+import {usePlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
+import {useScoreboard} from '../../../hooks/scoring/useScoreboard';
+import {useLayout} from '../../../hooks/useLayout';
+import {QueryBoundary} from '../../ui/QueryBoundary';
+import {PeriodBar} from './PeriodBar';
+import {PeriodScoreTable} from './PeriodScoreTable';
+import {PlayByPlay} from './PlayByPlay';
+import {PlayerActionCard} from './PlayerActionCard';
+import {PlayerTotalsTable} from './PlayerTotalsTable';
+import {ScoreboardBanners} from './ScoreboardBanners';
+import {ScoreboardFooter} from './ScoreboardFooter';
+import {ScoreboardHeader} from './ScoreboardHeader';
+import {ScoreboardLayout} from './ScoreboardLayout';
+import {ScoreboardSkeleton} from './ScoreboardSkeleton';
+import {ScorePanels} from './ScorePanels';
+import {ScorerSheet} from './ScorerSheet';
+
+export function Scoreboard({event}: {event: TeamEvent}) {
+  const {isCompact, isShort} = useLayout();
+  const scoreboard = useScoreboard(event);
+  const selection = usePlayerSelection();
+  const [playToCredit, setPlayToCredit] = useState<Play | null>(null);
+  const {gameState, matchup, plays, playsQuery, isEditable} = scoreboard;
+  const isPhone = isCompact || isShort;
+  return (
+    <>
+      <ScoreboardHeader scoreboard={scoreboard} />
+      <ScoreboardBanners scoreboard={scoreboard} isFullWidth />
+      <QueryBoundary
+        query={scoreboard.gameStateQuery}
+        skeleton={<ScoreboardSkeleton />}>
+        <ScoreboardLayout
+          score={
+            <>
+              <PeriodBar scoreboard={scoreboard} />
+              <ScorePanels scoreboard={scoreboard} />
+            </>
+          }
+          players={
+            gameState.isFinal ? (
+              <>
+                <PeriodScoreTable gameState={gameState} matchup={matchup} />
+                <PlayerTotalsTable gameState={gameState} />
+              </>
+            ) : (
+              <PlayerActionCard
+                scoreboard={scoreboard}
+                selection={selection}
+                isPhone={isPhone}
+              />
+            )
+          }
+          plays={
+            <PlayByPlay
+              event={event}
+              plays={plays}
+              query={playsQuery}
+              onCreditPlay={isEditable ? setPlayToCredit : undefined}
+              style={styles.plays}
+            />
+          }
+          footer={
+            isPhone &&
+            !gameState.isFinal && (
+              <ScoreboardFooter
+                scoreboard={scoreboard}
+                selection={selection}
+                onCreditPlay={setPlayToCredit}
+              />
+            )
+          }
+        />
+      </QueryBoundary>
+      <ScorerSheet
+        scoreboard={scoreboard}
+        playId={playToCredit?.id ?? null}
+        onClose={() => setPlayToCredit(null)}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  plays: {flexGrow: 1},
+});

@@ -1,0 +1,72 @@
+import Lock from 'lucide-react-native/icons/lock';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import {useEffect, useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useServices} from '../../../hooks/contexts';
+import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
+import {useErrorText} from '../../../hooks/useErrorText';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {usePermission} from '../../../hooks/usePermission';
+import {Banner} from '../../ui/Banner';
+
+interface ScoreboardBannersProps {
+  scoreboard: ScoreboardModel;
+  isFullWidth?: boolean;
+}
+
+/** Says why a change was refused, or why none can be made. */
+export function ScoreboardBanners({
+  scoreboard: {gameState, error, dismissError},
+  isFullWidth,
+}: ScoreboardBannersProps) {
+  const {t} = useTranslation();
+  const {haptics} = useServices();
+  const isOnline = useIsOnline();
+  const canReopen = usePermission('manageResults');
+  const getErrorText = useErrorText();
+  // Memoized, because getErrorText also reports an unexpected error.
+  const errorText = useMemo(
+    () => (error ? getErrorText(error) : null),
+    [error, getErrorText],
+  );
+  useEffect(() => {
+    if (error) {
+      haptics.playEffect('error');
+    }
+  }, [error, haptics]);
+
+  return (
+    <>
+      {!isOnline && (
+        <Banner
+          message={t('scoring.scoreboard.offline')}
+          icon={WifiOff}
+          isFullWidth={isFullWidth}
+        />
+      )}
+      {errorText ? (
+        <Banner
+          message={errorText}
+          tone="error"
+          action={{
+            label: t('scoring.scoreboard.dismiss'),
+            onPress: dismissError,
+          }}
+          isFullWidth={isFullWidth}
+        />
+      ) : null}
+      {gameState.isFinal && (
+        <Banner
+          message={t(
+            canReopen
+              ? 'scoring.scoreboard.lockedForStaff'
+              : 'scoring.scoreboard.locked',
+          )}
+          tone="info"
+          icon={Lock}
+          isFullWidth={isFullWidth}
+        />
+      )}
+    </>
+  );
+}

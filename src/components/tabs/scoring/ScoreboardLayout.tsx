@@ -1,0 +1,77 @@
+import type {ReactNode} from 'react';
+import {ScrollView, StyleSheet, View} from 'react-native';
+import {useLayout} from '../../../hooks/useLayout';
+import {spacing} from '../../../styles/tokens';
+
+interface ScoreboardLayoutProps {
+  /** The period bar and the score panels. */
+  score: ReactNode;
+  players: ReactNode;
+  plays: ReactNode;
+  /** Stays visible under the scrolling content on a phone. */
+  footer?: ReactNode;
+}
+
+function ScrollPane({children}: {children: ReactNode}) {
+  return (
+    <ScrollView
+      alwaysBounceVertical={false}
+      contentContainerStyle={styles.paneContent}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** Two panes in landscape and one in portrait. */
+export function ScoreboardLayout({
+  score,
+  players,
+  plays,
+  footer,
+}: ScoreboardLayoutProps) {
+  const {isShort, isCompact, width, height, gutter} = useLayout();
+  const frameStyle = [
+    styles.frame,
+    {paddingHorizontal: gutter, paddingBottom: isShort ? spacing.md : gutter},
+  ];
+  if (isCompact || height > width) {
+    return (
+      <View style={frameStyle}>
+        <View style={styles.mainPane}>
+          <ScrollPane>
+            {score}
+            {players}
+            {plays}
+          </ScrollPane>
+          {footer}
+        </View>
+      </View>
+    );
+  }
+  return (
+    <View style={[frameStyle, !isShort && styles.tabletFrame]}>
+      <View style={styles.mainPane}>
+        <ScrollPane>
+          {score}
+          {!isShort && players}
+        </ScrollPane>
+      </View>
+      <View style={[styles.sidePane, isShort && styles.phoneSidePane]}>
+        <ScrollPane>
+          {isShort && players}
+          {plays}
+        </ScrollPane>
+        {footer}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: {flex: 1, flexDirection: 'row', gap: spacing.md},
+  tabletFrame: {gap: spacing.xl},
+  mainPane: {flex: 1, gap: spacing.sm},
+  sidePane: {width: '31%', minWidth: 240, gap: spacing.sm},
+  phoneSidePane: {width: '36%'},
+  paneContent: {flexGrow: 1, gap: spacing.md},
+});
