@@ -81,3 +81,15 @@ export function getLastVideoTime(
 ): EpochMs {
   return Math.min(disconnectedAt ?? now, now);
 }
+
+/** The length of the video that reached the platform up to `now`. */
+export function getVideoDurationMs(timeline: Timeline, now: EpochMs): number {
+  const {startedAt, connectionGaps} = timeline;
+  const gapDurationMs = connectionGaps.reduce(
+    (sum, {start, end}) => sum + end - start,
+    0,
+  );
+  return startedAt === null
+    ? 0
+    : getLastVideoTime(timeline, now) - startedAt - gapDurationMs;
+}

@@ -41,9 +41,16 @@ function startPublishing(
   }
 
   function reportEvents(events: EncoderResponse) {
-    if (!isStopped) {
-      events.forEach(publisherEvent => getProps().onEvent(publisherEvent));
+    if (isStopped) {
+      return;
     }
+    const {onEvent, videoSettings} = getProps();
+    events.forEach(publisherEvent => onEvent(publisherEvent));
+    // Loopback limits no bitrate, and that of the small test picture would read as a weak connection.
+    onEvent({
+      type: 'bitrateMeasured',
+      bitrateKbps: videoSettings.maxBitrateKbps,
+    });
   }
 
   async function runSession() {

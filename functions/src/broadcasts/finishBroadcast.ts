@@ -92,13 +92,10 @@ function writeFinalState(
     if (!broadcast || !isBroadcastActive(broadcast)) {
       return true;
     }
-    const [heartbeat, event] = await Promise.all([
-      readOptionalDocument(transaction, getHeartbeatReference(key)),
-      readOptionalDocument(
-        transaction,
-        getTeamCollection(key.teamId, 'events').doc(broadcast.eventId),
-      ),
-    ]);
+    const heartbeat = await readOptionalDocument(
+      transaction,
+      getHeartbeatReference(key),
+    );
     if (requiresStaleHeartbeat && !isHeartbeatStale(heartbeat, now)) {
       return false;
     }
@@ -122,7 +119,7 @@ function writeFinalState(
       startedAt,
       endedAt: Math.max(endTime, startedAt ?? endTime),
     };
-    if (startedAt !== null && event) {
+    if (startedAt !== null) {
       await createReplay(
         transaction,
         finishedBroadcast,

@@ -4,7 +4,7 @@ export const broadcasts = {
   title: 'Go live',
   cameraPreview: 'Camera preview',
   streamingTo: 'Streaming to {{label}}',
-  backToGame: 'Back to the game',
+  backToSchedule: 'Back to Schedule',
   unavailable: {
     deletedTitle: 'This game has been deleted.',
     cancelledTitle: 'This game is cancelled.',
@@ -59,6 +59,7 @@ export const broadcasts = {
     quality: 'Quality',
     dataUse: 'Uses up to {{gigabytes}} GB of data an hour.',
     showScore: 'Score in the video',
+    showScoreHint: 'Viewers see it on YouTube and Facebook too.',
     scoreOffForTeam: 'Turned off in Team settings.',
     scoreUnsupported: "This version of the app can't draw it.",
     doNotFilm_one:
@@ -76,11 +77,13 @@ export const broadcasts = {
   },
   status: {
     onAir: 'ON AIR · {{elapsed}}',
+    offAir: 'OFF AIR',
     connecting: 'Connecting…',
     connectingMessage: 'Setting up your stream on {{platform}}.',
     reconnecting: 'Reconnecting…',
-    countdown:
-      'Viewers keep the same link. Trying for {{seconds}} more seconds.',
+    countdown_one: 'Viewers keep the same link. Trying for 1 more second.',
+    countdown_other:
+      'Viewers keep the same link. Trying for {{count}} more seconds.',
     interruptions: {
       network: "You're offline.",
       capture: 'A call or another app is using the camera or microphone.',
@@ -170,10 +173,7 @@ export const broadcasts = {
     saved: 'Video link saved',
   },
   overlay: {
-    final: 'Final',
-    opponent: 'Opponent',
     sets: 'Sets {{home}}–{{away}}',
-    plays: {goal: 'Goal', point: 'Score'},
     jerseyNumber: '#{{number}}',
   },
 } as const;

@@ -32,8 +32,9 @@ export const destinations = {
   shareHint:
     'Other broadcasters can stream here once a coach or manager approves it.',
   approve: 'Approved for the team',
-  approveHint: 'Every broadcaster can stream here.',
+  approveHint: 'Lets every broadcaster stream here.',
   reconnect: 'Reconnect',
+  reconnectTitle: 'Sign in to Google again',
   reconnectHint: 'YouTube no longer accepts this connection.',
   withdrawal: {
     title: 'Stop team use of {{label}}?',
@@ -48,6 +49,7 @@ export const destinations = {
     title: 'Disconnect {{label}}?',
     message:
       'Fieldlight loses its access, and any stream to it ends now. Videos that are already there stay.',
+    confirm: 'Disconnect',
     done: 'Disconnected',
   },
   facebookForm: {
@@ -66,6 +68,8 @@ export const destinations = {
     replaceKeyHint:
       'A saved key is never shown. Leave this empty to keep it, or paste a new one.',
     saved: 'Facebook Page saved',
+    deletedTitle: 'This Page has been disconnected.',
+    deletedMessage: 'Go back to Destinations to add it again.',
   },
 } as const;
 

@@ -15,6 +15,7 @@ import {Button} from '../../ui/Button';
 import {Sheet} from '../../ui/Sheet';
 import {FormTextField} from '../../ui/TextField';
 import {Typography} from '../../ui/Typography';
+import {URL_INPUT_PROPS} from './inputProps';
 
 function VideoLinkForm({
   broadcast,
@@ -49,9 +50,7 @@ function VideoLinkForm({
         name="link"
         label={t('broadcasts.videoLink.label')}
         placeholder={t('broadcasts.videoLink.placeholder')}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
+        {...URL_INPUT_PROPS}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

@@ -1,0 +1,69 @@
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import type {RecoveryState} from '../../../../domain/broadcasts/recoveryState';
+import {SECOND_MS} from '../../../../domain/common/time';
+import type {StreamPlatform} from '../../../../domain/destinations/models';
+import {useServerTime} from '../../../hooks/streaming/useServerTime';
+import {colors, spacing} from '../../../styles/tokens';
+import {Typography} from '../../ui/Typography';
+
+interface ConnectionNoticeProps {
+  recovery: RecoveryState;
+  platform: StreamPlatform;
+}
+
+/** Covers the camera preview while the broadcast connects or reconnects. */
+export function ConnectionNotice({
+  recovery: {phase, deadline, interruptions},
+  platform,
+}: ConnectionNoticeProps) {
+  const {t} = useTranslation();
+  const now = useServerTime();
+  const [interruption] = interruptions;
+  const isReconnecting = phase === 'reconnecting';
+  const remainingSec = Math.max(
+    0,
+    Math.ceil(((deadline ?? now) - now) / SECOND_MS),
+  );
+  return (
+    <View style={[StyleSheet.absoluteFill, styles.notice]}>
+      <ActivityIndicator
+        size="large"
+        color={isReconnecting ? colors.warning : colors.textPrimary}
+      />
+      <Typography
+        role="alert"
+        aria-live="polite"
+        variant="title"
+        align="center">
+        {t(
+          isReconnecting
+            ? 'broadcasts.status.reconnecting'
+            : 'broadcasts.status.connecting',
+        )}
+      </Typography>
+      {interruption && (
+        <Typography color="warning" align="center">
+          {t(`broadcasts.status.interruptions.${interruption}`)}
+        </Typography>
+      )}
+      <Typography color="textOnGradient" align="center">
+        {isReconnecting
+          ? t('broadcasts.status.countdown', {count: remainingSec})
+          : t('broadcasts.status.connectingMessage', {
+              platform: t(`common.platforms.${platform}`),
+            })}
+      </Typography>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.lg,
+    backgroundColor: colors.backdrop,
+  },
+});

@@ -1,0 +1,9 @@
+import type {Destination} from '../../../domain/destinations/models';
+
+/** The name under which the keychain holds the stream key that this device saved. */
+export function getStreamKeySecretName({
+  teamId,
+  id,
+}: Pick<Destination, 'teamId' | 'id'>): string {
+  return `streamKeys/${teamId}/${id}`;
+}
