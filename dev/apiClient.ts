@@ -31,7 +31,11 @@ export function createApiClient(): ApiClient {
   return {...clients, callFunction: createFunctionCaller(clients.functions)};
 }
 
-async function markEmailVerified(userId: string) {
+/** Changes an account through the Auth emulator's admin API. */
+export async function updateAccount(
+  userId: string,
+  fields: {emailVerified?: boolean; validSince?: string},
+): Promise<void> {
   const url = `${getServerUrl('auth')}/identitytoolkit.googleapis.com/v1/projects/${PROJECT_ID}/accounts:update`;
   const response = await fetch(url, {
     method: 'POST',
@@ -39,7 +43,7 @@ async function markEmailVerified(userId: string) {
       Authorization: 'Bearer owner',
       'Content-Type': 'application/json',
     },
-    body: JSON.stringify({localId: userId, emailVerified: true}),
+    body: JSON.stringify({localId: userId, ...fields}),
   });
   if (!response.ok) {
     throw new Error(
@@ -64,7 +68,7 @@ export async function createApiUser({
   );
   await updateProfile(user, {displayName});
   if (isEmailVerified) {
-    await markEmailVerified(user.uid);
+    await updateAccount(user.uid, {emailVerified: true});
   }
   await user.getIdToken(true);
   return {...client, id: user.uid, email, displayName, isEmailVerified};
