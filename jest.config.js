@@ -21,6 +21,8 @@ const reactNativeProject = {
   preset: '@react-native/jest-preset',
   resolver: '<rootDir>/tests/support/jestResolver.js',
   modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+  // react-native-nodemediaclient ships .jsx files, which the preset does not transform.
+  transform: {'\\.jsx$': 'babel-jest'},
   transformIgnorePatterns: [
     `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
   ],

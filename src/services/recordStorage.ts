@@ -1,4 +1,5 @@
 import type {CrashReporter, KeyValueStorage} from './deviceServices';
+import {createSerialExecutor} from './serialExecutor';
 
 /** Increase it, and migrate older records in `parseRecord`, when a stored shape changes. */
 export const STORAGE_FORMAT_VERSION = 1;
@@ -17,14 +18,8 @@ export function createRecordStorage(
   storage: KeyValueStorage,
   crashReporter: CrashReporter,
 ): RecordStorage {
-  let lastOperation: Promise<unknown> = Promise.resolve();
-
-  /** AsyncStorage does not guarantee that concurrent operations finish in call order. */
-  function runInOrder<Result>(operation: () => Promise<Result>) {
-    const result = lastOperation.then(operation, operation);
-    lastOperation = result;
-    return result;
-  }
+  // AsyncStorage does not guarantee that concurrent operations finish in call order.
+  const runInOrder = createSerialExecutor();
 
   function parseRecord<Data>(json: string | null): Data | null {
     if (json === null) {

@@ -53,6 +53,14 @@ interface Attempt {
   retryTimer?: ReturnType<typeof setTimeout>;
 }
 
+export function getQueueItemId({
+  kind,
+  teamId,
+  targetId,
+}: Pick<Write, 'kind' | 'teamId' | 'targetId'>): string {
+  return `${kind}/${teamId}/${targetId}`;
+}
+
 export async function loadWriteQueue({
   storage: userStorage,
   crashReporter,
@@ -168,7 +176,7 @@ export async function loadWriteQueue({
     ...store,
     flushQueue,
     async enqueueWrite(write) {
-      const id = `${write.kind}/${write.teamId}/${write.targetId}`;
+      const id = getQueueItemId(write);
       const otherItems = store.getState().items.filter(item => item.id !== id);
       if (otherItems.length >= MAX_QUEUE_LENGTH) {
         throw new DomainError(

@@ -1,22 +1,8 @@
 import {DarkTheme, type Theme} from '@react-navigation/native';
-import {configureFonts, MD3DarkTheme, type MD3Theme} from 'react-native-paper';
-import {colors, fonts} from './tokens';
+import {colors} from './tokens';
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
-  fonts: configureFonts({config: {fontFamily: fonts.regular}}),
-  colors: {
-    ...MD3DarkTheme.colors,
-    primary: colors.primaryButton,
-    onPrimary: colors.textInverse,
-    background: colors.background,
-    surface: colors.surface,
-    surfaceVariant: colors.inactive,
-    onSurface: colors.textPrimary,
-    onSurfaceVariant: colors.textSecondary,
-    error: colors.error,
-  },
-};
+// Paper's Babel plugin has no mapping for MD3DarkTheme, so importing it would bundle all of Paper.
+export const paperTheme = {dark: true};
 
 export const navigationTheme: Theme = {
   ...DarkTheme,
