@@ -1,7 +1,7 @@
 import {ROLES, type Membership, type Role} from './models';
 import {isStaff} from './permissions';
 
-export type MembershipChange = Partial<
+type MembershipChange = Partial<
   Pick<Membership, 'role' | 'isScorekeeper' | 'isBroadcaster'>
 >;
 
@@ -39,13 +39,4 @@ export function applyMembershipChange(
     ...(hasNewStaffRole && {isScorekeeper: true, isBroadcaster: true}),
     ...change,
   };
-}
-
-/** Sorts coaches first, then managers, then families, each by name. */
-export function sortMembers(members: readonly Membership[]): Membership[] {
-  return [...members].sort(
-    (first, second) =>
-      ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
-      first.displayName.localeCompare(second.displayName),
-  );
 }

@@ -27,6 +27,8 @@ export type TeamColor = (typeof TEAM_COLORS)[number];
 export const ROLES = ['coach', 'manager', 'family'] as const;
 export type Role = (typeof ROLES)[number];
 
+export const MEMBER_FLAGS = ['isScorekeeper', 'isBroadcaster'] as const;
+
 export const TEAM_FEATURES = ['chat', 'streaming', 'scorekeeping'] as const;
 export type TeamFeature = (typeof TEAM_FEATURES)[number];
 

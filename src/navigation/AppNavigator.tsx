@@ -1,18 +1,32 @@
 import {useStore} from 'zustand';
 import {SessionProvider} from '../components/app/SessionProvider';
+import {AccountDeletionOverlay} from '../components/auth/AccountDeletionOverlay';
 import {useRuntime} from '../hooks/contexts';
-import {authScreens} from './routes/accountRoutes';
+import {
+  PendingInviteContext,
+  useInviteLinkListener,
+} from '../hooks/teams/usePendingInvite';
+import {introductionScreens, signInScreens} from './routes/accountRoutes';
 import {ScreenStack} from './ScreenStack';
 import {SignedInNavigator} from './SignedInNavigator';
 
 export function AppNavigator() {
-  const user = useStore(useRuntime().authStore, state => state.user);
-  if (!user) {
-    return <ScreenStack screens={authScreens} />;
-  }
+  const {user, isIntroductionComplete, isDeletingAccount} = useStore(
+    useRuntime().authStore,
+  );
+  const pendingInvite = useInviteLinkListener();
   return (
-    <SessionProvider user={user}>
-      <SignedInNavigator />
-    </SessionProvider>
+    <PendingInviteContext value={pendingInvite}>
+      {user ? (
+        <SessionProvider user={user}>
+          <SignedInNavigator />
+        </SessionProvider>
+      ) : (
+        <ScreenStack
+          screens={isIntroductionComplete ? signInScreens : introductionScreens}
+        />
+      )}
+      {isDeletingAccount && <AccountDeletionOverlay />}
+    </PendingInviteContext>
   );
 }

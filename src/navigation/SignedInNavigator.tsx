@@ -1,13 +1,14 @@
-import {useMemo} from 'react';
 import {useStore} from 'zustand';
-import type {TeamAccess} from '../../domain/teams/permissions';
 import {NotificationRouter} from '../components/notifications/NotificationRouter';
 import {NotificationSync} from '../components/notifications/NotificationSync';
-import {TeamContext, useSession} from '../hooks/contexts';
-import {useOwnMemberships} from '../hooks/teams/useOwnMemberships';
-import {useDocument} from '../hooks/useQuery';
-import {createTeamDetailsQuery} from '../services/queries/teamQueries';
-import {setupScreens} from './routes/accountRoutes';
+import {InviteLinkRouter} from '../components/setup/InviteLinkRouter';
+import {TeamContext, useRuntime, useSignedInUser} from '../hooks/contexts';
+import {useSelectedTeamAccess} from '../hooks/teams/useSelectedTeamAccess';
+import {
+  namePromptScreens,
+  passwordPromptScreens,
+  setupScreens,
+} from './routes/accountRoutes';
 import {chatScreens} from './routes/chatRoutes';
 import {rosterScreens} from './routes/rosterRoutes';
 import {scheduleScreens} from './routes/scheduleRoutes';
@@ -30,38 +31,41 @@ const TEAM_SCREENS = {
   ...setupScreens,
 };
 
-/** The selected team and the user's membership in it, or `null` while either is unknown. */
-function useSelectedTeamAccess(): TeamAccess | null {
-  const selectedTeamId = useStore(
-    useSession().teamSelectionStore,
-    state => state.selectedTeamId,
-  );
-  const membership = useOwnMemberships().documents.find(
-    ({teamId}) => teamId === selectedTeamId,
-  );
-  const {data: team} = useDocument(
-    membership ? createTeamDetailsQuery(membership.teamId) : null,
-  );
-  return useMemo(
-    () => (team && membership ? {team, membership} : null),
-    [team, membership],
+function TeamNavigator() {
+  const access = useSelectedTeamAccess();
+  if (!access) {
+    return (
+      <ScreenStack screens={setupScreens}>
+        <InviteLinkRouter />
+      </ScreenStack>
+    );
+  }
+  return (
+    <TeamContext key={access.team.id} value={access}>
+      <ScreenStack screens={TEAM_SCREENS}>
+        <NotificationRouter />
+        <InviteLinkRouter />
+      </ScreenStack>
+    </TeamContext>
   );
 }
 
 export function SignedInNavigator() {
-  const access = useSelectedTeamAccess();
+  const {displayName} = useSignedInUser();
+  const passwordPromptReason = useStore(
+    useRuntime().authStore,
+    state => state.passwordPromptReason,
+  );
+  if (passwordPromptReason) {
+    return <ScreenStack screens={passwordPromptScreens} />;
+  }
+  if (!displayName) {
+    return <ScreenStack screens={namePromptScreens} />;
+  }
   return (
     <>
       <NotificationSync />
-      {access ? (
-        <TeamContext key={access.team.id} value={access}>
-          <ScreenStack screens={TEAM_SCREENS}>
-            <NotificationRouter />
-          </ScreenStack>
-        </TeamContext>
-      ) : (
-        <ScreenStack screens={setupScreens} />
-      )}
+      <TeamNavigator />
     </>
   );
 }

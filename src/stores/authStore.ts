@@ -5,6 +5,7 @@ import type {CrashReporter} from '../services/deviceServices';
 import type {RecordStorage} from '../services/recordStorage';
 
 const USER_KEY = 'signedInUser';
+const INTRODUCTION_KEY = 'isIntroductionComplete';
 
 export interface SignedInUser {
   id: string;
@@ -13,9 +14,18 @@ export interface SignedInUser {
   isEmailVerified: boolean;
 }
 
-export interface AuthStore extends StoreApi<{user: SignedInUser | null}> {
-  /** Reads `auth.currentUser` again. Firebase emits no event for a profile update. */
-  refreshUser(): void;
+export type PasswordPromptReason = 'forgotten' | 'removed';
+
+interface AuthState {
+  user: SignedInUser | null;
+  isIntroductionComplete: boolean;
+  /** Why the user is offered a new password after signing in by code. */
+  passwordPromptReason: PasswordPromptReason | null;
+  isDeletingAccount: boolean;
+}
+
+export interface AuthStore extends StoreApi<AuthState> {
+  completeIntroduction(): void;
   dispose(): void;
 }
 
@@ -42,16 +52,38 @@ export async function loadAuthStore(
   storage: RecordStorage,
   crashReporter: CrashReporter,
 ): Promise<AuthStore> {
-  const storedUser = await storage.readRecord<SignedInUser>(USER_KEY);
-  const store = createStore(() => ({user: storedUser}));
+  const [storedUser, isIntroductionComplete] = await Promise.all([
+    storage.readRecord<SignedInUser>(USER_KEY),
+    storage.readRecord<boolean>(INTRODUCTION_KEY),
+  ]);
+  const store = createStore<AuthState>(() => ({
+    user: storedUser,
+    isIntroductionComplete: isIntroductionComplete ?? false,
+    passwordPromptReason: null,
+    isDeletingAccount: false,
+  }));
 
-  function refreshUser() {
-    const user = auth.currentUser && convertUser(auth.currentUser);
-    if (!isEqual(user, store.getState().user)) {
-      store.setState({user});
-      storage.writeRecord(USER_KEY, user).catch(crashReporter.recordError);
-    }
+  function completeIntroduction() {
+    store.setState({isIntroductionComplete: true});
+    storage
+      .writeRecord(INTRODUCTION_KEY, true)
+      .catch(crashReporter.recordError);
   }
 
-  return {...store, refreshUser, dispose: onIdTokenChanged(auth, refreshUser)};
+  function applyFirebaseUser(firebaseUser: User | null) {
+    const user = firebaseUser && convertUser(firebaseUser);
+    if (isEqual(user, store.getState().user)) {
+      return;
+    }
+    store.setState(user ? {user} : {user, passwordPromptReason: null});
+    storage.writeRecord(USER_KEY, user).catch(crashReporter.recordError);
+    // A device that has had a user needs no introduction.
+    completeIntroduction();
+  }
+
+  return {
+    ...store,
+    completeIntroduction,
+    dispose: onIdTokenChanged(auth, applyFirebaseUser),
+  };
 }

@@ -1,7 +1,7 @@
-import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
-import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import {DomainError} from '../../../domain/common/errors';
 import type {EpochMs} from '../../../domain/common/time';
+import {reviseEvent} from '../../../domain/schedule/eventChanges';
+import {getStartOfDate, toWallClock} from '../../../domain/schedule/zonedTime';
 import {
   reconcileStreaming,
   STREAMING_SECRETS,
@@ -16,6 +16,7 @@ import {
   runTeamTransaction,
   type TeamTransaction,
 } from '../common/teamTransaction';
+import {writeEvents} from '../schedule/eventRecords';
 
 /** Stored scores and periods are meaningful only under the rules of the sport that produced them. */
 async function assertNoScoredGame({
@@ -36,23 +37,26 @@ async function assertNoScoredGame({
 
 /** An event without a time is stored as midnights in the team's zone, and must keep its dates. */
 async function moveDateOnlyEvents(
-  {transaction, team, now}: TeamTransaction,
+  context: TeamTransaction,
   timeZone: string,
 ): Promise<void> {
+  const {transaction, team, now} = context;
   const convertMidnight = (instant: EpochMs) =>
-    fromZonedTime(toZonedTime(instant, team.timeZone), timeZone).getTime();
-  const events = getTeamCollection(team.id, 'events');
-  const dateOnlyEvents = await readDocuments(
+    getStartOfDate(toWallClock(instant, team.timeZone).date, timeZone);
+  const events = await readDocuments(
     transaction,
-    events.where('timing', '!=', 'timed'),
+    getTeamCollection(team.id, 'events').where('timing', '!=', 'timed'),
   );
-  for (const {id, start, end} of dateOnlyEvents) {
-    transaction.update(events.doc(id), {
-      start: convertMidnight(start),
-      end: convertMidnight(end),
-      updatedAt: now,
-    });
-  }
+  writeEvents(
+    context,
+    events.map(event =>
+      reviseEvent(
+        event,
+        {start: convertMidnight(event.start), end: convertMidnight(event.end)},
+        now,
+      ),
+    ),
+  );
 }
 
 export const updateTeam = createUserCallable(

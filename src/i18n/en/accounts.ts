@@ -103,6 +103,7 @@ export const accounts = {
       "We'll send a code to {{email}}. Once it's verified, cancellations and changes reach you by e-mail too.",
     reason: 'Get cancellations and changes even when the app is closed.',
     verify: 'Verify e-mail',
+    dismiss: 'Verify later',
     verified: 'Verified',
     notVerified: 'Not verified',
     done: 'E-mail address verified',
@@ -110,7 +111,7 @@ export const accounts = {
   account: {
     title: 'Account',
     profileLabel: 'Profile',
-    helpLabel: 'Help',
+    helpLabel: 'Privacy and help',
     name: 'Name',
     passwordSubtitle: 'Set or change your password',
     privacySubtitle: 'What we keep and who sees it',
@@ -118,6 +119,7 @@ export const accounts = {
   },
   signOut: {
     action: 'Sign out',
+    subtitle: 'Remove your teams from this device',
     title: 'Sign out of Fieldlight?',
     message:
       'Your teams, photos and reminders are removed from this device. They come back when you sign in again.',
@@ -129,6 +131,7 @@ export const accounts = {
   },
   deletion: {
     action: 'Delete account',
+    subtitle: 'Erase your personal data for good',
     title: 'Delete your account?',
     message:
       "You leave all of your teams, and your name, e-mail address and messages are erased. Players stay on their rosters. This can't be undone.",

@@ -12,7 +12,6 @@ export const teams = {
     join: 'Join a team',
     joinHint: 'Use an invite code.',
     cardLabel: '{{teamName}}, {{details}}, {{role}}',
-    current: 'Open now',
   },
   form: {
     editTitle: 'Edit team',
@@ -21,8 +20,9 @@ export const teams = {
     namePreview: 'Your team',
     sport: 'Sport',
     season: 'Season',
-    seasonHint: 'For example, Spring {{year}} or U12 {{year}}.',
+    seasonPlaceholder: 'For example, Spring {{year}}',
     color: 'Team colour',
+    colorHint: 'On the crest, the scoreboard and the stream.',
     timeZone: 'Time zone',
     timeZoneHint: 'Event times are entered in this zone.',
     periods: 'Periods per game',

@@ -29,6 +29,16 @@ export function createMembersQuery(teamId: string) {
   });
 }
 
+/** Enough members to tell whether anyone has joined the team's creator. */
+export function createFirstMembersQuery(teamId: string) {
+  return createTeamQuery(teamId, 'memberships', 'first', {limit: 2});
+}
+
+/** Enough events to tell whether the team has a schedule. */
+export function createFirstEventQuery(teamId: string) {
+  return createTeamQuery(teamId, 'events', 'first', {limit: 1});
+}
+
 export function createTeamPreferencesQuery(userId: string, teamId: string) {
   return createDocumentQuery<Partial<TeamPreferences>>(
     getTeamPreferencesPath(userId, teamId),

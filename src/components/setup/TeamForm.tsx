@@ -1,0 +1,126 @@
+import {useController, useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {SPORT_RULES} from '../../../domain/scoring/sports';
+import {SPORTS, type Sport} from '../../../domain/teams/models';
+import {
+  teamDetailsSchema,
+  type TeamDetails,
+} from '../../../domain/teams/teamDetails';
+import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
+import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {Button} from '../ui/Button';
+import {ChipGroup, ChoiceChip} from '../ui/Chip';
+import {Field} from '../ui/Field';
+import {FormScreen} from '../ui/FormScreen';
+import {FormTextField} from '../ui/TextField';
+import {PeriodCountField} from './PeriodCountField';
+import {TeamColorField} from './TeamColorField';
+import {TeamIdentityCard} from './TeamIdentityCard';
+import {TimeZoneField} from './TimeZoneField';
+
+interface TeamFormProps {
+  title: string;
+  submitLabel: string;
+  defaultValues: TeamDetails;
+  onSubmit(details: TeamDetails): Promise<void>;
+}
+
+export function TeamForm({
+  title,
+  submitLabel,
+  defaultValues,
+  onSubmit,
+}: TeamFormProps) {
+  const {t} = useTranslation();
+  const {form, control, submitForm, isSubmitting, isDirty, submitError} =
+    useValidatedForm({schema: teamDetailsSchema, defaultValues, onSubmit});
+  useUnsavedChangesGuard(isDirty && !isSubmitting);
+  const [teamName, seasonLabel] = useWatch({
+    control,
+    name: ['name', 'seasonLabel'],
+  });
+  const sport = useController({control, name: 'sport'});
+  const color = useController({control, name: 'color'});
+  const timeZone = useController({control, name: 'timeZone'});
+  const periodsPerGame = useController({control, name: 'periodsPerGame'});
+
+  function selectSport(nextSport: Sport) {
+    if (nextSport !== sport.field.value) {
+      sport.field.onChange(nextSport);
+      periodsPerGame.field.onChange(SPORT_RULES[nextSport].defaultPeriodCount);
+    }
+  }
+
+  return (
+    <FormScreen
+      title={title}
+      submitError={submitError}
+      actions={
+        <Button
+          label={submitLabel}
+          isLoading={isSubmitting}
+          onPress={submitForm}
+        />
+      }>
+      <View aria-hidden>
+        <TeamIdentityCard
+          team={{
+            name: teamName.trim() || t('teams.form.namePreview'),
+            seasonLabel,
+            sport: sport.field.value,
+            color: color.field.value,
+          }}
+        />
+      </View>
+      <FormTextField
+        control={control}
+        name="name"
+        label={t('teams.form.name')}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="next"
+        submitBehavior="submit"
+        onSubmitEditing={() => form.setFocus('seasonLabel')}
+      />
+      <FormTextField
+        control={control}
+        name="seasonLabel"
+        label={t('teams.form.season')}
+        placeholder={t('teams.form.seasonPlaceholder', {
+          year: new Date().getFullYear(),
+        })}
+        autoCapitalize="words"
+        autoComplete="off"
+        enterKeyHint="done"
+      />
+      <Field
+        label={t('teams.form.sport')}
+        error={sport.fieldState.error?.message}>
+        <ChipGroup>
+          {SPORTS.map(option => (
+            <ChoiceChip
+              key={option}
+              label={t(`common.sports.${option}`)}
+              isSelected={option === sport.field.value}
+              onPress={() => selectSport(option)}
+            />
+          ))}
+        </ChipGroup>
+      </Field>
+      <TeamColorField
+        value={color.field.value}
+        onChange={color.field.onChange}
+      />
+      <TimeZoneField
+        value={timeZone.field.value}
+        error={timeZone.fieldState.error?.message}
+        onChange={timeZone.field.onChange}
+      />
+      <PeriodCountField
+        value={periodsPerGame.field.value}
+        onChange={periodsPerGame.field.onChange}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import KeyRound from 'lucide-react-native/icons/key-round';
+import Mail from 'lucide-react-native/icons/mail';
+import {useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {AuthLayout} from '../../components/auth/AuthLayout';
+import {CodeForm} from '../../components/auth/CodeForm';
+import {PasswordForm} from '../../components/auth/PasswordForm';
+import {SubmitButton} from '../../components/auth/SubmitButton';
+import {useEmailVerification} from '../../hooks/auth/useEmailVerification';
+import type {ScreenProps} from '../../navigation/routeTypes';
+
+export function ChangePasswordScreen({
+  navigation,
+}: ScreenProps<'ChangePassword'>) {
+  const {t} = useTranslation();
+  const [isCodeAccepted, setIsCodeAccepted] = useState(false);
+  const {isCodeSent, isSending, startVerification, codeFormProps} =
+    useEmailVerification(() => setIsCodeAccepted(true));
+
+  if (isCodeAccepted) {
+    return (
+      <AuthLayout
+        icon={KeyRound}
+        title={t('accounts.password.chooseTitle')}
+        message={t('accounts.password.reasons.forgotten')}>
+        <PasswordForm
+          needsCurrentPassword={false}
+          onSaved={navigation.goBack}
+        />
+      </AuthLayout>
+    );
+  }
+  if (isCodeSent) {
+    return <CodeForm {...codeFormProps} />;
+  }
+  return (
+    <AuthLayout
+      icon={KeyRound}
+      title={t('accounts.password.changeTitle')}
+      message={t('accounts.password.changeMessage')}>
+      <PasswordForm needsCurrentPassword onSaved={navigation.goBack} />
+      <SubmitButton
+        label={t('accounts.signIn.useCode')}
+        variant="secondary"
+        icon={Mail}
+        isLoading={isSending}
+        onPress={startVerification}
+      />
+    </AuthLayout>
+  );
+}
