@@ -1,5 +1,49 @@
-export const importRequestSchemas = {};
+import * as z from 'zod';
+import {createTeamRequestSchema} from '../common/callable';
+import {createOptionalTextSchema} from '../common/fields';
+import {LIMITS} from '../common/limits';
+import {playerDetailsSchema} from '../roster/playerDetails';
+import {eventDetailsSchema} from '../schedule/eventDetails';
 
-export interface ImportResponses {}
+export const MAX_UID_LENGTH = 500;
 
-export type ImportErrorCode = never;
+const importedEventSchema = z.strictObject({
+  /** Identifies an event, or one occurrence of it, in a calendar feed. A table row has none. */
+  uid: createOptionalTextSchema(MAX_UID_LENGTH),
+  details: eventDetailsSchema,
+});
+
+export type ImportedEvent = z.output<typeof importedEventSchema>;
+
+export const importRequestSchemas = {
+  importSchedule: createTeamRequestSchema({
+    events: z.array(importedEventSchema).min(1).max(LIMITS.importRecords),
+  }),
+  importRoster: createTeamRequestSchema({
+    players: z.array(playerDetailsSchema).min(1).max(LIMITS.importRecords),
+  }),
+};
+
+interface ImportCounts {
+  addedCount: number;
+  updatedCount: number;
+}
+
+export interface ImportResponses {
+  importSchedule: ImportCounts;
+  importRoster: ImportCounts;
+}
+
+export type ImportErrorCode =
+  | 'importEmpty'
+  | 'importTooLarge'
+  | 'importTooManyRows'
+  | 'importTooManyRecords'
+  | 'importWorkbook'
+  | 'importUnsupportedFile'
+  | 'importUndecodable'
+  | 'importUnclosedQuote'
+  | 'importInvalidCalendar'
+  | 'importCalendarAsRoster'
+  | 'importInvalidLink'
+  | 'importLinkUnreachable';

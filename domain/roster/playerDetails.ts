@@ -10,3 +10,20 @@ export const playerDetailsSchema = z.strictObject({
 });
 
 export type PlayerDetails = z.output<typeof playerDetailsSchema>;
+
+/** Reads "7", "07" and "#7". Other text gives NaN, which the number schema refuses. */
+function parseJerseyNumber(text: string): number | null {
+  const digits = text.replace(/^\s*#/, '').trim();
+  if (!digits) {
+    return null;
+  }
+  return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** The same fields as text, as they are typed into a form or a spreadsheet. */
+export const playerTextSchema = playerDetailsSchema.extend({
+  number: z
+    .string()
+    .transform(parseJerseyNumber)
+    .pipe(playerDetailsSchema.shape.number),
+});

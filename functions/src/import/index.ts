@@ -1,1 +1,2 @@
-export {};
+export {importRoster} from './importRoster';
+export {importSchedule} from './importSchedule';

@@ -1,0 +1,158 @@
+import {LIMITS} from '../../../domain/common/limits';
+import type {UserNotification} from '../../../domain/notifications/models';
+import {getNotificationsPath} from '../../../domain/paths';
+import {
+  readCollection,
+  readTeamCollection,
+  writeTeamDocuments,
+} from '../../support/adminDatabase';
+import {buildEvent} from '../../support/factories';
+import {getErrorCode} from '../../support/getErrorCode';
+import {buildSeasonFeed, previewText} from '../../support/importFixtures';
+import {
+  createEmptyTeamFixture,
+  type EmptyTeamFixture,
+} from '../../support/teamFixture';
+import {waitForNotificationDelivery} from '../../support/waitForNotificationDelivery';
+
+describe('importSchedule', () => {
+  function importGames(
+    {coach, teamId}: EmptyTeamFixture,
+    dayOffsets: number[],
+  ) {
+    const today = new Date().toISOString().slice(0, 10);
+    return coach.callFunction('importSchedule', {
+      teamId,
+      events: previewText(buildSeasonFeed(dayOffsets), {today}).importedEvents,
+    });
+  }
+
+  async function readFamilyNotifications({family, teamId}: EmptyTeamFixture) {
+    await waitForNotificationDelivery(teamId);
+    const notifications = await readCollection<UserNotification>(
+      getNotificationsPath(family.id),
+    );
+    return notifications
+      .map(({content}) => content)
+      .sort((first, second) => first.kind.localeCompare(second.kind));
+  }
+
+  test('a repeated import changes nothing', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importGames(fixture, [7, 14]);
+    const expectedEvents = await readTeamCollection(fixture.teamId, 'events');
+
+    await importGames(fixture, [7, 14]);
+
+    expect(await readTeamCollection(fixture.teamId, 'events')).toEqual(
+      expectedEvents,
+    );
+  });
+
+  test('an import sends one notification', async () => {
+    const fixture = await createEmptyTeamFixture();
+
+    await importGames(fixture, [7, 14, 21]);
+
+    expect(await readFamilyNotifications(fixture)).toMatchObject([
+      {kind: 'eventAdded', eventCount: 3},
+    ]);
+  });
+
+  test('a moved feed event keeps the ID that its availability refers to', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importGames(fixture, [7]);
+    const [game] = await readTeamCollection(fixture.teamId, 'events');
+
+    await importGames(fixture, [8]);
+
+    expect(await readTeamCollection(fixture.teamId, 'events')).toMatchObject([
+      {id: game?.id, sequence: 1},
+    ]);
+  });
+
+  test('an import that moves and adds events is notified once, as a move', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importGames(fixture, [7]);
+
+    await importGames(fixture, [8, 14]);
+
+    expect(await readFamilyNotifications(fixture)).toMatchObject([
+      {kind: 'eventAdded'},
+      {kind: 'eventMoved', eventCount: 1},
+    ]);
+  });
+
+  test('an import that would exceed the event limit is rejected', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await writeTeamDocuments(fixture.teamId, {
+      events: Array.from({length: LIMITS.eventsPerTeam - 1}, () =>
+        buildEvent(),
+      ),
+    });
+
+    expect(await getErrorCode(importGames(fixture, [7, 14]))).toBe(
+      'eventLimitReached',
+    );
+  });
+
+  test.each([
+    [LIMITS.importRecords, null],
+    [LIMITS.importRecords + 1, 'invalidRequest'],
+  ])('%d records give the error code %s', async (length, expectedCode) => {
+    const fixture = await createEmptyTeamFixture();
+
+    expect(
+      await getErrorCode(
+        importGames(
+          fixture,
+          Array.from({length}, (_, index) => index),
+        ),
+      ),
+    ).toBe(expectedCode);
+  });
+});
+
+describe('importRoster', () => {
+  function importPlayers(
+    {coach, teamId}: EmptyTeamFixture,
+    numbers: (number | null)[],
+  ) {
+    const players = numbers.map((number, index) => ({
+      firstName: 'Player',
+      lastName: String(index),
+      number,
+      position: null,
+    }));
+    return coach.callFunction('importRoster', {teamId, players});
+  }
+
+  test('a repeated import updates the changed player and adds none', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importPlayers(fixture, [1, 2]);
+
+    expect(await importPlayers(fixture, [1, 3])).toEqual({
+      addedCount: 0,
+      updatedCount: 1,
+    });
+  });
+
+  test('one repeated number saves no player', async () => {
+    const fixture = await createEmptyTeamFixture();
+
+    const errorCode = await getErrorCode(importPlayers(fixture, [1, 7, 7]));
+
+    expect(errorCode).toBe('jerseyNumberTaken');
+    expect(await readTeamCollection(fixture.teamId, 'players')).toEqual([]);
+  });
+
+  test('an import that would exceed the player limit is rejected', async () => {
+    const fixture = await createEmptyTeamFixture();
+
+    expect(
+      await getErrorCode(
+        importPlayers(fixture, Array(LIMITS.playersPerTeam + 1).fill(null)),
+      ),
+    ).toBe('playerLimitReached');
+  });
+});
