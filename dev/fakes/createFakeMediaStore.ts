@@ -1,15 +1,17 @@
+import {createFirestoreMediaStore} from '../../src/services/media/createFirestoreMediaStore';
 import type {MediaStore} from '../../src/services/media/MediaStore';
 import type {UserContext} from '../../src/services/UserContext';
 import {getDevEmbedUrl} from './getDevEmbedUrl';
 
-// TODO: implement photos with the roster feature.
-export function createFakeMediaStore(_context: UserContext): MediaStore {
-  const rejectCall = () =>
-    Promise.reject(new Error('photos are not implemented'));
+/**
+ * Plays video from the local recordings. Photos are kept on the device and in the Firestore emulator, from
+ * which a second test account loads them.
+ */
+export function createFakeMediaStore(context: UserContext): MediaStore {
+  const photoStore = createFirestoreMediaStore(context);
   return {
-    put: rejectCall,
-    remove: rejectCall,
+    ...photoStore,
     urlFor: async media =>
-      media.kind === 'video' ? getDevEmbedUrl(media) : rejectCall(),
+      media.kind === 'video' ? getDevEmbedUrl(media) : photoStore.urlFor(media),
   };
 }

@@ -1,15 +1,9 @@
+import sharp from 'sharp';
 import {DomainError} from '../../../domain/common/errors';
 import {
   MAX_PHOTO_BYTES,
   MAX_PHOTO_DIMENSION,
 } from '../../../domain/roster/models';
-
-/** The decoders for the formats that the device's photo picker returns. */
-const ALLOWED_DECODERS = [
-  'VipsForeignLoadJpegBuffer',
-  'VipsForeignLoadPngBuffer',
-  'VipsForeignLoadNsgifBuffer',
-];
 
 /** Bounds the memory that a small, highly compressed file can claim. */
 const MAX_INPUT_PIXELS = 4096 * 4096;
@@ -17,11 +11,17 @@ const MAX_INPUT_PIXELS = 4096 * 4096;
 /** Tried in order. The last one fits even random noise into MAX_PHOTO_BYTES. */
 const JPEG_QUALITIES = [82, 40];
 
+// Only the formats that the device's photo picker returns are decoded.
+sharp.block({operation: ['VipsForeignLoad']});
+sharp.unblock({
+  operation: [
+    'VipsForeignLoadJpegBuffer',
+    'VipsForeignLoadPngBuffer',
+    'VipsForeignLoadNsgifBuffer',
+  ],
+});
+
 async function encodeJpeg(image: Buffer, quality: number): Promise<Buffer> {
-  // Imported on first use, to keep it out of the cold start of the other functions.
-  const {default: sharp} = await import('sharp');
-  sharp.block({operation: ['VipsForeignLoad']});
-  sharp.unblock({operation: ALLOWED_DECODERS});
   try {
     return await sharp(image, {
       autoOrient: true,

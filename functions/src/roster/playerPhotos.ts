@@ -1,7 +1,6 @@
 import {DomainError} from '../../../domain/common/errors';
 import {getTeamCollection, readOptionalDocument} from '../common/database';
 import {createTeamCallable} from '../common/teamTransaction';
-import {convertPhoto} from './convertPhoto';
 import {readEditablePlayer, updatePlayer} from './playerRecords';
 
 export const setPlayerPhoto = createTeamCallable(
@@ -21,6 +20,8 @@ export const setPlayerPhoto = createTeamCallable(
       );
     }
 
+    // Imported on first use, to keep the image library out of the cold start of the other functions.
+    const {convertPhoto} = await import('./convertPhoto');
     const jpeg = await convertPhoto(Buffer.from(imageBase64, 'base64'));
     if (player.photoKey) {
       transaction.delete(photos.doc(player.photoKey));

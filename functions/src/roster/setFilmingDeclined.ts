@@ -1,9 +1,16 @@
+import type {MediaItem} from '../../../domain/media/models';
 import {getTeamCollection, readDocuments} from '../common/database';
 import {
   createTeamCallable,
   type TeamTransaction,
 } from '../common/teamTransaction';
 import {readEditablePlayer, updatePlayer} from './playerRecords';
+
+function isGeneratedDraft(item: MediaItem): boolean {
+  return (
+    item.kind === 'highlight' && !item.published && item.playIds.length > 0
+  );
+}
 
 async function deleteDraftHighlights(
   {transaction, team}: TeamTransaction,
@@ -14,7 +21,7 @@ async function deleteDraftHighlights(
     transaction,
     mediaItems.where('playerIds', 'array-contains', playerId),
   );
-  for (const {id} of highlights.filter(({published}) => !published)) {
+  for (const {id} of highlights.filter(isGeneratedDraft)) {
     transaction.delete(mediaItems.doc(id));
   }
 }

@@ -1,3 +1,6 @@
+import {ImportScreen} from '../../screens/tabs/import/ImportScreen';
+import {PlayerFormScreen} from '../../screens/tabs/roster/PlayerFormScreen';
+import {PlayerProfileScreen} from '../../screens/tabs/roster/PlayerProfileScreen';
 import type {ScreenDefinitions} from '../routeTypes';
 
 export type RosterRoutes = {
@@ -6,4 +9,8 @@ export type RosterRoutes = {
   Import: {importType: 'schedule' | 'roster'};
 };
 
-export const rosterScreens: ScreenDefinitions<RosterRoutes> = {};
+export const rosterScreens: ScreenDefinitions<RosterRoutes> = {
+  PlayerProfile: {component: PlayerProfileScreen},
+  PlayerForm: {component: PlayerFormScreen},
+  Import: {component: ImportScreen, permission: 'manageTeam'},
+};

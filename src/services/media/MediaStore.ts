@@ -9,8 +9,13 @@ export interface PhotoReference {
 
 export interface MediaStore {
   /** Stores the photo and makes it the player's. Repeating the call has no further effect. */
-  put(photo: PhotoReference, jpegBase64: string): Promise<void>;
+  put(photo: PhotoReference, imageBase64: string): Promise<void>;
   /** Resolves a photo to an image URI, and a video to its embed URL. */
   urlFor(media: PhotoReference | VideoReference): Promise<string>;
   remove(photo: PhotoReference): Promise<void>;
+}
+
+/** Both platforms decode an image by its content, so the media type also serves a picked PNG. */
+export function getImageUri(imageBase64: string): string {
+  return `data:image/jpeg;base64,${imageBase64}`;
 }

@@ -4,6 +4,7 @@ import {
   pick,
 } from '@react-native-documents/picker';
 import type {FilePicker} from '../deviceServices';
+import {readResponseText} from '../import/readResponseText';
 
 export const nativeFilePicker: FilePicker = {
   async pickFile() {
@@ -12,7 +13,7 @@ export const nativeFilePicker: FilePicker = {
       return {
         name: file.name ?? '',
         byteCount: file.size ?? 0,
-        readText: async () => (await fetch(file.uri)).text(),
+        readText: async () => readResponseText(await fetch(file.uri)),
       };
     } catch (error) {
       if (

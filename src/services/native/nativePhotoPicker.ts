@@ -1,19 +1,47 @@
+import {Platform} from 'react-native';
 import {launchCamera, launchImageLibrary} from 'react-native-image-picker';
+import {PERMISSIONS, request, RESULTS} from 'react-native-permissions';
+import {DomainError} from '../../../domain/common/errors';
 import type {PhotoPicker} from '../deviceServices';
 
+/** The picker never asks: on Android it fails without the permission, and on iOS it shows a black preview. */
+async function requestCameraAccess() {
+  const result = await request(
+    Platform.OS === 'ios' ? PERMISSIONS.IOS.CAMERA : PERMISSIONS.ANDROID.CAMERA,
+  );
+  if (result !== RESULTS.GRANTED) {
+    throw new DomainError(
+      'photoCameraDenied',
+      `camera permission is ${result}`,
+    );
+  }
+}
+
+/**
+ * Both platforms turn HEIC into JPEG and leave a PNG a PNG. iOS rotates the pixels, while Android keeps the
+ * rotation as an EXIF tag. The server converts every one of these to an upright JPEG without metadata.
+ */
 export const nativePhotoPicker: PhotoPicker = {
   async pickPhoto(source, maxDimension) {
+    if (source === 'camera') {
+      await requestCameraAccess();
+    }
     const launchPicker =
       source === 'camera' ? launchCamera : launchImageLibrary;
     const {assets, errorCode} = await launchPicker({
       mediaType: 'photo',
       maxWidth: maxDimension,
       maxHeight: maxDimension,
-      quality: 0.7,
+      quality: 0.9,
       includeBase64: true,
     });
     if (errorCode) {
-      throw new Error(`image picker failed with errorCode ${errorCode}`);
+      throw new DomainError(
+        errorCode === 'camera_unavailable'
+          ? 'photoCameraUnavailable'
+          : 'photoUnsupported',
+        `image picker failed with errorCode ${errorCode}`,
+      );
     }
     return assets?.[0]?.base64 ?? null;
   },

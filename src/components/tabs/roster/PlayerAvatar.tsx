@@ -1,8 +1,11 @@
 import type {Player} from '../../../../domain/roster/models';
 import {getPlayerName} from '../../../../domain/roster/players';
+import {usePlayerPhoto} from '../../../hooks/roster/usePlayerPhoto';
 import {Avatar} from '../../ui/Avatar';
 
-// TODO: show the player's photo.
 export function PlayerAvatar({player, size}: {player: Player; size?: number}) {
-  return <Avatar name={getPlayerName(player)} size={size} />;
+  const {photoUri} = usePlayerPhoto(player);
+  return (
+    <Avatar name={getPlayerName(player)} size={size} imageUri={photoUri} />
+  );
 }

@@ -1,0 +1,144 @@
+import type {Page} from '@playwright/test';
+import sharp from 'sharp';
+import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {test} from '../../tests/support/browserTest';
+import {buildPlayer} from '../../tests/support/factories';
+import {createSeasonFixture} from '../../tests/support/seasonFixture';
+import {
+  createEmptyTeamFixture,
+  createTeamFixture,
+} from '../../tests/support/teamFixture';
+import {captureScreen, suspendRequests} from './captureScreen';
+
+const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512">
+  <rect width="512" height="512" fill="skyblue"/><rect y="300" width="512" height="212" fill="seagreen"/>
+  <ellipse cx="256" cy="225" rx="112" ry="135" fill="saddlebrown"/><ellipse cx="256" cy="520" rx="190" ry="180" fill="royalblue"/>
+  <rect x="226" y="290" width="60" height="80" rx="30" fill="tan"/><ellipse cx="256" cy="230" rx="82" ry="92" fill="burlywood"/>
+  <circle cx="225" cy="222" r="8"/><circle cx="287" cy="222" r="8"/><path d="M224 266q32 36 64 0z" fill="white"/></svg>`;
+
+const pressButton = (page: Page, name: string | RegExp) =>
+  page.getByRole('button', {name, exact: true}).click();
+const openRoster = (page: Page) =>
+  page.getByRole('tab', {name: 'Roster'}).click();
+const waitForText = (page: Page, text: string) =>
+  page.getByText(text).last().waitFor();
+
+test('roster of a coach', async ({openApp}) => {
+  const {coach, unlinkedFamily, teamId, players} = await createSeasonFixture();
+  await unlinkedFamily.callFunction('requestPlayerLink', {
+    teamId,
+    playerId: players[1]?.id ?? '',
+  });
+  const page = await openApp({user: coach, teamId});
+  await openRoster(page);
+  await waitForText(page, '1 family to confirm');
+  await captureScreen(page, 'roster', 'coach');
+
+  await pressButton(page, 'Link a family member');
+  await captureScreen(page, 'roster', 'link-family', ['tablet']);
+  await pressButton(page, 'Close');
+
+  await page.getByLabel('Search players').fill('xyz');
+  await captureScreen(page, 'roster', 'no-match');
+});
+
+test('roster of a family without a player', async ({openApp}) => {
+  const {unlinkedFamily, teamId} = await createSeasonFixture();
+  const page = await openApp({user: unlinkedFamily, teamId});
+  await openRoster(page);
+  await waitForText(page, 'Which player is yours?');
+  await captureScreen(page, 'roster', 'unlinked-family');
+
+  await pressButton(page, 'Pick your player');
+  await captureScreen(page, 'roster', 'pick-player');
+
+  await pressButton(page, 'Ava Lind');
+  await waitForText(page, 'Waiting for a coach');
+  await captureScreen(page, 'roster', 'link-requested');
+});
+
+test('empty roster and new player', async ({openApp}) => {
+  const {coach, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await openRoster(page);
+  await waitForText(page, 'No players yet.');
+  await captureScreen(page, 'roster', 'empty');
+
+  await pressButton(page, 'Add a player');
+  await page.getByLabel('Jersey number').fill('123');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'player-form', 'invalid');
+
+  await page.getByLabel('First name').fill('Ava');
+  await page.getByLabel('Jersey number').fill('12');
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'player-form', 'saving');
+});
+
+test('large roster with the longest text', async ({openApp}) => {
+  const {coach, teamId} = await createEmptyTeamFixture({color: 'maroon'});
+  const longText = 'Wolfeschlegelsteinhausen-Bergerdorffburg';
+  await writeTeamDocuments(teamId, {
+    players: [
+      buildPlayer({
+        teamId,
+        number: 0,
+        firstName: longText,
+        lastName: longText,
+        position: longText,
+        familyUserIds: [coach.id],
+        isFilmingDeclined: true,
+      }),
+      ...Array.from({length: 199}, (_, index) =>
+        buildPlayer({teamId, number: index < 90 ? index + 10 : null}),
+      ),
+    ],
+  });
+  const page = await openApp({user: coach, teamId});
+  await openRoster(page);
+  await waitForText(page, '200 players');
+  await captureScreen(page, 'roster', 'large-team');
+});
+
+test('player profile of a family', async ({openApp}) => {
+  const {family, teamId} = await createSeasonFixture();
+  const page = await openApp({user: family, teamId, windowSize: 'phone'});
+  await openRoster(page);
+  await pressButton(page, /^Maya Chen · Number/);
+  await waitForText(page, 'Dana Chen (you)');
+  await captureScreen(page, 'player-profile', 'default');
+
+  await page.context().setOffline(true);
+  await pressButton(page, 'Add photo');
+  const fileChooser = page.waitForEvent('filechooser');
+  await pressButton(page, 'Choose from library');
+  const buffer = await sharp(Buffer.from(PORTRAIT_SVG)).png().toBuffer();
+  await (
+    await fileChooser
+  ).setFiles({name: 'portrait.png', mimeType: 'image/png', buffer});
+  await waitForText(page, "Uploads when you're online");
+  await captureScreen(page, 'player-profile', 'offline');
+
+  await page.context().setOffline(false);
+  await page.getByText(/^Upload/).waitFor({state: 'detached'});
+  await captureScreen(page, 'player-profile', 'photo');
+
+  await pressButton(page, 'Back');
+  await captureScreen(page, 'roster', 'family');
+});
+
+test('player who is removed while the form is open', async ({openApp}) => {
+  const {coach, manager, teamId, otherPlayer} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await openRoster(page);
+  await pressButton(page, 'Edit player');
+  await captureScreen(page, 'player-form', 'edit');
+
+  await manager.callFunction('removePlayer', {
+    teamId,
+    playerId: otherPlayer.id,
+  });
+  await waitForText(page, 'This player has been removed.');
+  await captureScreen(page, 'player-form', 'removed');
+});

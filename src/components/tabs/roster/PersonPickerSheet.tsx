@@ -1,0 +1,88 @@
+import Fuse from 'fuse.js';
+import {useState, type ReactNode} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {NAME_SEARCH_OPTIONS} from '../../../../domain/roster/searchPlayers';
+import {spacing} from '../../../styles/tokens';
+import {ListRow} from '../../ui/ListRow';
+import {Sheet, type SheetProps} from '../../ui/Sheet';
+import {Typography} from '../../ui/Typography';
+import {SearchField} from './SearchField';
+
+const MIN_SEARCHABLE_COUNT = 8;
+
+/** A sheet renders all of its rows at once, so the rest of a long list is reached by searching. */
+const MAX_ROW_COUNT = 40;
+
+interface PersonOption {
+  id: string;
+  title: string;
+  subtitle: string;
+  leading: ReactNode;
+  onPress(): void;
+}
+
+interface PersonPickerSheetProps extends Pick<
+  SheetProps,
+  'title' | 'subtitle' | 'isVisible' | 'onClose'
+> {
+  searchLabel: string;
+  emptyMessage: string;
+  options: PersonOption[];
+}
+
+export function PersonPickerSheet({
+  searchLabel,
+  emptyMessage,
+  options,
+  onClose,
+  ...sheetProps
+}: PersonPickerSheetProps) {
+  const {t} = useTranslation();
+  const [query, setQuery] = useState('');
+  const matches = query.trim()
+    ? new Fuse(options, {...NAME_SEARCH_OPTIONS, keys: ['title', 'subtitle']})
+        .search(query.trim())
+        .map(({item}) => item)
+    : options;
+
+  function closeSheet() {
+    setQuery('');
+    onClose();
+  }
+
+  return (
+    <Sheet {...sheetProps} isPadded={false} onClose={closeSheet}>
+      {options.length >= MIN_SEARCHABLE_COUNT && (
+        <View style={styles.block}>
+          <SearchField label={searchLabel} query={query} onChange={setQuery} />
+        </View>
+      )}
+      {matches.slice(0, MAX_ROW_COUNT).map(({id, onPress, ...rowProps}) => (
+        <ListRow
+          key={id}
+          {...rowProps}
+          accessibilityLabel={rowProps.title}
+          onPress={() => {
+            closeSheet();
+            onPress();
+          }}
+        />
+      ))}
+      {matches.length === 0 && (
+        <Typography color="textSecondary" style={styles.block}>
+          {emptyMessage}
+        </Typography>
+      )}
+      {matches.length > MAX_ROW_COUNT && (
+        <Typography color="textSecondary" style={styles.block}>
+          {t('roster.moreResults', {count: matches.length - MAX_ROW_COUNT})}
+        </Typography>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  block: {paddingHorizontal: spacing.lg, paddingVertical: spacing.sm},
+});

@@ -1,0 +1,66 @@
+import {useNavigation} from '@react-navigation/native';
+import {useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import * as z from 'zod';
+import type {Player} from '../../../domain/roster/models';
+import {playerTextSchema} from '../../../domain/roster/playerDetails';
+import {getPlayerName} from '../../../domain/roster/players';
+import {createId} from '../../services/createId';
+import {useSession, useTeam} from '../contexts';
+import {showToast} from '../showToast';
+import {useValidatedForm} from '../useValidatedForm';
+import {usePlayerPhotoActions} from './usePlayerPhoto';
+
+const playerFormSchema = playerTextSchema.extend({
+  imageBase64: z.string().nullable(),
+});
+
+/** The form that edits `player`, or adds a player if it is `undefined`. */
+export function usePlayerForm(player: Player | undefined) {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {callFunction} = useSession();
+  const teamId = useTeam().team.id;
+  const {enqueuePhoto} = usePlayerPhotoActions();
+  const [playerId, setPlayerId] = useState(() => player?.id ?? createId());
+  const shouldAddAnotherRef = useRef(false);
+
+  const {form, submitForm, ...formState} = useValidatedForm({
+    schema: playerFormSchema,
+    defaultValues: {
+      firstName: player?.firstName ?? '',
+      lastName: player?.lastName ?? '',
+      number: player?.number?.toString() ?? '',
+      position: player?.position ?? '',
+      imageBase64: null,
+    },
+    async onSubmit({imageBase64, ...details}) {
+      await callFunction('savePlayer', {
+        teamId,
+        playerId,
+        isNew: !player,
+        details,
+      });
+      if (imageBase64) {
+        await enqueuePhoto(playerId, imageBase64);
+      }
+      if (!player) {
+        showToast(t('roster.form.added', {name: getPlayerName(details)}));
+      }
+      if (shouldAddAnotherRef.current) {
+        setPlayerId(createId());
+        form.setFocus('firstName');
+        form.reset();
+      } else {
+        navigation.goBack();
+      }
+    },
+  });
+
+  function savePlayer({shouldAddAnother = false} = {}) {
+    shouldAddAnotherRef.current = shouldAddAnother;
+    return submitForm();
+  }
+
+  return {...formState, form, savePlayer};
+}
