@@ -1,6 +1,7 @@
 import type {Auth} from 'firebase/auth';
 import {serverTimestamp} from 'firebase/firestore';
 import type {TeamPreferences} from '../../domain/accounts/models';
+import type {Message} from '../../domain/chat/models';
 import {DomainError, hasErrorCode} from '../../domain/common/errors';
 import type {CallableRequest} from '../../domain/contract';
 import {
@@ -8,6 +9,7 @@ import {
   getTeamPreferencesPath,
   getUserPath,
 } from '../../domain/paths';
+import type {Database} from './firebase/database';
 import type {MediaStore, PhotoReference} from './media/MediaStore';
 import type {UserContext} from './UserContext';
 
@@ -30,6 +32,19 @@ export type Write<Kind extends WriteKind = WriteKind> = {
     payload: WritePayloads[EachKind];
   };
 }[Kind];
+
+export function writeMessage(
+  database: Database,
+  fields: Pick<Message, 'teamId' | 'authorId' | 'clientId' | 'body'>,
+): Promise<void> {
+  const path = getTeamDocumentPath(fields.teamId, 'messages', fields.clientId);
+  return database.mergeDocument(path, {
+    ...fields,
+    id: fields.clientId,
+    sentAt: serverTimestamp(),
+    deleted: false,
+  });
+}
 
 export function createWriteSender(
   {userId, database, callFunction}: UserContext,
@@ -69,24 +84,15 @@ export function createWriteSender(
     teamId,
     payload: {clientId, body},
   }: Write<'message'>) {
-    const path = getTeamDocumentPath(teamId, 'messages', clientId);
-    const message = {
-      id: clientId,
-      clientId,
-      teamId,
-      authorId: userId,
-      body,
-      sentAt: serverTimestamp(),
-      deleted: false,
-    };
     try {
-      await database.mergeDocument(path, message);
+      await writeMessage(database, {teamId, authorId: userId, clientId, body});
     } catch (error) {
       if (!hasErrorCode(error, 'notPermitted')) {
         throw error;
       }
       await assertMembership(teamId);
       // Rules also deny a resend of a message whose first response was lost. That message is delivered.
+      const path = getTeamDocumentPath(teamId, 'messages', clientId);
       if (!(await database.fetchDocument(path))) {
         throw new DomainError(
           'featureDisabled',
