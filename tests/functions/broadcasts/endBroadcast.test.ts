@@ -1,0 +1,202 @@
+import {
+  buildStartRequest,
+  startDevBroadcast,
+} from '../../../dev/servers/streaming/startDevBroadcast';
+import {EMPTY_TIMELINE} from '../../../domain/broadcasts/timeline';
+import {
+  readDocument,
+  readTeamCollection,
+  readTeamDocument,
+} from '../../support/adminDatabase';
+import {simulateAutoStart} from '../../support/devYouTube';
+import {getErrorCode} from '../../support/getErrorCode';
+import {
+  addFacebookPage,
+  createLiveFixture,
+  createStreamingFixture,
+  expireHeartbeat,
+  getHeartbeatPath,
+  runStaleBroadcastSweep,
+} from '../../support/streamingFixture';
+
+const FACEBOOK_VIDEO_URL =
+  'https://www.facebook.com/riversidehawks/videos/123/';
+
+async function createFacebookBroadcast() {
+  const fixture = await createStreamingFixture();
+  const {teamId, broadcaster, startFields} = fixture;
+  const destinationId = await addFacebookPage(broadcaster, teamId);
+  return {
+    ...fixture,
+    broadcastId: await startDevBroadcast(broadcaster, {
+      ...startFields,
+      destinationId,
+    }),
+  };
+}
+
+test('an ended broadcast no longer holds its video IDs', async () => {
+  const {teamId, broadcaster, broadcastId} = await createLiveFixture();
+
+  await broadcaster.callFunction('endBroadcast', {teamId, broadcastId});
+
+  expect(
+    await readTeamDocument(teamId, 'broadcasts', broadcastId),
+  ).toMatchObject({state: 'ended', playbackId: null, streamProviderId: null});
+});
+
+test("ending gives one unpublished replay that starts at YouTube's actual start time", async () => {
+  const {teamId, broadcaster, broadcastId, channelId} =
+    await createLiveFixture();
+  const actualStartTime = Date.now();
+  await simulateAutoStart(channelId, actualStartTime);
+
+  await broadcaster.callFunction('endBroadcast', {teamId, broadcastId});
+  await broadcaster.callFunction('endBroadcast', {teamId, broadcastId});
+
+  expect(await readTeamCollection(teamId, 'mediaItems')).toMatchObject([
+    {kind: 'replay', published: false, recordingStartedAt: actualStartTime},
+  ]);
+});
+
+test('a failed broadcast and its restart give numbered parts', async () => {
+  const {teamId, broadcaster, broadcastId, startFields} =
+    await createLiveFixture();
+
+  await broadcaster.callFunction('endBroadcast', {
+    teamId,
+    broadcastId,
+    finalState: 'failed',
+  });
+  const restartId = await startDevBroadcast(broadcaster, startFields);
+  await broadcaster.callFunction('endBroadcast', {
+    teamId,
+    broadcastId: restartId,
+  });
+
+  expect(
+    await readTeamDocument(teamId, 'mediaItems', broadcastId),
+  ).toMatchObject({partNumber: 1});
+  expect(await readTeamDocument(teamId, 'mediaItems', restartId)).toMatchObject(
+    {partNumber: 2},
+  );
+});
+
+test('a late heartbeat does not revive an ended broadcast', async () => {
+  const {teamId, broadcaster, coach, broadcastId} = await createLiveFixture();
+  await coach.callFunction('endBroadcast', {teamId, broadcastId});
+
+  const response = await broadcaster.callFunction('sendBroadcastHeartbeat', {
+    teamId,
+    broadcastId,
+    timeline: EMPTY_TIMELINE,
+  });
+
+  expect(response).toEqual({state: 'ended'});
+});
+
+describe('the sweep', () => {
+  test('leaves a broadcast whose heartbeat is current', async () => {
+    const {teamId, broadcastId} = await createLiveFixture();
+
+    await runStaleBroadcastSweep();
+
+    expect(
+      await readTeamDocument(teamId, 'broadcasts', broadcastId),
+    ).toMatchObject({state: 'live'});
+  });
+
+  test('fails a stale broadcast as of its last video', async () => {
+    const {teamId, broadcastId} = await createLiveFixture();
+    const heartbeat = await readDocument<{lastVideoAt: number}>(
+      getHeartbeatPath(teamId, broadcastId),
+    );
+    await expireHeartbeat(teamId, broadcastId);
+
+    await runStaleBroadcastSweep();
+
+    expect(
+      await readTeamDocument(teamId, 'broadcasts', broadcastId),
+    ).toMatchObject({state: 'failed', endedAt: heartbeat?.lastVideoAt});
+  });
+
+  test('fails a broadcast that is stuck in preparing, without a replay', async () => {
+    const {teamId, broadcaster, startFields} = await createStreamingFixture();
+    const request = buildStartRequest(startFields);
+    await broadcaster.callFunction('startBroadcast', request);
+    await expireHeartbeat(teamId, request.broadcastId);
+
+    await runStaleBroadcastSweep();
+
+    expect(await readTeamCollection(teamId, 'broadcasts')).toMatchObject([
+      {state: 'failed'},
+    ]);
+    expect(await readTeamCollection(teamId, 'mediaItems')).toEqual([]);
+  });
+
+  test('keeps the footage of a device whose heartbeats never arrived', async () => {
+    const {teamId, broadcaster, channelId, startFields} =
+      await createStreamingFixture();
+    const request = buildStartRequest(startFields);
+    await broadcaster.callFunction('startBroadcast', request);
+    await simulateAutoStart(channelId);
+    await expireHeartbeat(teamId, request.broadcastId);
+
+    await runStaleBroadcastSweep();
+
+    expect(await readTeamCollection(teamId, 'mediaItems')).toMatchObject([
+      {kind: 'replay'},
+    ]);
+  });
+});
+
+describe('a Facebook broadcast', () => {
+  test('passes a link that was pasted during the game to its replay', async () => {
+    const {teamId, coach, broadcastId} = await createFacebookBroadcast();
+
+    await coach.callFunction('setBroadcastVideoLink', {
+      teamId,
+      broadcastId,
+      link: `${FACEBOOK_VIDEO_URL}?ref=share`,
+    });
+    await coach.callFunction('endBroadcast', {teamId, broadcastId});
+
+    expect(
+      await readTeamDocument(teamId, 'mediaItems', broadcastId),
+    ).toMatchObject({playbackId: FACEBOOK_VIDEO_URL});
+  });
+
+  test('records that its replay has no link', async () => {
+    const {teamId, coach, broadcastId} = await createFacebookBroadcast();
+
+    await coach.callFunction('endBroadcast', {teamId, broadcastId});
+
+    expect(
+      await readTeamDocument(teamId, 'broadcasts', broadcastId),
+    ).toMatchObject({isReplayLinkMissing: true});
+  });
+
+  test('refuses a YouTube link', async () => {
+    const {teamId, coach, broadcastId} = await createFacebookBroadcast();
+
+    const request = coach.callFunction('setBroadcastVideoLink', {
+      teamId,
+      broadcastId,
+      link: 'https://youtu.be/video000001',
+    });
+
+    expect(await getErrorCode(request)).toBe('invalidRequest');
+  });
+});
+
+test('a YouTube broadcast refuses a Facebook link', async () => {
+  const {teamId, coach, broadcastId} = await createLiveFixture();
+
+  const request = coach.callFunction('setBroadcastVideoLink', {
+    teamId,
+    broadcastId,
+    link: FACEBOOK_VIDEO_URL,
+  });
+
+  expect(await getErrorCode(request)).toBe('invalidRequest');
+});
