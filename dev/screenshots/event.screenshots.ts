@@ -6,6 +6,7 @@ import {
 } from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
 import {buildAvailability, buildPlayer} from '../../tests/support/factories';
+import {writePracticeSeries} from '../../tests/support/scheduleFixture';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createTeamFixture} from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
@@ -112,4 +113,23 @@ test('event form', async ({openApp}) => {
   await suspendRequests(page, 'functions');
   await page.getByRole('button', {name: 'Save'}).click();
   await captureScreen(page, 'event-form', 'saving');
+});
+
+test('event form of a series', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  await writePracticeSeries(teamId);
+  const page = await openApp({
+    user: coach,
+    teamId,
+    timezoneId: 'Europe/London',
+  });
+  await page.getByRole('button', {name: /^Week 2/}).click();
+  await page.getByRole('button', {name: 'Edit event'}).click();
+  await captureScreen(page, 'event-form', 'editing-series');
+
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: coach.id, role: 'family'}],
+  });
+  await page.getByText("This isn't available to you.").waitFor();
+  await captureScreen(page, 'event-form', 'not-permitted');
 });

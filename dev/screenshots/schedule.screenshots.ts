@@ -46,6 +46,7 @@ test('schedule of a parent of two players', async ({openApp}) => {
   await page.getByRole('button', {name: 'Done'}).click();
   await page.context().setOffline(true);
   await page.getByText(/You're offline/).waitFor();
+  await page.getByRole('button', {name: /^Finishing/}).click();
   await captureScreen(page, 'schedule', 'offline');
 });
 
@@ -89,3 +90,11 @@ for (const memberName of ['coach', 'family'] as const) {
     await captureScreen(page, 'schedule', `empty-${memberName}`);
   });
 }
+
+test('calendar subscription', async ({openApp}) => {
+  const {family, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: family, teamId});
+  await page.getByRole('button', {name: 'Add to my calendar'}).click();
+  await page.getByText('Copy link').waitFor();
+  await captureScreen(page, 'calendar', 'default');
+});

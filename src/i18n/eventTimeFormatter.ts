@@ -38,6 +38,10 @@ export function createEventTimeFormatter(
     );
   }
 
+  function hasTeamTime({start, timing}: EventStart): boolean {
+    return timing === 'timed' && isTeamTimeDifferent(start);
+  }
+
   function getDisplayDate(event: EventStart): CalendarDate {
     return getStartDate(event, getDisplayTimeZone(event));
   }
@@ -118,7 +122,7 @@ export function createEventTimeFormatter(
 
   /** The period in the team's zone, or `null` if the device shows the same. */
   function formatTeamPeriod(period: EventPeriod): string | null {
-    if (period.timing !== 'timed' || !isTeamTimeDifferent(period.start)) {
+    if (!hasTeamTime(period)) {
       return null;
     }
     return t('schedule.time.teamPeriod', {
@@ -151,6 +155,7 @@ export function createEventTimeFormatter(
   }
 
   return {
+    hasTeamTime,
     getDisplayDate,
     formatCalendarDate,
     formatStartTime,

@@ -3,7 +3,6 @@ import {idSchema} from '../../../domain/common/fields';
 import type {Team} from '../../../domain/teams/models';
 import {getTeamCollection, getTeamReference} from '../common/database';
 import {getCalendarTokens, isTokenCurrent} from './calendarTokens';
-import {serializeCalendar} from './serializeCalendar';
 
 /** The team that `token` gives access to, for as long as the token's owner is a member. */
 async function findSubscribedTeam(token: string): Promise<Team | undefined> {
@@ -38,5 +37,7 @@ export const calendarFeed = onRequest(async (request, response) => {
     .orderBy('start')
     .get();
   const events = docs.map(snapshot => snapshot.data());
-  response.type('text/calendar').send(await serializeCalendar(team, events));
+  // Imported on first use, so that ical-generator stays out of the other functions' cold start.
+  const {serializeCalendar} = await import('./serializeCalendar');
+  response.type('text/calendar').send(serializeCalendar(team, events));
 });

@@ -1,4 +1,8 @@
-import type {ICalEventData} from 'ical-generator';
+import {
+  ICalCalendar,
+  ICalEventStatus,
+  type ICalEventData,
+} from 'ical-generator';
 import {HOUR_MS, SECOND_MS} from '../../../domain/common/time';
 import {toWallClockPeriod} from '../../../domain/schedule/eventPeriod';
 import type {TeamEvent} from '../../../domain/schedule/models';
@@ -36,11 +40,10 @@ function getCalendarPeriod(event: TeamEvent, timeZone: string): ICalEventData {
   };
 }
 
-export async function serializeCalendar(
+export function serializeCalendar(
   team: Team,
   events: readonly TeamEvent[],
-): Promise<string> {
-  const {ICalCalendar, ICalEventStatus} = await import('ical-generator');
+): string {
   return new ICalCalendar({
     name: team.name,
     prodId: {company: 'Fieldlight', product: 'Schedule'},

@@ -29,7 +29,7 @@ export async function readScopedEvents(
   ];
 }
 
-/** The game state of each of `events` that has been scored, by event ID. */
+/** The game state of each of `events` that has a result or a change that is not undone, by event ID. */
 export async function readGameStates(
   {transaction, team}: TeamTransaction,
   events: readonly TeamEvent[],
@@ -43,6 +43,7 @@ export async function readGameStates(
   return new Map(
     gameStates
       .filter(gameState => gameState !== undefined)
+      .filter(({isFinal, lastScoreEventId}) => isFinal || lastScoreEventId)
       .map(gameState => [gameState.eventId, gameState]),
   );
 }

@@ -12,6 +12,7 @@ import {useSession, useTeam} from '../contexts';
 import {showToast} from '../showToast';
 import {useUnsavedChangesGuard} from '../useUnsavedChangesGuard';
 import {useValidatedForm} from '../useValidatedForm';
+import {useEventOperation} from './useEventOperation';
 import {useReturnToSchedule} from './useReturnToSchedule';
 
 export interface EventFormSource {
@@ -28,6 +29,11 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
   const [newEventId] = useState(createId);
   const [editScope, setEditScope] = useState<SeriesScope>('single');
   const editedEvent = isDuplicate ? null : event;
+  const eventId = editedEvent?.id ?? newEventId;
+  const {confirmOperation, isRunning: isDeleting} = useEventOperation(
+    eventId,
+    returnToSchedule,
+  );
   const tomorrow = addCalendarDays(toWallClock(Date.now(), timeZone).date, 1);
 
   const validatedForm = useValidatedForm({
@@ -39,15 +45,24 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
       await callFunction('saveEvent', {
         teamId,
         details,
-        ...(editedEvent
-          ? {eventId: editedEvent.id, editScope}
-          : {eventId: newEventId, recurrence}),
+        eventId,
+        recurrence,
+        editScope: editedEvent && editScope,
       });
       showToast(t('schedule.form.saved'));
       returnToSchedule();
     },
   });
-  useUnsavedChangesGuard(validatedForm.isDirty && !validatedForm.isSubmitting);
+  useUnsavedChangesGuard(
+    validatedForm.isDirty && !validatedForm.isSubmitting && !isDeleting,
+  );
 
-  return {...validatedForm, editedEvent, editScope, setEditScope};
+  return {
+    ...validatedForm,
+    editedEvent,
+    editScope,
+    setEditScope,
+    isDeleting,
+    deleteEvent: () => confirmOperation('deleteEvent', editScope),
+  };
 }

@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
-import type {SeriesScope, TeamEvent} from '../../../domain/schedule/models';
-import {useSession} from '../contexts';
+import type {SeriesScope} from '../../../domain/schedule/models';
+import {useSession, useTeam} from '../contexts';
 import {showToast} from '../showToast';
 import {useAction} from '../useAction';
 import {useConfirmation} from '../useConfirmation';
@@ -8,16 +8,17 @@ import {useConfirmation} from '../useConfirmation';
 export type EventOperation = 'cancelEvent' | 'restoreEvent' | 'deleteEvent';
 
 /** Cancels, restores or deletes an event, after the user confirms. */
-export function useEventOperation(event: TeamEvent, onDeleted?: () => void) {
+export function useEventOperation(eventId: string, onDeleted?: () => void) {
   const {t} = useTranslation();
   const {callFunction} = useSession();
+  const {team} = useTeam();
   const requestConfirmation = useConfirmation();
 
   const [runOperation, isRunning] = useAction(
     async (operation: EventOperation, scope: SeriesScope) => {
       await callFunction(operation, {
-        teamId: event.teamId,
-        eventId: event.id,
+        teamId: team.id,
+        eventId,
         scope,
       });
       showToast(t(`schedule.actions.${operation}.done`));

@@ -1,6 +1,8 @@
 import {useEffect, useState} from 'react';
 import {isAvailabilityLocked} from '../../../domain/availability/availability';
+import {joinDetails} from '../../i18n/textFormat';
 import {useLayout} from '../useLayout';
+import {useEventTimeFormatter} from './useEventTimeFormatter';
 import {useUpcomingEvents} from './useUpcomingEvents';
 
 /** In dp. An event column grows beyond its width to fill the window. */
@@ -12,6 +14,7 @@ const COLUMN_WIDTHS = {
 /** Pages through the upcoming events that take answers, as many at a time as fit the window. */
 export function useGridColumns() {
   const {width, gutter, isCompact} = useLayout();
+  const {getDisplayDate, formatCalendarDate} = useEventTimeFormatter();
   const query = useUpcomingEvents();
   const [requestedIndex, setRequestedIndex] = useState(0);
 
@@ -36,9 +39,14 @@ export function useGridColumns() {
     }
   }, [needsNextPage, loadMore, query.events]);
 
+  const events = openEvents.slice(firstIndex, endIndex);
+  const monthNames = new Set(
+    events.map(event => formatCalendarDate(getDisplayDate(event), 'month')),
+  );
   return {
     query,
-    events: openEvents.slice(firstIndex, endIndex),
+    events,
+    monthsText: joinDetails(...monthNames),
     nameColumnWidth,
     hasEarlier: firstIndex > 0,
     hasLater: endIndex < openEvents.length,

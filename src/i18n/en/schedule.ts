@@ -25,6 +25,10 @@ export const schedule = {
       'Add a game or practice, or bring in the whole season from your league.',
     familyMessage:
       'Games and practices show up here as soon as a coach adds them.',
+    listHints: {
+      upcoming: 'Events are listed here by date.',
+      past: 'The latest event comes first.',
+    },
     pastTitle: 'No past events.',
     pastMessage:
       'Results and earlier practices collect here as the season goes on.',
@@ -99,8 +103,8 @@ export const schedule = {
     repeat: 'Repeat weekly',
     weekdays: 'Repeat on',
     untilDate: 'Until',
-    occurrenceCount_one: 'Adds 1 event.',
-    occurrenceCount_other: 'Adds {{count}} events.',
+    occurrenceCount_one: 'Adds 1 event, on {{firstDay}}.',
+    occurrenceCount_other: 'Adds {{count}} events, starting {{firstDay}}.',
     location: 'Location',
     locationPlaceholder: 'Field name or address',
     arrival: 'Arrive early',

@@ -15,6 +15,7 @@ import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useEventAvailability} from '../../../hooks/schedule/useEventAvailability';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
+import {NotificationPermissionCard} from '../../notifications/NotificationPermissionCard';
 import {Card, GroupedRow} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {QueryBoundary} from '../../ui/QueryBoundary';
@@ -47,6 +48,9 @@ export function AvailabilityList({
   const isLoaded = !query.isLoading && !query.error;
   const isOpen = !isAvailabilityLocked(event);
   const canAnswerForAll = isStaff && isOpen;
+  const hasOwnAnswer = roster.ownPlayers.some(({id}) =>
+    answerByPlayerId.has(id),
+  );
   const isGrouped = isGroupingChosen || !canAnswerForAll;
   const playersByReply = groupPlayersByReply(roster.players, answerByPlayerId);
   const players = isGrouped
@@ -79,7 +83,11 @@ export function AvailabilityList({
       keyExtractor={player => player.id}
       maintainVisibleContentPosition={{disabled: true}}
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={styles.content}
+      ListFooterComponent={
+        <View style={styles.footer}>
+          {canAnswerForAll && hasOwnAnswer && <NotificationPermissionCard />}
+        </View>
+      }
       ListHeaderComponent={
         <View style={styles.header}>
           {header}
@@ -112,6 +120,6 @@ export function AvailabilityList({
 }
 
 const styles = StyleSheet.create({
-  content: {paddingBottom: spacing.xxl},
+  footer: {paddingVertical: spacing.md},
   header: {gap: spacing.md},
 });

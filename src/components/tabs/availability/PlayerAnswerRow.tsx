@@ -12,7 +12,7 @@ import {getPlayerName} from '../../../../domain/roster/players';
 import {useSetAvailability} from '../../../hooks/schedule/useSetAvailability';
 import {formatNamedAnswer, formatReplyStatus} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
-import {sizes, spacing} from '../../../styles/tokens';
+import {colors, sizes, spacing} from '../../../styles/tokens';
 import {IconButton} from '../../ui/Button';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 import {Typography} from '../../ui/Typography';
@@ -124,5 +124,10 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: {flex: 1},
-  control: {flexGrow: 1, flexShrink: 1, flexBasis: 312},
+  control: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 312,
+    backgroundColor: colors.backdrop,
+  },
 });

@@ -1,12 +1,17 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../../hooks/useLayout';
 import type {EventListName} from '../../../services/queries/scheduleQueries';
+import {colors, radii, spacing} from '../../../styles/tokens';
 import {ScrollContent} from '../../ui/ScrollContent';
+import {Typography} from '../../ui/Typography';
 import {PlayerLinkCards} from '../roster/PlayerLinkCards';
 import {TeamSetupCards} from '../settings/TeamSetupCards';
 import {EmptySchedule} from './EmptySchedule';
 
 /** The list pane without events. Where there is a detail pane, that pane shows the empty state. */
 export function EmptyEventList({listName}: {listName: EventListName}) {
+  const {t} = useTranslation();
   const {isSplit} = useLayout();
   return (
     <ScrollContent hasGutter={false}>
@@ -16,7 +21,27 @@ export function EmptyEventList({listName}: {listName: EventListName}) {
           <PlayerLinkCards />
         </>
       )}
-      {!isSplit && <EmptySchedule listName={listName} />}
+      {isSplit ? (
+        <View style={styles.outline}>
+          <Typography color="textSecondary" align="center">
+            {t(`schedule.empty.listHints.${listName}`)}
+          </Typography>
+        </View>
+      ) : (
+        <EmptySchedule listName={listName} />
+      )}
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  outline: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    padding: spacing.xxl,
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colors.outline,
+  },
+});

@@ -38,7 +38,7 @@ export function EventActions({event, variant, onDeleted}: EventActionsProps) {
   const {isCompact} = useLayout();
   const {formatStart} = useEventTimeFormatter();
   const isStaff = usePermission('manageTeam');
-  const {confirmOperation, isRunning} = useEventOperation(event, onDeleted);
+  const {confirmOperation, isRunning} = useEventOperation(event.id, onDeleted);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const [seriesOperation, setSeriesOperation] = useState<EventOperation | null>(
     null,

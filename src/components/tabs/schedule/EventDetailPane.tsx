@@ -21,7 +21,10 @@ export function EventDetailPane({event, onEditNote}: EventDetailProps) {
             style={styles.title}>
             {title}
           </Typography>
-          <Typography variant="secondary" color="textSecondary">
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            style={styles.subtitle}>
             {subtitle}
           </Typography>
         </View>
@@ -48,4 +51,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.xs,
   },
   title: {flexShrink: 1},
+  subtitle: {flexShrink: 0},
 });

@@ -3,6 +3,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Shirt from 'lucide-react-native/icons/shirt';
+import Trophy from 'lucide-react-native/icons/trophy';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Platform, StyleSheet, View} from 'react-native';
@@ -18,6 +19,9 @@ const DIRECTIONS_URL = Platform.select({
   ios: 'https://maps.apple.com/?daddr=',
   default: 'https://www.google.com/maps/dir/?api=1&destination=',
 });
+
+/** The header can truncate a longer title, and a game's card does not show it. */
+const MAX_HEADER_TITLE_LENGTH = 24;
 
 /** Longer notes get a row of their own. */
 const MAX_HALF_WIDTH_NOTES_LENGTH = 100;
@@ -43,12 +47,21 @@ export function EventInfoCards({event}: {event: TeamEvent}) {
   const {externalApps} = useServices();
   const {formatPeriod, formatTeamPeriod, formatArrival} =
     useEventTimeFormatter();
-  const {location, uniform, notes} = event;
+  const {title, location, uniform, notes} = event;
+  const hasLongGameTitle =
+    event.type === 'game' && title.length > MAX_HEADER_TITLE_LENGTH;
   const [openDirections] = useAction((destination: string) =>
     externalApps.openUrl(DIRECTIONS_URL + encodeURIComponent(destination)),
   );
   return (
     <View style={styles.grid}>
+      {hasLongGameTitle && (
+        <View style={[styles.card, styles.fullWidth]}>
+          <InfoContent icon={Trophy}>
+            <Typography variant="bodyStrong">{title}</Typography>
+          </InfoContent>
+        </View>
+      )}
       <View style={styles.card}>
         <InfoContent icon={Clock}>
           <Typography variant="bodyStrong">{formatPeriod(event)}</Typography>

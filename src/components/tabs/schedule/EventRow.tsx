@@ -33,8 +33,13 @@ function EventRowView({
 }: EventRowProps) {
   const {t} = useTranslation();
   const teamColor = useTeamColor();
-  const {formatStart, formatStartTime, formatLastDay} = useEventTimeFormatter();
+  const {formatStart, formatStartTime, formatLastDay, hasTeamTime} =
+    useEventTimeFormatter();
   const isCancelled = event.status === 'cancelled';
+  const startTime = formatStartTime(event);
+  const detailLines = hasTeamTime(event)
+    ? [startTime, event.location].filter(Boolean)
+    : [joinDetails(startTime, event.location)];
   const hasScore = event.status === 'live' || event.status === 'final';
   return (
     <View style={[styles.row, isSelected && styles.selected]}>
@@ -65,12 +70,15 @@ function EventRowView({
             style={isCancelled && styles.cancelledTitle}>
             {event.title}
           </Typography>
-          <Typography
-            variant="secondary"
-            color="textSecondary"
-            numberOfLines={2}>
-            {joinDetails(formatStartTime(event), event.location)}
-          </Typography>
+          {detailLines.map(line => (
+            <Typography
+              key={line}
+              variant="secondary"
+              color="textSecondary"
+              numberOfLines={2}>
+              {line}
+            </Typography>
+          ))}
         </View>
         {isCancelled && (
           <Typography variant="secondaryStrong" size={12} color="error">

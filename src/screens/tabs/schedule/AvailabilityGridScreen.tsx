@@ -32,6 +32,7 @@ export function AvailabilityGridScreen() {
     <Screen>
       <ScreenHeader
         title={t('availability.grid.title')}
+        subtitle={columns.monthsText}
         actions={
           <>
             <IconButton

@@ -1,3 +1,4 @@
+import Trash from 'lucide-react-native/icons/trash';
 import {useTranslation} from 'react-i18next';
 import {
   SERIES_SCOPES,
@@ -28,6 +29,8 @@ export function EventForm(source: EventFormSource) {
     editedEvent,
     editScope,
     setEditScope,
+    isDeleting,
+    deleteEvent,
   } = useEventForm(source);
   const hasErrors = Object.keys(form.formState.errors).length > 0;
   return (
@@ -74,6 +77,15 @@ export function EventForm(source: EventFormSource) {
         placeholder={t('schedule.form.notesPlaceholder')}
         multiline
       />
+      {editedEvent && (
+        <Button
+          label={t('schedule.actions.deleteEvent.label')}
+          icon={Trash}
+          variant="secondary"
+          isLoading={isDeleting}
+          onPress={deleteEvent}
+        />
+      )}
     </FormScreen>
   );
 }

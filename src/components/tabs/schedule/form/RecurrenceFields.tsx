@@ -10,7 +10,9 @@ import {
 import {
   addCalendarDays,
   getWeekday,
+  type CalendarDate,
 } from '../../../../../domain/schedule/zonedTime';
+import {useEventTimeFormatter} from '../../../../hooks/schedule/useEventTimeFormatter';
 import {spacing} from '../../../../styles/tokens';
 import {RowGroup} from '../../../ui/Card';
 import {Field} from '../../../ui/Field';
@@ -23,6 +25,7 @@ const DEFAULT_SERIES_DAY_COUNT = 9 * 7;
 
 export function RecurrenceFields({form: {control}}: EventFieldsProps) {
   const {t} = useTranslation();
+  const {formatCalendarDate} = useEventTimeFormatter();
   const {field, fieldState} = useController({control, name: 'recurrence'});
   const startDate = useWatch({control, name: 'start'}).date;
   const recurrence = field.value;
@@ -35,10 +38,18 @@ export function RecurrenceFields({form: {control}}: EventFieldsProps) {
     field.onChange(isRepeating ? defaultRecurrence : null);
   }
 
-  function formatOccurrenceCount(count: number) {
-    return count > MAX_SERIES_LENGTH
-      ? t('errors.seriesTooLong', {limit: MAX_SERIES_LENGTH})
-      : t('schedule.form.occurrenceCount', {count});
+  function formatOccurrences(dates: CalendarDate[]) {
+    const [firstDate] = dates;
+    if (!firstDate) {
+      return t('errors.seriesEmpty');
+    }
+    if (dates.length > MAX_SERIES_LENGTH) {
+      return t('errors.seriesTooLong', {limit: MAX_SERIES_LENGTH});
+    }
+    return t('schedule.form.occurrenceCount', {
+      count: dates.length,
+      firstDay: formatCalendarDate(firstDate, 'date'),
+    });
   }
 
   return (
@@ -61,9 +72,7 @@ export function RecurrenceFields({form: {control}}: EventFieldsProps) {
             mode="date"
             label={t('schedule.form.untilDate')}
             value={recurrence.untilDate}
-            hint={formatOccurrenceCount(
-              listOccurrenceDates(startDate, recurrence).length,
-            )}
+            hint={formatOccurrences(listOccurrenceDates(startDate, recurrence))}
             error={fieldState.error?.message}
             onChange={untilDate => field.onChange({...recurrence, untilDate})}
           />

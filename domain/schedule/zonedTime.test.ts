@@ -1,0 +1,36 @@
+import {getStartOfDate, toInstant, toWallClock} from './zonedTime';
+
+test('toInstant applies the offset that the zone has on that date', () => {
+  const instant = toInstant(
+    {date: '2027-07-01', time: '19:00'},
+    'America/Los_Angeles',
+  );
+
+  expect(instant).toBe(Date.parse('2027-07-02T02:00Z'));
+});
+
+test('toWallClock gives midnight as 00:00', () => {
+  expect(toWallClock(Date.parse('2027-01-08T18:30Z'), 'Asia/Kolkata')).toEqual({
+    date: '2027-01-09',
+    time: '00:00',
+  });
+});
+
+test('toInstant resolves a skipped time forwards', () => {
+  const timeZone = 'America/Los_Angeles';
+
+  const instant = toInstant({date: '2027-03-14', time: '02:30'}, timeZone);
+
+  expect(toWallClock(instant, timeZone).time).toBe('03:30');
+});
+
+test('getStartOfDate stays on the date where a clock change skips midnight', () => {
+  const timeZone = 'America/Havana';
+
+  const instant = getStartOfDate('2027-03-14', timeZone);
+
+  expect(toWallClock(instant, timeZone)).toEqual({
+    date: '2027-03-14',
+    time: '01:00',
+  });
+});

@@ -1,0 +1,96 @@
+import ICAL from 'ical.js';
+import {FUNCTIONS_BASE_URL} from '../../../dev/config';
+import {getTeamDocumentPath} from '../../../domain/paths';
+import {deleteDocument, writeTeamDocuments} from '../../support/adminDatabase';
+import {createTeamFixture, type TeamFixture} from '../../support/teamFixture';
+
+let fixture: TeamFixture;
+let feedUrl: string;
+
+async function getFeedUrl(user = fixture.family) {
+  return (await user.callFunction('getCalendarLink', {teamId: fixture.teamId}))
+    .url;
+}
+
+const fetchStatus = async (url: string) => (await fetch(url)).status;
+const fetchFeed = async () => (await fetch(feedUrl)).text();
+
+async function fetchEntries() {
+  return ICAL.Component.fromString(await fetchFeed())
+    .getAllSubcomponents('vevent')
+    .map(entry => ({
+      uid: entry.getFirstPropertyValue('uid'),
+      sequence: entry.getFirstPropertyValue('sequence'),
+      status: entry.getFirstPropertyValue('status'),
+    }));
+}
+
+beforeEach(async () => {
+  fixture = await createTeamFixture();
+  feedUrl = await getFeedUrl();
+});
+
+test('a member gets the same link each time', async () => {
+  expect(await getFeedUrl()).toBe(feedUrl);
+});
+
+test('each member has a link of their own', async () => {
+  expect(await getFeedUrl(fixture.coach)).not.toBe(feedUrl);
+});
+
+test('a cancellation keeps the UID and raises the sequence', async () => {
+  const {coach, teamId, game} = fixture;
+  const [entry] = await fetchEntries();
+
+  await coach.callFunction('cancelEvent', {teamId, eventId: game.id});
+
+  expect(await fetchEntries()).toEqual([
+    {uid: entry?.uid, sequence: 1, status: 'CANCELLED'},
+  ]);
+});
+
+test('the feed holds no player name, even from the notes', async () => {
+  await writeTeamDocuments(fixture.teamId, {
+    events: [{id: fixture.game.id, notes: 'Maya Chen brings oranges'}],
+  });
+
+  const feed = await fetchFeed();
+
+  expect(feed).toContain('Oak Park United');
+  expect(feed).not.toMatch(/Maya|Chen|Noor|Haddad/);
+});
+
+test('the link stops working when the member leaves', async () => {
+  await deleteDocument(
+    getTeamDocumentPath(fixture.teamId, 'memberships', fixture.family.id),
+  );
+
+  expect(await fetchStatus(feedUrl)).toBe(404);
+});
+
+test('joining again does not revive an earlier link', async () => {
+  await writeTeamDocuments(fixture.teamId, {
+    memberships: [{id: fixture.family.id, joinedAt: Date.now()}],
+  });
+
+  expect(await fetchStatus(feedUrl)).toBe(404);
+});
+
+test('resetting replaces the link', async () => {
+  const {url} = await fixture.family.callFunction('resetCalendarLink', {
+    teamId: fixture.teamId,
+  });
+
+  expect([await fetchStatus(feedUrl), await fetchStatus(url)]).toEqual([
+    404, 200,
+  ]);
+});
+
+test.each(['', '?token=', '?token=unknown', '?token=a&token=b'])(
+  'the query "%s" gives status 404',
+  async query => {
+    expect(
+      await fetchStatus(`${FUNCTIONS_BASE_URL}/calendarFeed${query}`),
+    ).toBe(404);
+  },
+);
