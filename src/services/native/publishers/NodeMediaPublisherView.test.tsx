@@ -1,0 +1,108 @@
+import {fireEvent, render, screen} from '@testing-library/react-native';
+import {AppState, UIManager, type AppStateStatus} from 'react-native';
+import {createPublisherViewProps} from '../../../../tests/support/createPublisherViewProps';
+import {NodeMediaPublisherView} from './NodeMediaPublisherView';
+
+function renderPublisher(
+  overrides?: Parameters<typeof createPublisherViewProps>[0],
+) {
+  const props = createPublisherViewProps(overrides);
+  render(<NodeMediaPublisherView {...props} />);
+  return props;
+}
+
+function listNativeCommands() {
+  return jest
+    .mocked(UIManager.dispatchViewManagerCommand)
+    .mock.calls.map(([, command]) => command);
+}
+
+function emitNativeEvent(code: number) {
+  fireEvent(screen.root, 'change', {nativeEvent: {code, msg: ''}});
+}
+
+function setAppState(appState: AppStateStatus) {
+  jest.mocked(AppState.addEventListener).mock.lastCall?.[1](appState);
+}
+
+beforeEach(() => jest.clearAllMocks());
+
+test('only previews while the target is null', () => {
+  renderPublisher({target: null});
+
+  expect(listNativeCommands()).toEqual(['startPreview']);
+});
+
+test('joins the ingest URL and the stream key with one slash', () => {
+  renderPublisher();
+
+  expect(screen.root.props.url).toBe('rtmps://ingest.example/rtmp/key');
+});
+
+test('mutes without restarting the stream', () => {
+  renderPublisher();
+
+  screen.rerender(
+    <NodeMediaPublisherView {...createPublisherViewProps({isMuted: true})} />,
+  );
+
+  expect(screen.root.props.volume).toBe(0);
+  expect(listNativeCommands()).toEqual(['startPreview', 'start']);
+});
+
+test('stops when the target becomes null', () => {
+  const props = renderPublisher();
+
+  screen.rerender(<NodeMediaPublisherView {...props} target={null} />);
+
+  expect(listNativeCommands()).toEqual(['startPreview', 'start', 'stop']);
+});
+
+test('reports code 2001 as connected', () => {
+  const {onEvent} = renderPublisher();
+
+  emitNativeEvent(2001);
+
+  expect(onEvent).toHaveBeenCalledWith({type: 'connected'});
+});
+
+test.each([2002, 2003, 2005, 2006])(
+  'reports repeats of code %i as one disconnection',
+  code => {
+    const {onEvent} = renderPublisher();
+
+    emitNativeEvent(code);
+    emitNativeEvent(code);
+
+    expect(onEvent.mock.calls).toEqual([[{type: 'disconnected'}]]);
+  },
+);
+
+test('stops the library when it starts to reconnect on its own', () => {
+  renderPublisher();
+
+  emitNativeEvent(2003);
+
+  expect(listNativeCommands()).toEqual(['startPreview', 'start', 'stop']);
+});
+
+test('reports time in the background as an interruption', () => {
+  const {onEvent} = renderPublisher();
+
+  setAppState('background');
+  setAppState('active');
+
+  expect(onEvent.mock.calls).toEqual([
+    [{type: 'captureInterrupted'}],
+    [{type: 'captureResumed'}],
+  ]);
+});
+
+test('ignores the inactive state, in which the camera keeps running', () => {
+  const {onEvent} = renderPublisher();
+
+  setAppState('inactive');
+  setAppState('active');
+
+  expect(onEvent).not.toHaveBeenCalled();
+});
