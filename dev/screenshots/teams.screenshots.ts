@@ -1,0 +1,131 @@
+import type {Page} from '@playwright/test';
+import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {expect, test} from '../../tests/support/browserTest';
+import {buildCreateTeamRequest} from '../../tests/support/createJoinableTeam';
+import {buildMembership} from '../../tests/support/factories';
+import {createSeasonFixture} from '../../tests/support/seasonFixture';
+import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
+import {WINDOW_SIZES} from '../../tests/support/windowSizes';
+import {createApiUser} from '../apiClient';
+import {captureScreen, suspendRequests} from './captureScreen';
+import {enterText, pressButton} from './pageActions';
+
+const LONGEST_TEAM_TEXT = {
+  name: 'North Riverside and Eastern Lakeview United Athletic Academy',
+  seasonLabel: 'Under-12 Premier League Spring 2027/2028',
+};
+
+/** A section is a pane on a wide window and a screen of its own on the others. */
+async function captureSection(page: Page, title: string, stateName: string) {
+  await pressButton(page, title);
+  await captureScreen(page, 'team-settings', stateName, ['tablet']);
+  await page.setViewportSize(WINDOW_SIZES.phone);
+  await expect(
+    page.getByRole('button', {name: title, exact: true}),
+  ).toHaveAttribute('aria-selected', 'false');
+  await pressButton(page, title);
+  await captureScreen(page, 'team-settings', stateName, [
+    'tabletPortrait',
+    'phone',
+  ]);
+  await pressButton(page, 'Back');
+  await page.setViewportSize(WINDOW_SIZES.tablet);
+  await expect(
+    page.getByRole('button', {name: title, exact: true}),
+  ).toHaveAttribute('aria-selected', 'true');
+}
+
+test('a new team', async ({openApp}) => {
+  const user = await createApiUser({
+    displayName: 'Sam Rivera',
+    isEmailVerified: false,
+  });
+  const page = await openApp({user});
+  await expect(page.getByText('Create or join a team.')).toBeVisible();
+  await captureScreen(page, 'team-picker', 'empty');
+
+  await pressButton(page, 'Join a team');
+  await enterText(page, 'Invite code', 'HAWK-7M3X');
+  await pressButton(page, 'Join team');
+  await expect(page.getByText(/No team has this code/)).toBeVisible();
+  await captureScreen(page, 'join-team', 'error');
+  await pressButton(page, 'Back');
+
+  await pressButton(page, 'Create a team');
+  await pressButton(page, 'Create team');
+  await captureScreen(page, 'team-form', 'error');
+  await enterText(page, 'Team name', 'Lakeside Otters');
+  await enterText(page, 'Season', 'Spring 2027');
+  await page.getByRole('radio', {name: 'Teal'}).click();
+  await captureScreen(page, 'team-form', 'filled');
+
+  await pressButton(page, 'Create team');
+  await expect(page.getByText('Get your team ready')).toBeVisible();
+  await captureScreen(page, 'schedule', 'new-team');
+});
+
+test('team picker', async ({openApp}) => {
+  const fixture = await createEmptyTeamFixture();
+  const {family} = fixture;
+  await createEmptyTeamFixture(
+    {...LONGEST_TEAM_TEXT, color: 'maroon', sport: 'basketball'},
+    fixture,
+  );
+  await family.callFunction('createTeam', buildCreateTeamRequest());
+  const page = await openApp({user: family});
+  await expect(page.getByText('Riverside Hawks')).toBeVisible();
+  await captureScreen(page, 'team-picker', 'default');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'team-picker', 'offline');
+
+  const loadingPage = await openApp();
+  await suspendRequests(loadingPage, 'firestore');
+  await loadingPage.goto(`/?${new URLSearchParams({email: family.email})}`);
+  await expect(loadingPage.getByText('Your teams')).toBeVisible();
+  await captureScreen(loadingPage, 'team-picker', 'loading');
+});
+
+test('team settings of a coach', async ({openApp}) => {
+  const {coach, family, teamId} = await createSeasonFixture();
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: family.id, isEmailVerified: false}],
+  });
+  const page = await openApp({user: coach, teamId});
+  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await captureScreen(page, 'team-settings', 'coach');
+  await captureSection(page, 'Team details', 'details');
+  await captureSection(page, 'Invite families', 'invite');
+  await captureSection(page, 'Features', 'features');
+  await captureSection(page, 'Members and roles', 'members');
+
+  await pressButton(page, 'Delete team');
+  await captureScreen(page, 'team-settings', 'confirm-deletion');
+  await pressButton(page, 'Close');
+
+  await page.setViewportSize(WINDOW_SIZES.phone);
+  await expect(page.getByText('Dana Chen').first()).toBeHidden();
+  await pressButton(page, 'Members and roles');
+  await pressButton(page, /^Dana Chen/);
+  await captureScreen(page, 'team-settings', 'member');
+});
+
+test('team settings of a family in a large team', async ({openApp}) => {
+  const {family, teamId} = await createEmptyTeamFixture({
+    ...LONGEST_TEAM_TEXT,
+    color: 'purple',
+  });
+  await writeTeamDocuments(teamId, {
+    memberships: Array.from({length: 394}, (_, index) =>
+      buildMembership({
+        teamId,
+        displayName: `Alexandria Montgomery-Fitzgerald de la Cruz Villanueva ${index}`,
+      }),
+    ),
+  });
+  const page = await openApp({user: family, teamId});
+  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await captureScreen(page, 'team-settings', 'family');
+  await captureSection(page, 'Members and roles', 'large-team');
+  await page.context().setOffline(true);
+  await captureSection(page, 'Team details', 'offline');
+});
