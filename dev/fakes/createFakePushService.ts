@@ -1,7 +1,25 @@
+import {createPushService} from '../../src/services/notifications/createPushService';
+import type {DeviceAlert} from '../../src/services/notifications/NotificationCenter';
 import type {PushService} from '../../src/services/notifications/PushService';
 import type {UserContext} from '../../src/services/UserContext';
+import {
+  createFakeNotificationCenter,
+  type FakeNotificationOptions,
+} from './createFakeNotificationCenter';
 
-// TODO: implement with the notifications feature.
-export function createFakePushService(_context: UserContext): PushService {
-  return {clearTeam: async () => {}, clearAll: async () => {}};
+function logAlert({title, body}: DeviceAlert) {
+  if (process.env.NODE_ENV !== 'test') {
+    console.info(`Notification: ${title} — ${body}`);
+  }
+}
+
+/** Writes each alert to the console instead of the device's notification centre. */
+export function createFakePushService(
+  context: UserContext,
+  options?: FakeNotificationOptions,
+): PushService {
+  return createPushService(
+    context,
+    createFakeNotificationCenter({onDisplay: logAlert, ...options}),
+  );
 }

@@ -8,6 +8,7 @@ import type {
 } from '../../src/services/deviceServices';
 import {createEmulatorClients} from '../emulatorClients';
 import {createDevServices} from '../fakes/createDevServices';
+import {createFakePushService} from '../fakes/createFakePushService';
 import {
   createFakeDevicePermissions,
   createMemorySecretStorage,
@@ -47,11 +48,11 @@ function getBrowserRegionSettings(): RegionSettings {
   return {locale, timeZone, is24HourClock: !hour12};
 }
 
-/** `?denyCapture` makes the preview refuse camera and microphone access. */
+/** `?denyCapture` refuses camera and microphone access, and `?denyNotifications` refuses notifications. */
 export function createPreviewServices(): AppServices {
-  const isCaptureDenied = new URLSearchParams(window.location.search).has(
-    'denyCapture',
-  );
+  const parameters = new URLSearchParams(window.location.search);
+  const isCaptureDenied = parameters.has('denyCapture');
+  const canNotify = !parameters.has('denyNotifications');
   return {
     ...createDevServices(captureBrowserView),
     firebase: createEmulatorClients({persistence: browserLocalPersistence}),
@@ -61,6 +62,11 @@ export function createPreviewServices(): AppServices {
     devicePermissions: createFakeDevicePermissions(
       isCaptureDenied ? ['camera', 'microphone'] : [],
     ),
+    createPushService: context =>
+      createFakePushService(context, {
+        isPermitted: canNotify,
+        isRequestGranted: canNotify,
+      }),
     externalApps: browserExternalApps,
     haptics: noOpHaptics,
     display: noOpDisplay,

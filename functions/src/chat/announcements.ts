@@ -29,7 +29,7 @@ export const pinAnnouncement = createUserCallable(
           collection,
         );
         const isRetry = pinnedAnnouncements.some(
-          ({id}) => id === announcementId,
+          pinned => pinned.id === announcementId && pinned.body === body,
         );
         if (isRetry) {
           return;
@@ -37,7 +37,7 @@ export const pinAnnouncement = createUserCallable(
         pinnedAnnouncements.forEach(({id}) =>
           transaction.delete(collection.doc(id)),
         );
-        transaction.create(collection.doc(announcementId), {
+        transaction.set(collection.doc(announcementId), {
           id: announcementId,
           teamId,
           authorId: userId,

@@ -1,4 +1,5 @@
-// TODO: implement with the chat feature.
+import {useUnreadMessages} from './useUnreadMessages';
+
 export function useUnreadMessageCount(): number {
-  return 0;
+  return useUnreadMessages().length;
 }

@@ -1,7 +1,11 @@
+import {createPushService} from '../notifications/createPushService';
 import type {PushService} from '../notifications/PushService';
 import type {UserContext} from '../UserContext';
+import {createNotifeeNotificationCenter} from './createNotifeeNotificationCenter';
 
-// TODO: implement with the notifications feature.
-export function createNotifeePushService(_context: UserContext): PushService {
-  return {clearTeam: async () => {}, clearAll: async () => {}};
+export function createNotifeePushService(context: UserContext): PushService {
+  return createPushService(
+    context,
+    createNotifeeNotificationCenter(context.crashReporter),
+  );
 }

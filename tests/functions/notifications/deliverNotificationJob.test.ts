@@ -1,4 +1,3 @@
-import {randomUUID} from 'node:crypto';
 import {Timestamp} from 'firebase/firestore';
 import {createApiUser, type ApiUser} from '../../../dev/apiClient';
 import {
@@ -24,7 +23,7 @@ import {
   createEmptyTeamFixture,
   type EmptyTeamFixture,
 } from '../../support/teamFixture';
-import {waitForNotificationDelivery} from '../../support/waitForNotificationDelivery';
+import {deliverNotificationJob} from '../../support/deliverNotificationJob';
 
 const event = summarizeEvent(buildEvent());
 const CANCELLATION: NotificationContent = {
@@ -41,19 +40,13 @@ beforeEach(async () => {
   fixture = await createEmptyTeamFixture();
 });
 
-async function deliverJob(overrides: Partial<NotificationJob> = {}) {
-  const {teamId, coach} = fixture;
-  const job: NotificationJob = {
-    id: randomUUID(),
-    teamId,
+function deliverJob(overrides: Partial<NotificationJob> = {}) {
+  return deliverNotificationJob({
+    teamId: fixture.teamId,
     content: CANCELLATION,
-    actorUserId: coach.id,
-    recipientUserIds: null,
-    createdAt: Date.now(),
+    actorUserId: fixture.coach.id,
     ...overrides,
-  };
-  await writeTeamDocuments(teamId, {notificationJobs: [job]});
-  await waitForNotificationDelivery(teamId);
+  });
 }
 
 function readNotifications(user: ApiUser) {

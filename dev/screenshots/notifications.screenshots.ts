@@ -1,0 +1,23 @@
+import {expect, test} from '../../tests/support/browserTest';
+import {createSeasonFixture} from '../../tests/support/seasonFixture';
+import {captureScreen} from './captureScreen';
+import {pressButton} from './pageActions';
+
+test('notification permission and settings', async ({openApp}) => {
+  const {family, teamId} = await createSeasonFixture();
+  const page = await openApp({
+    user: family,
+    teamId,
+    windowSize: 'phone',
+    parameters: {denyNotifications: ''},
+  });
+  await expect(page.getByText("Don't miss a change")).toBeVisible();
+  await captureScreen(page, 'schedule', 'notification-offer');
+
+  await pressButton(page, 'Turn on notifications');
+  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await pressButton(page, /^Notifications/);
+  await page.getByRole('switch').first().click();
+  await expect(page.getByText('Open settings')).toBeVisible();
+  await captureScreen(page, 'notification-settings', 'permission-denied');
+});

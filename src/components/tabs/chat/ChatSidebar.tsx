@@ -1,0 +1,102 @@
+import {useNavigation} from '@react-navigation/native';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {Announcement} from '../../../../domain/chat/models';
+import {ROLES, type Membership} from '../../../../domain/teams/models';
+import {isStaff} from '../../../../domain/teams/permissions';
+import {useMembers} from '../../../hooks/teams/useMembers';
+import {useTeamColor} from '../../../hooks/useTeamColor';
+import {Avatar} from '../../ui/Avatar';
+import {Card, RowGroup} from '../../ui/Card';
+import {Chip} from '../../ui/Chip';
+import {Gradient} from '../../ui/Gradient';
+import {ListRow} from '../../ui/ListRow';
+import {ScrollContent} from '../../ui/ScrollContent';
+import {SectionLabel} from '../../ui/SectionLabel';
+import {Typography} from '../../ui/Typography';
+import {AnnouncementDetails} from './AnnouncementDetails';
+
+const MAX_LISTED_MEMBER_COUNT = 6;
+
+function compareMembers(first: Membership, second: Membership) {
+  return (
+    ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
+    first.displayName.localeCompare(second.displayName)
+  );
+}
+
+function MemberSummary() {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {members} = useMembers();
+  if (members.length === 0) {
+    return null;
+  }
+  const listedMembers = [...members]
+    .sort(compareMembers)
+    .slice(0, MAX_LISTED_MEMBER_COUNT);
+  return (
+    <>
+      <SectionLabel>
+        {t('chat.members.title', {count: members.length})}
+      </SectionLabel>
+      <RowGroup>
+        {listedMembers.map(member => (
+          <ListRow
+            key={member.id}
+            title={member.displayName}
+            leading={<Avatar name={member.displayName} size={30} />}
+            trailing={
+              isStaff(member) && (
+                <Chip label={t(`common.roles.${member.role}`)} />
+              )
+            }
+          />
+        ))}
+        {members.length > listedMembers.length && (
+          <ListRow
+            title={t('chat.members.showAll')}
+            hasChevron
+            onPress={() =>
+              navigation.navigate('SettingsSection', {section: 'members'})
+            }
+          />
+        )}
+      </RowGroup>
+    </>
+  );
+}
+
+/** The pinned announcement and the members, beside the thread in a wide window. */
+export function ChatSidebar({
+  announcement,
+}: {
+  announcement: Announcement | null;
+}) {
+  const {t} = useTranslation();
+  const teamColor = useTeamColor();
+  return (
+    <View style={styles.sidebar}>
+      <ScrollContent hasGutter={false} gap={0}>
+        <SectionLabel>{t('chat.announcement.title')}</SectionLabel>
+        <Card isPadded>
+          {announcement ? (
+            <>
+              <Gradient color={teamColor} />
+              <AnnouncementDetails announcement={announcement} />
+            </>
+          ) : (
+            <Typography variant="secondary" color="textSecondary">
+              {t('chat.announcement.empty')}
+            </Typography>
+          )}
+        </Card>
+        <MemberSummary />
+      </ScrollContent>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sidebar: {width: '32%', maxWidth: 380},
+});

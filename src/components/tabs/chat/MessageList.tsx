@@ -1,0 +1,159 @@
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import {useCallback, useEffect, useRef, useState} from 'react';
+import {useTranslation} from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+} from 'react-native';
+import type {ThreadMessage, ThreadRow} from '../../../../domain/chat/thread';
+import {useAuthors} from '../../../hooks/chat/useAuthors';
+import {useSession} from '../../../hooks/contexts';
+import {useIsOnline} from '../../../hooks/useIsOnline';
+import {colors, radii, spacing} from '../../../styles/tokens';
+import {Button, IconButton} from '../../ui/Button';
+import {Typography} from '../../ui/Typography';
+import {MessageRow} from './MessageRow';
+
+/** Within this share of the list's height from the end, the list follows new messages. */
+const AUTOSCROLL_THRESHOLD = 0.3;
+
+const SCROLL_POSITION_OPTIONS = {
+  startRenderingFromBottom: true,
+  autoscrollToBottomThreshold: AUTOSCROLL_THRESHOLD,
+  animateAutoScrollToBottom: false,
+};
+
+interface MessageListProps {
+  rows: ThreadRow[];
+  hasMore: boolean;
+  onLoadMore(): void;
+  onSelectMessage(message: ThreadMessage): void;
+}
+
+function getRowKey({message}: ThreadRow) {
+  return message.clientId;
+}
+
+function EarlierMessagesControl({onPress}: {onPress(): void}) {
+  const {t} = useTranslation();
+  const isOnline = useIsOnline();
+  return isOnline ? (
+    <Button
+      label={t('chat.thread.loadEarlier')}
+      variant="link"
+      onPress={onPress}
+    />
+  ) : (
+    <Typography
+      variant="secondary"
+      color="textSecondary"
+      align="center"
+      style={styles.offlineNote}>
+      {t('chat.thread.earlierOffline')}
+    </Typography>
+  );
+}
+
+export function MessageList({
+  rows,
+  hasMore,
+  onLoadMore,
+  onSelectMessage,
+}: MessageListProps) {
+  const {t} = useTranslation();
+  const {userId} = useSession();
+  const getAuthor = useAuthors();
+  const listRef = useRef<FlashListRef<ThreadRow>>(null);
+  const [isAtEnd, setIsAtEnd] = useState(true);
+  const lastMessage = rows.at(-1)?.message;
+  const lastPendingId =
+    lastMessage?.status === 'pending' ? lastMessage.clientId : null;
+
+  const scrollToEnd = useCallback(() => {
+    listRef.current?.scrollToEnd({animated: false});
+  }, []);
+
+  useEffect(() => {
+    if (lastPendingId) {
+      scrollToEnd();
+    }
+  }, [lastPendingId, scrollToEnd]);
+
+  const renderRow: ListRenderItem<ThreadRow> = useCallback(
+    ({item: row}) => (
+      <MessageRow
+        {...row}
+        author={getAuthor(row.message.authorId)}
+        isOwn={row.message.authorId === userId}
+        onSelect={onSelectMessage}
+      />
+    ),
+    [getAuthor, userId, onSelectMessage],
+  );
+
+  /** The list cannot follow a message that arrives while another screen covers it. */
+  function restoreEndPosition() {
+    if (isAtEnd) {
+      scrollToEnd();
+    }
+  }
+
+  function handleScroll({
+    nativeEvent,
+  }: NativeSyntheticEvent<NativeScrollEvent>) {
+    const {contentSize, contentOffset, layoutMeasurement} = nativeEvent;
+    const distanceToEnd =
+      contentSize.height - contentOffset.y - layoutMeasurement.height;
+    setIsAtEnd(
+      distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD,
+    );
+  }
+
+  return (
+    <View onLayout={restoreEndPosition} style={styles.container}>
+      <FlashList
+        ref={listRef}
+        data={rows}
+        keyExtractor={getRowKey}
+        renderItem={renderRow}
+        ListHeaderComponent={
+          hasMore ? <EarlierMessagesControl onPress={onLoadMore} /> : null
+        }
+        maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
+        onStartReached={onLoadMore}
+        onScroll={handleScroll}
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+      />
+      {!isAtEnd && (
+        <IconButton
+          label={t('chat.thread.scrollToLatest')}
+          icon={ChevronDown}
+          onPress={scrollToEnd}
+          style={styles.scrollButton}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  content: {paddingBottom: spacing.sm},
+  offlineNote: {padding: spacing.lg},
+  scrollButton: {
+    position: 'absolute',
+    right: 0,
+    bottom: spacing.sm,
+    borderRadius: radii.full,
+    borderWidth: 1,
+    borderColor: colors.outline,
+  },
+});
