@@ -40,23 +40,19 @@ function describePlays(
   plays: readonly ScoreEvent[],
   {sport, players}: GameRecords,
 ) {
-  const pointCount = plays
-    .filter(isScoringPlay)
-    .reduce((sum, {delta}) => sum + delta, 0);
-  const saveCount = plays.filter(
-    ({actionType}) => actionType === 'save',
-  ).length;
+  const scores = plays.filter(isScoringPlay);
+  const saves = plays.filter(({actionType}) => actionType === 'save');
+  const pointCount = scores.reduce((sum, {delta}) => sum + delta, 0);
   const actions =
     [
       pointCount > 0 && formatCount(pointCount, SPORT_RULES[sport].scoreUnit),
-      saveCount > 0 && formatCount(saveCount, 'save'),
+      saves.length > 0 && formatCount(saves.length, 'save'),
     ]
       .filter(Boolean)
       .join(' and ') || 'highlight';
   const creditedPlayers = [
     ...new Set(
-      plays.flatMap(
-        ({playerId}) => players.find(({id}) => id === playerId) ?? [],
+      [...scores, ...saves].flatMap(({playerId}) => players.find(({id}) => id === playerId) ?? [],
       ),
     ),
   ];

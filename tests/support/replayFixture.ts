@@ -1,6 +1,7 @@
 import type {Replay} from '../../domain/media/models';
 import {readTeamDocument, writeTeamDocuments} from './adminDatabase';
-import {buildHighlight, buildReplay} from './mediaFactories';
+import {buildHighlight, buildReplay, UNLINKED_FACEBOOK_FIELDS} from './mediaFactories';
+import {buildBroadcast} from './streamingFactories';
 import {
   createTeamFixture,
   type TeamFixture,
@@ -23,6 +24,18 @@ export async function addReplay(
     readMediaItem: (mediaItemId: string) =>
       readTeamDocument(teamId, 'mediaItems', mediaItemId),
   };
+}
+
+/** Adds the replay of a Facebook stream by `broadcaster`, whose link has not been pasted. */
+export async function addUnlinkedFacebookReplay(fixture: TeamFixture) {
+  const replayFixture = await addReplay(fixture, UNLINKED_FACEBOOK_FIELDS);
+  const {id, teamId, eventId} = replayFixture.replay;
+  await writeTeamDocuments(teamId, {
+    broadcasts: [
+      buildBroadcast({...UNLINKED_FACEBOOK_FIELDS, id, teamId, eventId, broadcasterId: fixture.broadcaster.id, state: 'ended', isReplayLinkMissing: true}),
+    ],
+  });
+  return replayFixture;
 }
 
 export async function createReplayFixture(

@@ -1,0 +1,26 @@
+import {buildHighlight, buildReplay, UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
+import {buildBroadcast} from '../../tests/support/streamingFactories';
+import {findPlaybackProblem, getLiveVideo, getPlatformUrl, getPlayableVideo} from './playback';
+
+const NOW = Date.now();
+
+test.each([
+  [null, {}, null],
+  ['expired', {availableUntil: NOW}, null],
+  ['linkMissing', UNLINKED_FACEBOOK_FIELDS, null],
+  ['removed', {}, 'removed'],
+  ['processing', {createdAt: NOW}, 'removed'],
+  ['notEmbeddable', {createdAt: NOW}, 'notEmbeddable'],
+] as const)('findPlaybackProblem returns %s', (expectedProblem, overrides, embedError) => {
+  expect(findPlaybackProblem(getPlayableVideo(buildReplay(overrides)), embedError, NOW)).toBe(expectedProblem);
+});
+
+test('a broadcast that refuses the embed is notEmbeddable before any load', () => {
+  expect(findPlaybackProblem(getLiveVideo(buildBroadcast({isEmbeddable: false})), null, NOW)).toBe('notEmbeddable');
+});
+
+test('the platform URL of a highlight starts at the highlight', () => {
+  expect(getPlatformUrl(getPlayableVideo(buildHighlight(buildReplay())))).toBe(
+    'https://www.youtube.com/watch?v=video000001&t=100',
+  );
+});

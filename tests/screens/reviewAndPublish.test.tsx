@@ -1,0 +1,94 @@
+import {DAY_MS} from '../../domain/common/time';
+import {writeTeamDocuments} from '../support/adminDatabase';
+import {FACEBOOK_VIDEO_URL} from '../support/mediaFactories';
+import {renderApp} from '../support/renderApp';
+import {addUnlinkedFacebookReplay, createReplayFixture} from '../support/replayFixture';
+import {createTeamFixture, type TeamFixture} from '../support/teamFixture';
+
+const LINK_LABEL = 'YouTube or Facebook link';
+
+async function openReview({coach, teamId}: TeamFixture) {
+  const app = await renderApp({user: coach, teamId, windowSize: 'tablet'});
+  await app.openTab('Watch');
+  await app.pressControl(/^Review and publish/);
+  return app;
+}
+
+async function submitVideoLink(videoLink: string) {
+  const fixture = await createTeamFixture();
+  await writeTeamDocuments(fixture.teamId, {events: [{id: fixture.game.id, start: Date.now() - DAY_MS}]});
+  const app = await openReview(fixture);
+  await app.pressControl('Add a video');
+  await app.enterText(LINK_LABEL, videoLink);
+  await app.pressControl('Add as a draft');
+  return app;
+}
+
+test('publishing a highlight asks before it publishes the replay', async () => {
+  const app = await openReview(await createReplayFixture());
+  await app.pressControl('Options for Goal · Maya Chen');
+  await app.pressControl('Publish highlight');
+  await app.findByText(/gives access to its whole replay/);
+
+  await app.pressControl('Publish both');
+
+  await app.waitForTextRemoval('Draft');
+  expect(app.queryByText('Publish all')).toBeNull();
+});
+
+test('unpublishing a replay says what happens to its highlights and its video', async () => {
+  const app = await openReview(await createReplayFixture({published: true}));
+
+  await app.pressControl('Options for Hawks vs Oak Park United');
+  await app.pressControl('Unpublish replay');
+
+  expect(await app.findByText(/highlights are unpublished too. The video stays on YouTube/)).toBeOnTheScreen();
+});
+
+test('a coach shifts and trims a highlight', async () => {
+  const app = await openReview(await createReplayFixture());
+  await app.pressControl('1:40 – 2:05');
+
+  await app.pressControl('Shift both 5 seconds later');
+  await app.pressControl('End 1 second earlier');
+  await app.pressControl('Save');
+
+  expect(await app.findByText('1:45 – 2:09')).toBeOnTheScreen();
+});
+
+test("a coach moves a replay's highlights together", async () => {
+  const app = await openReview(await createReplayFixture());
+  await app.pressControl('Edit replay');
+
+  await app.pressControl('Move plays 5 seconds earlier');
+  await app.pressControl('Save');
+
+  expect(await app.findByText('1:35 – 2:00')).toBeOnTheScreen();
+});
+
+test('a video that is added by link becomes a draft', async () => {
+  const app = await submitVideoLink('https://youtu.be/video000002');
+
+  expect(await app.findByText('1 draft is ready')).toBeOnTheScreen();
+});
+
+test('a link to another site shows its error on the field and stays typed', async () => {
+  const app = await submitVideoLink('https://example.test/game');
+
+  expect(await app.getField(LINK_LABEL).findByRole('alert')).toHaveTextContent(/^Paste the full link/);
+  expect(app.getByLabelText(LINK_LABEL)).toHaveDisplayValue('https://example.test/game');
+});
+
+test('the prompt for a Facebook link disappears once the broadcaster adds it', async () => {
+  const {broadcaster, teamId, replay, readMediaItem} = await addUnlinkedFacebookReplay(await createTeamFixture());
+  const app = await renderApp({user: broadcaster, teamId});
+  await app.openTab('Watch');
+
+  await app.pressControl('Add link');
+  await app.enterText('Video link', FACEBOOK_VIDEO_URL);
+  await app.pressControl('Save');
+
+  await app.findByText('Nothing to watch yet.');
+  await app.waitForTextRemoval('Add link');
+  expect(await readMediaItem(replay.id)).toMatchObject({playbackId: FACEBOOK_VIDEO_URL});
+});
