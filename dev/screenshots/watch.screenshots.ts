@@ -32,7 +32,7 @@ function openWatchTab(page: Page) {
 
 function waitForPlayback(page: Page) {
   return expect(async () =>
-    expect((await readVideoState(page)).firstPlayedSec).not.toBeNull(),
+    expect((await readVideoState(page)).playedFromSec).not.toBeNull(),
   ).toPass();
 }
 

@@ -52,7 +52,8 @@ function describePlays(
       .join(' and ') || 'highlight';
   const creditedPlayers = [
     ...new Set(
-      [...scores, ...saves].flatMap(({playerId}) => players.find(({id}) => id === playerId) ?? [],
+      [...scores, ...saves].flatMap(
+        ({playerId}) => players.find(({id}) => id === playerId) ?? [],
       ),
     ),
   ];

@@ -20,6 +20,14 @@ export function listReplayParts(items: readonly MediaItem[]): Replay[] {
     .sort((first, second) => first.partNumber - second.partNumber);
 }
 
+/** Keeps the games in the order of `replays`, and lists each game's parts together from part 1. */
+export function groupReplayParts(replays: readonly Replay[]): Replay[] {
+  const eventIds = new Set(replays.map(({eventId}) => eventId));
+  return [...eventIds].flatMap(eventId =>
+    listReplayParts(replays.filter(replay => replay.eventId === eventId)),
+  );
+}
+
 export function getNextPartNumber(gameReplays: readonly Replay[]): number {
   return Math.max(0, ...gameReplays.map(({partNumber}) => partNumber)) + 1;
 }

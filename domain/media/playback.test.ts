@@ -1,6 +1,15 @@
-import {buildHighlight, buildReplay, UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
+import {
+  buildHighlight,
+  buildReplay,
+  UNLINKED_FACEBOOK_FIELDS,
+} from '../../tests/support/mediaFactories';
 import {buildBroadcast} from '../../tests/support/streamingFactories';
-import {findPlaybackProblem, getLiveVideo, getPlatformUrl, getPlayableVideo} from './playback';
+import {
+  findPlaybackProblem,
+  getLiveVideo,
+  getPlatformUrl,
+  getPlayableVideo,
+} from './playback';
 
 const NOW = Date.now();
 
@@ -11,12 +20,27 @@ test.each([
   ['removed', {}, 'removed'],
   ['processing', {createdAt: NOW}, 'removed'],
   ['notEmbeddable', {createdAt: NOW}, 'notEmbeddable'],
-] as const)('findPlaybackProblem returns %s', (expectedProblem, overrides, embedError) => {
-  expect(findPlaybackProblem(getPlayableVideo(buildReplay(overrides)), embedError, NOW)).toBe(expectedProblem);
-});
+] as const)(
+  'findPlaybackProblem returns %s',
+  (expectedProblem, overrides, embedError) => {
+    expect(
+      findPlaybackProblem(
+        getPlayableVideo(buildReplay(overrides)),
+        embedError,
+        NOW,
+      ),
+    ).toBe(expectedProblem);
+  },
+);
 
 test('a broadcast that refuses the embed is notEmbeddable before any load', () => {
-  expect(findPlaybackProblem(getLiveVideo(buildBroadcast({isEmbeddable: false})), null, NOW)).toBe('notEmbeddable');
+  expect(
+    findPlaybackProblem(
+      getLiveVideo(buildBroadcast({isEmbeddable: false})),
+      null,
+      NOW,
+    ),
+  ).toBe('notEmbeddable');
 });
 
 test('the platform URL of a highlight starts at the highlight', () => {

@@ -8,7 +8,12 @@ import {createTeamFixture} from '../support/teamFixture';
 test('acceptance 12: a replay that a coach publishes after the broadcast appears under Replays and plays', async () => {
   const {coach, family, teamId, game} = await createTeamFixture();
   const destinationId = await connectDevYouTubeChannel(coach, teamId);
-  const broadcastId = await startDevBroadcast(coach, {teamId, eventId: game.id, destinationId, title: 'Cup final'});
+  const broadcastId = await startDevBroadcast(coach, {
+    teamId,
+    eventId: game.id,
+    destinationId,
+    title: 'Cup final',
+  });
   const broadcast = await readTeamDocument(teamId, 'broadcasts', broadcastId);
   await coach.callFunction('endBroadcast', {teamId, broadcastId});
   const familyApp = await renderApp({user: family, teamId});
@@ -20,8 +25,12 @@ test('acceptance 12: a replay that a coach publishes after the broadcast appears
   await coachApp.pressControl(/^Review and publish/);
   await coachApp.pressControl(/^1 draft/);
   await coachApp.pressControl('Publish all');
-  const replaysSection = within(await familyApp.findByTestId('section:Replays'));
+  const replaysSection = within(
+    await familyApp.findByTestId('section:Replays'),
+  );
   fireEvent.press(replaysSection.getByRole('button', {name: /^Cup final/}));
 
-  expect(await familyApp.findByText(`Playing ${broadcast?.playbackId} from 0 s`)).toBeOnTheScreen();
+  expect(
+    await familyApp.findByText(`Playing ${broadcast?.playbackId} from 0 s`),
+  ).toBeOnTheScreen();
 });

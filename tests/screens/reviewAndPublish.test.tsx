@@ -2,7 +2,10 @@ import {DAY_MS} from '../../domain/common/time';
 import {writeTeamDocuments} from '../support/adminDatabase';
 import {FACEBOOK_VIDEO_URL} from '../support/mediaFactories';
 import {renderApp} from '../support/renderApp';
-import {addUnlinkedFacebookReplay, createReplayFixture} from '../support/replayFixture';
+import {
+  addUnlinkedFacebookReplay,
+  createReplayFixture,
+} from '../support/replayFixture';
 import {createTeamFixture, type TeamFixture} from '../support/teamFixture';
 
 const LINK_LABEL = 'YouTube or Facebook link';
@@ -16,7 +19,9 @@ async function openReview({coach, teamId}: TeamFixture) {
 
 async function submitVideoLink(videoLink: string) {
   const fixture = await createTeamFixture();
-  await writeTeamDocuments(fixture.teamId, {events: [{id: fixture.game.id, start: Date.now() - DAY_MS}]});
+  await writeTeamDocuments(fixture.teamId, {
+    events: [{id: fixture.game.id, start: Date.now() - DAY_MS}],
+  });
   const app = await openReview(fixture);
   await app.pressControl('Add a video');
   await app.enterText(LINK_LABEL, videoLink);
@@ -42,7 +47,11 @@ test('unpublishing a replay says what happens to its highlights and its video', 
   await app.pressControl('Options for Hawks vs Oak Park United');
   await app.pressControl('Unpublish replay');
 
-  expect(await app.findByText(/highlights are unpublished too. The video stays on YouTube/)).toBeOnTheScreen();
+  expect(
+    await app.findByText(
+      /highlights are unpublished too. The video stays on YouTube/,
+    ),
+  ).toBeOnTheScreen();
 });
 
 test('a coach shifts and trims a highlight', async () => {
@@ -75,12 +84,17 @@ test('a video that is added by link becomes a draft', async () => {
 test('a link to another site shows its error on the field and stays typed', async () => {
   const app = await submitVideoLink('https://example.test/game');
 
-  expect(await app.getField(LINK_LABEL).findByRole('alert')).toHaveTextContent(/^Paste the full link/);
-  expect(app.getByLabelText(LINK_LABEL)).toHaveDisplayValue('https://example.test/game');
+  expect(await app.getField(LINK_LABEL).findByRole('alert')).toHaveTextContent(
+    /^Paste the full link/,
+  );
+  expect(app.getByLabelText(LINK_LABEL)).toHaveDisplayValue(
+    'https://example.test/game',
+  );
 });
 
 test('the prompt for a Facebook link disappears once the broadcaster adds it', async () => {
-  const {broadcaster, teamId, replay, readMediaItem} = await addUnlinkedFacebookReplay(await createTeamFixture());
+  const {broadcaster, teamId, replay, readMediaItem} =
+    await addUnlinkedFacebookReplay(await createTeamFixture());
   const app = await renderApp({user: broadcaster, teamId});
   await app.openTab('Watch');
 
@@ -90,5 +104,7 @@ test('the prompt for a Facebook link disappears once the broadcaster adds it', a
 
   await app.findByText('Nothing to watch yet.');
   await app.waitForTextRemoval('Add link');
-  expect(await readMediaItem(replay.id)).toMatchObject({playbackId: FACEBOOK_VIDEO_URL});
+  expect(await readMediaItem(replay.id)).toMatchObject({
+    playbackId: FACEBOOK_VIDEO_URL,
+  });
 });

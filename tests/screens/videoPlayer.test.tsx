@@ -3,7 +3,11 @@ import {MINUTE_MS} from '../../domain/common/time';
 import type {Broadcast} from '../../domain/broadcasts/models';
 import type {EmbedEvent} from '../../src/services/video/VideoWebView';
 import {writeTeamDocuments} from '../support/adminDatabase';
-import {buildHighlight, FACEBOOK_VIDEO_URL, UNLINKED_FACEBOOK_FIELDS} from '../support/mediaFactories';
+import {
+  buildHighlight,
+  FACEBOOK_VIDEO_URL,
+  UNLINKED_FACEBOOK_FIELDS,
+} from '../support/mediaFactories';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {createReplayFixture} from '../support/replayFixture';
 import {buildScoreEvent} from '../support/scoringFactories';
@@ -22,19 +26,30 @@ async function sendEmbedEvent(app: TestApp, embedEvent: EmbedEvent) {
 }
 
 function sendProgress(app: TestApp, positionSec: number) {
-  return sendEmbedEvent(app, {type: 'progress', positionSec, durationSec: 3600});
+  return sendEmbedEvent(app, {
+    type: 'progress',
+    positionSec,
+    durationSec: 3600,
+  });
 }
 
 async function createLiveFixture(overrides: Partial<Broadcast> = {}) {
   const fixture = await createTeamFixture();
   const {teamId, game} = fixture;
   const broadcast = buildBroadcast({teamId, eventId: game.id, ...overrides});
-  await writeTeamDocuments(teamId, {broadcasts: [broadcast], scoreEvents: [buildScoreEvent({eventId: game.id})]});
+  await writeTeamDocuments(teamId, {
+    broadcasts: [broadcast],
+    scoreEvents: [buildScoreEvent({eventId: game.id})],
+  });
   return {...fixture, broadcast};
 }
 
 test('a Facebook highlight pauses at its end', async () => {
-  const fixture = await createReplayFixture({published: true, platform: 'facebook_page', playbackId: FACEBOOK_VIDEO_URL});
+  const fixture = await createReplayFixture({
+    published: true,
+    platform: 'facebook_page',
+    playbackId: FACEBOOK_VIDEO_URL,
+  });
   const app = await openVideo(fixture, /^Goal/);
   await app.findByText(`Playing ${FACEBOOK_VIDEO_URL} from 100 s`);
 
@@ -45,42 +60,67 @@ test('a Facebook highlight pauses at its end', async () => {
 
 test('"Play all" goes on to the next highlight of the game', async () => {
   const fixture = await createReplayFixture({published: true});
-  await writeTeamDocuments(fixture.teamId, {mediaItems: [buildHighlight(fixture.replay, {title: 'Save', startSec: 900})]});
+  await writeTeamDocuments(fixture.teamId, {
+    mediaItems: [
+      buildHighlight(fixture.replay, {title: 'Save', startSec: 900}),
+    ],
+  });
   const app = await openVideo(fixture, /^Save/);
   await app.pressControl('Play all');
   await app.findByText('Playing video000001 from 100 s');
 
   await sendProgress(app, 125);
 
-  expect(await app.findByText('Playing video000001 from 900 s')).toBeOnTheScreen();
+  expect(
+    await app.findByText('Playing video000001 from 900 s'),
+  ).toBeOnTheScreen();
 });
 
 test('a chapter plays the replay from before its play', async () => {
-  const fixture = await createReplayFixture({published: true, recordingStartedAt: 0});
-  await writeTeamDocuments(fixture.teamId, {scoreEvents: [buildScoreEvent({eventId: fixture.game.id, createdAt: 5 * MINUTE_MS})]});
+  const fixture = await createReplayFixture({
+    published: true,
+    recordingStartedAt: 0,
+  });
+  await writeTeamDocuments(fixture.teamId, {
+    scoreEvents: [
+      buildScoreEvent({eventId: fixture.game.id, createdAt: 5 * MINUTE_MS}),
+    ],
+  });
   const app = await openVideo(fixture, /^Hawks vs/);
   await app.findByLabelText('Video');
 
   await app.pressControl(/4:40/);
 
-  expect(await app.findByText('Playing video000001 from 280 s')).toBeOnTheScreen();
+  expect(
+    await app.findByText('Playing video000001 from 280 s'),
+  ).toBeOnTheScreen();
 });
 
 test('Share sends the link of a highlight with its offset', async () => {
-  const app = await openVideo(await createReplayFixture({published: true}), /^Goal/);
+  const app = await openVideo(
+    await createReplayFixture({published: true}),
+    /^Goal/,
+  );
 
   await app.pressControl('Share');
 
-  expect(app.services.externalApps.shareText).toHaveBeenCalledWith('Goal · Maya Chen\nhttps://www.youtube.com/watch?v=video000001&t=100');
+  expect(app.services.externalApps.shareText).toHaveBeenCalledWith(
+    'Goal · Maya Chen\nhttps://www.youtube.com/watch?v=video000001&t=100',
+  );
 });
 
 test('a video that is not embeddable opens in YouTube', async () => {
-  const app = await openVideo(await createReplayFixture({published: true}), /^Hawks vs/);
+  const app = await openVideo(
+    await createReplayFixture({published: true}),
+    /^Hawks vs/,
+  );
   await sendEmbedEvent(app, {type: 'error', error: 'notEmbeddable'});
 
   await app.pressControl('Open in YouTube');
 
-  expect(app.services.externalApps.openUrl).toHaveBeenCalledWith('https://www.youtube.com/watch?v=video000001');
+  expect(app.services.externalApps.openUrl).toHaveBeenCalledWith(
+    'https://www.youtube.com/watch?v=video000001',
+  );
 });
 
 test('a replay stops when it is unpublished', async () => {
@@ -88,7 +128,10 @@ test('a replay stops when it is unpublished', async () => {
   const app = await openVideo(fixture, /^Hawks vs/);
   await app.findByLabelText('Video');
 
-  await fixture.coach.callFunction('unpublishMediaItem', {teamId: fixture.teamId, mediaItemId: fixture.replay.id});
+  await fixture.coach.callFunction('unpublishMediaItem', {
+    teamId: fixture.teamId,
+    mediaItemId: fixture.replay.id,
+  });
 
   await app.findByText("This video isn't available any more.");
   expect(app.queryByLabelText('Video')).toBeNull();
@@ -107,7 +150,9 @@ test('live video hides the plays until the viewer asks for them', async () => {
 test('the delayed video of an ended broadcast plays to its end', async () => {
   const fixture = await createLiveFixture();
   const app = await openVideo(fixture, /^Watch Hawks/);
-  await writeTeamDocuments(fixture.teamId, {broadcasts: [{id: fixture.broadcast.id, state: 'ended', playbackId: null}]});
+  await writeTeamDocuments(fixture.teamId, {
+    broadcasts: [{id: fixture.broadcast.id, state: 'ended', playbackId: null}],
+  });
   await app.findByText('Ending');
 
   await sendEmbedEvent(app, {type: 'ended'});
@@ -116,7 +161,12 @@ test('the delayed video of an ended broadcast plays to its end', async () => {
 });
 
 test('a Facebook stream without a link opens the Page', async () => {
-  const app = await openVideo(await createLiveFixture(UNLINKED_FACEBOOK_FIELDS), 'Watch on Facebook');
+  const app = await openVideo(
+    await createLiveFixture(UNLINKED_FACEBOOK_FIELDS),
+    'Watch on Facebook',
+  );
 
-  expect(app.services.externalApps.openUrl).toHaveBeenCalledWith(UNLINKED_FACEBOOK_FIELDS.pageUrl);
+  expect(app.services.externalApps.openUrl).toHaveBeenCalledWith(
+    UNLINKED_FACEBOOK_FIELDS.pageUrl,
+  );
 });

@@ -7,10 +7,11 @@ export function readVideoState(page: Page) {
     .contentFrame()
     .frameLocator('iframe')
     .locator('video')
-    .evaluate(({currentTime, paused, played}: HTMLVideoElement) => ({
+    .evaluate(({currentTime, paused, ended, played}: HTMLVideoElement) => ({
       positionSec: currentTime,
-      isPaused: paused,
-      /** The offset at which playback began, or `null` until it has. */
-      firstPlayedSec: played.length > 0 ? played.start(0) : null,
+      /** Whether playback has stopped before the end of the video. */
+      isPaused: paused && !ended && played.length > 0,
+      /** The start of the furthest played range, or `null` before playback. */
+      playedFromSec: played.length > 0 ? played.start(played.length - 1) : null,
     }));
 }

@@ -1,6 +1,10 @@
 import type {Replay} from '../../domain/media/models';
 import {readTeamDocument, writeTeamDocuments} from './adminDatabase';
-import {buildHighlight, buildReplay, UNLINKED_FACEBOOK_FIELDS} from './mediaFactories';
+import {
+  buildHighlight,
+  buildReplay,
+  UNLINKED_FACEBOOK_FIELDS,
+} from './mediaFactories';
 import {buildBroadcast} from './streamingFactories';
 import {
   createTeamFixture,
@@ -32,7 +36,15 @@ export async function addUnlinkedFacebookReplay(fixture: TeamFixture) {
   const {id, teamId, eventId} = replayFixture.replay;
   await writeTeamDocuments(teamId, {
     broadcasts: [
-      buildBroadcast({...UNLINKED_FACEBOOK_FIELDS, id, teamId, eventId, broadcasterId: fixture.broadcaster.id, state: 'ended', isReplayLinkMissing: true}),
+      buildBroadcast({
+        ...UNLINKED_FACEBOOK_FIELDS,
+        id,
+        teamId,
+        eventId,
+        broadcasterId: fixture.broadcaster.id,
+        state: 'ended',
+        isReplayLinkMissing: true,
+      }),
     ],
   });
   return replayFixture;

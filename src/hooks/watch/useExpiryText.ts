@@ -3,7 +3,7 @@ import type {MediaItem} from '../../../domain/media/models';
 import {isExpired} from '../../../domain/media/playback';
 import {useDateFormatter} from '../useDateFormatter';
 
-/** "Until Apr 5" or "Expired", or `null` for a video that its platform keeps. */
+/** "Expires Apr 5" or "Expired", or `null` for a video that its platform keeps. */
 export function useExpiryText(item: MediaItem): string | null {
   const {t} = useTranslation();
   const {formatDate} = useDateFormatter();

@@ -1,5 +1,5 @@
 import {useMemo} from 'react';
-import {listReplayParts} from '../../../domain/media/mediaItems';
+import {isHighlight} from '../../../domain/media/mediaItems';
 import type {Replay} from '../../../domain/media/models';
 import {createAllReplaysQuery} from '../../services/queries/mediaQueries';
 import {useTeam} from '../contexts';
@@ -17,17 +17,18 @@ export function useReviewGames() {
   const {documents: replays, ...queryStatus} = useQuery(
     createAllReplaysQuery(useTeam().team.id),
   );
-  const drafts = useDrafts();
-  const games: ReviewGame[] = useMemo(
-    () =>
-      [...new Set(replays.map(({eventId}) => eventId))].map(eventId => ({
-        eventId,
-        replays: listReplayParts(
-          replays.filter(replay => replay.eventId === eventId),
-        ),
-        draftCount: drafts.filter(draft => draft.eventId === eventId).length,
-      })),
-    [replays, drafts],
-  );
+  const newestDrafts = useDrafts();
+  const games: ReviewGame[] = useMemo(() => {
+    // An older game's replay can be a draft without being among the newest drafts.
+    const drafts = [
+      ...replays.filter(({published}) => !published),
+      ...newestDrafts.filter(isHighlight),
+    ];
+    return [...new Set(replays.map(({eventId}) => eventId))].map(eventId => ({
+      eventId,
+      replays: replays.filter(replay => replay.eventId === eventId),
+      draftCount: drafts.filter(draft => draft.eventId === eventId).length,
+    }));
+  }, [replays, newestDrafts]);
   return {...queryStatus, games};
 }

@@ -10,7 +10,7 @@ export const media = {
   part: 'Part {{partNumber}}',
   draft: 'Draft',
   published: 'Published',
-  expiresOn: 'Until {{date}}',
+  expiresOn: 'Expires {{date}}',
   expired: 'Expired',
   expiryNotice: 'Facebook deletes this video on {{date}}.',
   offlineBanner: "You're offline. Videos play when you're back.",
@@ -54,6 +54,7 @@ export const media = {
     noPlays: 'No plays were recorded during this video.',
     noLivePlays: 'Plays appear here as the scorekeeper records them.',
     noHighlights: 'This game has no highlights yet.',
+    moreReplays: 'More replays',
     gameHighlights: 'Highlights of this game',
     openOnPlatform: 'Open in {{platform}}',
   },
@@ -228,9 +229,9 @@ export const media = {
 
 export const mediaErrors: Record<MediaErrorCode, string> = {
   videoLinkUnrecognized:
-    'Paste the full link to one video, like youtu.be/… or facebook.com/…/videos/….',
+    'Paste the full link to one video, like youtu.be/abc123 or facebook.com/yourpage/videos/123.',
   facebookLinkRequired:
-    'Paste the full link to a Facebook video, like facebook.com/…/videos/….',
+    'Paste the full link to a Facebook video, like facebook.com/yourpage/videos/123.',
   filmingDeclined:
     '{{playerName}} is marked "Don\'t film", so they can\'t be in a highlight.',
   highlightOutOfRange: 'A highlight must end before its replay does.',

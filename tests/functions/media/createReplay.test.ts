@@ -1,9 +1,15 @@
 import type {Broadcast} from '../../../domain/broadcasts/models';
 import {DAY_MS, SECOND_MS} from '../../../domain/common/time';
-import {listGameHighlights, listReplayParts} from '../../../domain/media/mediaItems';
+import {
+  listGameHighlights,
+  listReplayParts,
+} from '../../../domain/media/mediaItems';
 import type {ScoreChange} from '../../../domain/scoring/contract';
 import {EMPTY_TIMELINE} from '../../../domain/broadcasts/timeline';
-import {readTeamCollection, writeTeamDocuments} from '../../support/adminDatabase';
+import {
+  readTeamCollection,
+  writeTeamDocuments,
+} from '../../support/adminDatabase';
 import {UNLINKED_FACEBOOK_FIELDS} from '../../support/mediaFactories';
 import {createScoringClient} from '../../support/scoringClient';
 import {buildBroadcast} from '../../support/streamingFactories';
@@ -26,7 +32,10 @@ async function arrangeGame() {
     readHighlights: async () => listGameHighlights(await readMediaItems()),
     async sendChangeAt(elapsedSec: number, change: ScoreChange) {
       const request = await scoringClient.buildRequest(change);
-      await scoringClient.sendRequest({...request, changedAt: getInstant(elapsedSec)});
+      await scoringClient.sendRequest({
+        ...request,
+        changedAt: getInstant(elapsedSec),
+      });
       return request.changeId;
     },
     async endNewBroadcast(overrides: Partial<Broadcast> = {}) {
@@ -40,7 +49,11 @@ async function arrangeGame() {
         ...overrides,
       });
       await writeTeamDocuments(teamId, {broadcasts: [broadcast]});
-      await broadcaster.callFunction('endBroadcast', {teamId, broadcastId: broadcast.id, timeline: EMPTY_TIMELINE});
+      await broadcaster.callFunction('endBroadcast', {
+        teamId,
+        broadcastId: broadcast.id,
+        timeline: EMPTY_TIMELINE,
+      });
     },
   };
 }
@@ -50,7 +63,13 @@ test('an ended Facebook broadcast gives a draft replay that expires after 30 day
 
   await endNewBroadcast();
 
-  expect(await readReplays()).toMatchObject([{...UNLINKED_FACEBOOK_FIELDS, published: false, availableUntil: getInstant(0) + 30 * DAY_MS}]);
+  expect(await readReplays()).toMatchObject([
+    {
+      ...UNLINKED_FACEBOOK_FIELDS,
+      published: false,
+      availableUntil: getInstant(0) + 30 * DAY_MS,
+    },
+  ]);
 });
 
 test('a restarted broadcast gives numbered parts', async () => {
@@ -63,14 +82,21 @@ test('a restarted broadcast gives numbered parts', async () => {
 });
 
 test('highlight offsets allow for a late start and a dropped connection', async () => {
-  const {sendChangeAt, endNewBroadcast, readHighlights, getInstant} = await arrangeGame();
+  const {sendChangeAt, endNewBroadcast, readHighlights, getInstant} =
+    await arrangeGame();
   await sendChangeAt(50, HOME_SCORE);
   await sendChangeAt(200, HOME_SCORE);
   await sendChangeAt(400, HOME_SCORE);
 
-  await endNewBroadcast({startedAt: getInstant(100), connectionGaps: [{start: getInstant(300), end: getInstant(325)}]});
+  await endNewBroadcast({
+    startedAt: getInstant(100),
+    connectionGaps: [{start: getInstant(300), end: getInstant(325)}],
+  });
 
-  expect(await readHighlights()).toMatchObject([{startSec: 80}, {startSec: 255}]);
+  expect(await readHighlights()).toMatchObject([
+    {startSec: 80},
+    {startSec: 255},
+  ]);
 });
 
 test('an undo after the broadcast deletes the highlight of that score', async () => {
@@ -85,11 +111,18 @@ test('an undo after the broadcast deletes the highlight of that score', async ()
 });
 
 test('a credit after the broadcast adds the player to the highlight', async () => {
-  const {sendChangeAt, endNewBroadcast, readHighlights, linkedPlayer} = await arrangeGame();
+  const {sendChangeAt, endNewBroadcast, readHighlights, linkedPlayer} =
+    await arrangeGame();
   const scoreEventId = await sendChangeAt(200, HOME_SCORE);
   await endNewBroadcast();
 
-  await sendChangeAt(600, {type: 'credit', scoreEventId, playerId: linkedPlayer.id});
+  await sendChangeAt(600, {
+    type: 'credit',
+    scoreEventId,
+    playerId: linkedPlayer.id,
+  });
 
-  expect(await readHighlights()).toMatchObject([{title: 'Goal · Maya Chen', playerIds: [linkedPlayer.id]}]);
+  expect(await readHighlights()).toMatchObject([
+    {title: 'Goal · Maya Chen', playerIds: [linkedPlayer.id]},
+  ]);
 });

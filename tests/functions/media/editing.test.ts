@@ -1,6 +1,9 @@
 import {randomUUID} from 'node:crypto';
 import type {CallableRequest} from '../../../domain/contract';
-import {MAX_HIGHLIGHTS_PER_REPLAY, type Highlight} from '../../../domain/media/models';
+import {
+  MAX_HIGHLIGHTS_PER_REPLAY,
+  type Highlight,
+} from '../../../domain/media/models';
 import {writeTeamDocuments} from '../../support/adminDatabase';
 import {getErrorCode} from '../../support/getErrorCode';
 import {buildHighlight} from '../../support/mediaFactories';
@@ -12,8 +15,12 @@ beforeAll(async () => {
   users = await createTeamUsers();
 });
 
-function saveHighlight(highlight: Highlight, changes: Partial<CallableRequest<'saveHighlight'>>) {
-  const {id, teamId, replayId, title, startSec, durationSec, playerIds} = highlight;
+function saveHighlight(
+  highlight: Highlight,
+  changes: Partial<CallableRequest<'saveHighlight'>>,
+) {
+  const {id, teamId, replayId, title, startSec, durationSec, playerIds} =
+    highlight;
   return users.coach.callFunction('saveHighlight', {
     teamId,
     replayId,
@@ -26,7 +33,12 @@ function saveHighlight(highlight: Highlight, changes: Partial<CallableRequest<'s
 }
 
 function setSyncOffset({teamId, replayId}: Highlight, syncOffsetSec: number) {
-  return users.coach.callFunction('updateReplay', {teamId, replayId, title: 'Cup final', syncOffsetSec});
+  return users.coach.callFunction('updateReplay', {
+    teamId,
+    replayId,
+    title: 'Cup final',
+    syncOffsetSec,
+  });
 }
 
 test('syncOffsetSec moves a generated highlight that was only renamed', async () => {
@@ -35,7 +47,11 @@ test('syncOffsetSec moves a generated highlight that was only renamed', async ()
 
   await setSyncOffset(highlight, -8);
 
-  expect(await readMediaItem(highlight.id)).toMatchObject({title: 'The winner', startSec: 92, durationSec: 25});
+  expect(await readMediaItem(highlight.id)).toMatchObject({
+    title: 'The winner',
+    startSec: 92,
+    durationSec: 25,
+  });
 });
 
 test('resetting syncOffsetSec restores a highlight that was cut at the start of the video', async () => {
@@ -53,56 +69,89 @@ test('syncOffsetSec does not move a trimmed highlight', async () => {
 
   await setSyncOffset(highlight, -8);
 
-  expect(await readMediaItem(highlight.id)).toMatchObject({startSec: 105, durationSec: 12});
+  expect(await readMediaItem(highlight.id)).toMatchObject({
+    startSec: 105,
+    durationSec: 12,
+  });
 });
 
 test('a highlight that is cut from a published replay is a draft', async () => {
-  const {highlight, replay, readMediaItem} = await createReplayFixture({published: true}, users);
+  const {highlight, replay, readMediaItem} = await createReplayFixture(
+    {published: true},
+    users,
+  );
   const highlightId = randomUUID();
 
   await saveHighlight(highlight, {highlightId});
 
-  expect(await readMediaItem(highlightId)).toMatchObject({published: false, playbackId: replay.playbackId});
+  expect(await readMediaItem(highlightId)).toMatchObject({
+    published: false,
+    playbackId: replay.playbackId,
+  });
 });
 
 test('saveHighlight drops a playerId that is not on the roster', async () => {
-  const {highlight, otherPlayer, readMediaItem} = await createReplayFixture({}, users);
+  const {highlight, otherPlayer, readMediaItem} = await createReplayFixture(
+    {},
+    users,
+  );
 
   await saveHighlight(highlight, {playerIds: [randomUUID(), otherPlayer.id]});
 
-  expect(await readMediaItem(highlight.id)).toMatchObject({playerIds: [otherPlayer.id]});
+  expect(await readMediaItem(highlight.id)).toMatchObject({
+    playerIds: [otherPlayer.id],
+  });
 });
 
 test.each([
-  ['a range that ends after the replay', {range: {startSec: 3590, durationSec: 11}}, 'highlightOutOfRange'],
+  [
+    'a range that ends after the replay',
+    {range: {startSec: 3590, durationSec: 11}},
+    'highlightOutOfRange',
+  ],
   ['an empty range', {range: {startSec: 10, durationSec: 0}}, 'invalidRequest'],
   ['a blank title', {title: ' '}, 'invalidRequest'],
 ])('saveHighlight rejects %s', async (_description, changes, expectedCode) => {
   const {highlight} = await createReplayFixture({}, users);
 
-  expect(await getErrorCode(saveHighlight(highlight, changes))).toBe(expectedCode);
+  expect(await getErrorCode(saveHighlight(highlight, changes))).toBe(
+    expectedCode,
+  );
 });
 
 test('saveHighlight does not overwrite a replay', async () => {
   const {highlight, replay} = await createReplayFixture({}, users);
 
-  expect(await getErrorCode(saveHighlight(highlight, {highlightId: replay.id}))).toBe('invalidRequest');
+  expect(
+    await getErrorCode(saveHighlight(highlight, {highlightId: replay.id})),
+  ).toBe('invalidRequest');
 });
 
 test('saveHighlight rejects a "Don\'t film" player', async () => {
   const {teamId, highlight, otherPlayer} = await createReplayFixture({}, users);
-  await writeTeamDocuments(teamId, {players: [{id: otherPlayer.id, isFilmingDeclined: true}]});
+  await writeTeamDocuments(teamId, {
+    players: [{id: otherPlayer.id, isFilmingDeclined: true}],
+  });
 
-  expect(await getErrorCode(saveHighlight(highlight, {playerIds: [otherPlayer.id]}))).toBe('filmingDeclined');
+  expect(
+    await getErrorCode(saveHighlight(highlight, {playerIds: [otherPlayer.id]})),
+  ).toBe('filmingDeclined');
 });
 
 test('saveHighlight names the limit of highlights per replay', async () => {
   const {teamId, highlight, replay} = await createReplayFixture({}, users);
   await writeTeamDocuments(teamId, {
-    mediaItems: Array.from({length: MAX_HIGHLIGHTS_PER_REPLAY - 1}, () => buildHighlight(replay)),
+    mediaItems: Array.from({length: MAX_HIGHLIGHTS_PER_REPLAY - 1}, () =>
+      buildHighlight(replay),
+    ),
   });
 
-  await expect(saveHighlight(highlight, {highlightId: randomUUID()})).rejects.toMatchObject({
-    details: {code: 'highlightLimitReached', values: {limit: MAX_HIGHLIGHTS_PER_REPLAY}},
+  await expect(
+    saveHighlight(highlight, {highlightId: randomUUID()}),
+  ).rejects.toMatchObject({
+    details: {
+      code: 'highlightLimitReached',
+      values: {limit: MAX_HIGHLIGHTS_PER_REPLAY},
+    },
   });
 });

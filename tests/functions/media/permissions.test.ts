@@ -2,7 +2,10 @@ import {randomUUID} from 'node:crypto';
 import {mediaRequestSchemas} from '../../../domain/media/contract';
 import {describePermissions, STAFF} from '../../support/callablePermissions';
 import {FACEBOOK_VIDEO_URL} from '../../support/mediaFactories';
-import {addReplay, addUnlinkedFacebookReplay} from '../../support/replayFixture';
+import {
+  addReplay,
+  addUnlinkedFacebookReplay,
+} from '../../support/replayFixture';
 import type {TeamFixture} from '../../support/teamFixture';
 
 async function createMediaItemRequest(fixture: TeamFixture) {
@@ -18,25 +21,49 @@ describePermissions(mediaRequestSchemas, {
       return {teamId, mediaItemIds: [replay.id]};
     },
   },
-  unpublishMediaItem: {allowedActors: STAFF, createRequest: createMediaItemRequest},
-  deleteMediaItem: {allowedActors: STAFF, createRequest: createMediaItemRequest},
+  unpublishMediaItem: {
+    allowedActors: STAFF,
+    createRequest: createMediaItemRequest,
+  },
+  deleteMediaItem: {
+    allowedActors: STAFF,
+    createRequest: createMediaItemRequest,
+  },
   updateReplay: {
     allowedActors: STAFF,
     async createRequest(fixture) {
       const {teamId, replay} = await addReplay(fixture);
-      return {teamId, replayId: replay.id, title: 'Cup final', syncOffsetSec: 3};
+      return {
+        teamId,
+        replayId: replay.id,
+        title: 'Cup final',
+        syncOffsetSec: 3,
+      };
     },
   },
   saveHighlight: {
     allowedActors: STAFF,
     async createRequest(fixture) {
       const {teamId, replay} = await addReplay(fixture);
-      return {teamId, replayId: replay.id, highlightId: randomUUID(), title: 'Header', range: {startSec: 5, durationSec: 10}, playerIds: []};
+      return {
+        teamId,
+        replayId: replay.id,
+        highlightId: randomUUID(),
+        title: 'Header',
+        range: {startSec: 5, durationSec: 10},
+        playerIds: [],
+      };
     },
   },
   addLinkedReplay: {
     allowedActors: STAFF,
-    createRequest: ({teamId, game}) => ({teamId, replayId: randomUUID(), eventId: game.id, title: 'Cup final', videoLink: FACEBOOK_VIDEO_URL}),
+    createRequest: ({teamId, game}) => ({
+      teamId,
+      replayId: randomUUID(),
+      eventId: game.id,
+      title: 'Cup final',
+      videoLink: FACEBOOK_VIDEO_URL,
+    }),
   },
   setReplayVideoLink: {
     allowedActors: [...STAFF, 'broadcaster'],

@@ -10,13 +10,12 @@ import {VIDEO_ASPECT_RATIO} from './videoSize';
 export const CELL_PADDING = 6;
 
 export function MediaGrid({
-  kind,
+  columnCount,
   children,
 }: {
-  kind: MediaItem['kind'];
+  columnCount: number;
   children: ReactElement[];
 }) {
-  const columnCount = useMediaColumnCounts()[kind];
   return (
     <View style={styles.grid}>
       {children.map(card => (
@@ -40,7 +39,7 @@ export function MediaGridPlaceholder({
 }) {
   const columnCount = useMediaColumnCounts()[kind];
   return (
-    <MediaGrid kind={kind}>
+    <MediaGrid columnCount={columnCount}>
       {Array.from({length: rowCount * columnCount}, (_, index) =>
         kind === 'highlight' ? (
           <SkeletonBlock key={index} height={80} />

@@ -34,11 +34,10 @@ function ReplayCardContent({
     hasOtherParts && t('media.part', {partNumber: replay.partNumber}),
     result && t(`scoring.outcomes.${getGameOutcome(result)}`),
     formatDate(game?.start ?? replay.createdAt, 'shortDate'),
-    expiryText,
   );
   return (
     <Touchable
-      aria-label={`${replay.title}, ${details}`}
+      aria-label={`${replay.title}, ${joinDetails(details, expiryText)}`}
       onPress={() => playMediaItems(replay.id)}>
       <ReplayThumbnail replay={replay} game={game} isSmall={isCompact} />
       <Typography variant="bodyStrong" numberOfLines={2} style={styles.title}>
@@ -47,6 +46,11 @@ function ReplayCardContent({
       <Typography variant="secondary" color="textSecondary">
         {details}
       </Typography>
+      {expiryText ? (
+        <Typography variant="secondary" color="warning">
+          {expiryText}
+        </Typography>
+      ) : null}
     </Touchable>
   );
 }

@@ -1,7 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {Broadcast} from '../../../../domain/broadcasts/models';
-import {hasOtherParts} from '../../../../domain/media/mediaItems';
+import {
+  groupReplayParts,
+  hasOtherParts,
+} from '../../../../domain/media/mediaItems';
 import type {
   Highlight,
   MediaItem,
@@ -34,7 +37,8 @@ export function WatchSections({
   const navigation = useNavigation();
   const playMediaItems = usePlayMediaItems();
   const {isSplit} = useLayout();
-  const visibleReplayCount = useMediaColumnCounts().replay * (isSplit ? 1 : 2);
+  const columnCounts = useMediaColumnCounts();
+  const visibleReplayCount = columnCounts.replay * (isSplit ? 1 : 2);
 
   const createSeeAllLink = (kind: MediaItem['kind']) => ({
     label: t('media.seeAll'),
@@ -55,14 +59,16 @@ export function WatchSections({
         <MediaSection
           title={t('media.sections.replay')}
           link={createSeeAllLink('replay')}>
-          <MediaGrid kind="replay">
-            {replays.slice(0, visibleReplayCount).map(replay => (
-              <ReplayCard
-                key={replay.id}
-                replay={replay}
-                hasOtherParts={hasOtherParts(replay, replays)}
-              />
-            ))}
+          <MediaGrid columnCount={columnCounts.replay}>
+            {groupReplayParts(replays)
+              .slice(0, visibleReplayCount)
+              .map(replay => (
+                <ReplayCard
+                  key={replay.id}
+                  replay={replay}
+                  hasOtherParts={hasOtherParts(replay, replays)}
+                />
+              ))}
           </MediaGrid>
         </MediaSection>
       )}
@@ -70,7 +76,7 @@ export function WatchSections({
         <MediaSection
           title={t('media.sections.highlight')}
           link={createSeeAllLink('highlight')}>
-          <MediaGrid kind="highlight">
+          <MediaGrid columnCount={columnCounts.highlight}>
             {highlights.slice(0, VISIBLE_HIGHLIGHT_COUNT).map(highlight => (
               <HighlightCard
                 key={highlight.id}

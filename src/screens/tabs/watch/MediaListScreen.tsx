@@ -1,7 +1,11 @@
 import {FlashList} from '@shopify/flash-list';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {hasOtherParts, isReplay} from '../../../../domain/media/mediaItems';
+import {
+  groupReplayParts,
+  hasOtherParts,
+  isReplay,
+} from '../../../../domain/media/mediaItems';
 import type {MediaItem} from '../../../../domain/media/models';
 import {HighlightCard} from '../../../components/tabs/watch/HighlightCard';
 import {
@@ -55,7 +59,9 @@ export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
       <View style={[styles.list, {paddingHorizontal: gutter - CELL_PADDING}]}>
         <QueryBoundary query={query} skeleton={skeleton}>
           <FlashList
-            data={query.documents}
+            data={
+              kind === 'replay' ? groupReplayParts(replays) : query.documents
+            }
             numColumns={columnCount}
             keyExtractor={({id}) => id}
             onEndReached={query.loadMore}

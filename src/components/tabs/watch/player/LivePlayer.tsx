@@ -55,7 +55,7 @@ export function LivePlayer({broadcastId}: {broadcastId: string}) {
   return (
     <ViewerLayout
       title={t('media.kinds.live')}
-      subtitle={game?.title}
+      eventId={broadcast.eventId}
       shareText={
         isActive && platformUrl ? `${broadcast.title}\n${platformUrl}` : null
       }

@@ -3,8 +3,8 @@ import {useTranslation} from 'react-i18next';
 import {
   getPlatformUrl,
   getPlayableVideo,
+  isExpired,
 } from '../../../../../domain/media/playback';
-import {useEvent} from '../../../../hooks/schedule/useEvent';
 import {useMediaItem} from '../../../../hooks/watch/useMediaItem';
 import type {Playlist} from '../../../../navigation/routes/watchRoutes';
 import {MediaSection} from '../MediaSection';
@@ -27,7 +27,8 @@ export function PlaylistPlayer({
 }: PlaylistPlayerProps) {
   const {t} = useTranslation();
   const {data: item, ...itemQuery} = useMediaItem(mediaItemIds[index]);
-  const {data: game} = useEvent(item?.eventId ?? null);
+  // The next item is read ahead, so that no loading state interrupts full screen.
+  useMediaItem(mediaItemIds[index + 1]);
   const videoRef = useRef<VideoHandle>(null);
   const [positionSec, setPositionSec] = useState(0);
   const playFrom = useCallback(
@@ -49,7 +50,8 @@ export function PlaylistPlayer({
   }
 
   const video = getPlayableVideo(item);
-  const platformUrl = getPlatformUrl(video);
+  const shareUrl =
+    item.published && !isExpired(item, Date.now()) && getPlatformUrl(video);
   const renderPanel = (header: ReactNode) =>
     item.kind === 'highlight' && mediaItemIds.length > 1 ? (
       <HighlightList
@@ -84,10 +86,8 @@ export function PlaylistPlayer({
   return (
     <ViewerLayout
       title={t(`media.kinds.${item.kind}`)}
-      subtitle={game?.title}
-      shareText={
-        item.published && platformUrl ? `${item.title}\n${platformUrl}` : null
-      }
+      eventId={item.eventId}
+      shareText={shareUrl ? `${item.title}\n${shareUrl}` : null}
       video={
         <VideoSurface
           // The length restarts the first highlight when "Play all" is pressed while it is open.

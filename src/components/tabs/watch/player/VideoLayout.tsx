@@ -11,6 +11,8 @@ export interface VideoLayoutProps {
   video: ReactNode;
   /** Stands under the video on a tablet in landscape, and scrolls with the panel otherwise. */
   details: ReactNode;
+  /** Follows `details` where they stand under the video, and is left out otherwise. */
+  footer?: ReactNode;
   /** Renders the scrolling panel, which starts with `panelHeader`. */
   renderPanel(panelHeader: ReactNode): ReactNode;
   isFullScreen?: boolean;
@@ -21,6 +23,7 @@ export function VideoLayout({
   header,
   video,
   details,
+  footer,
   renderPanel,
   isFullScreen = false,
 }: VideoLayoutProps) {
@@ -34,7 +37,7 @@ export function VideoLayout({
       <View style={[styles.fill, isSideBySide && styles.row]}>
         <View
           style={[
-            (isSideBySide || isFullScreen) && styles.fill,
+            isSideBySide || isFullScreen ? styles.fill : styles.stackedVideo,
             !isEdgeToEdge && {paddingHorizontal: gutter},
           ]}>
           <View
@@ -46,7 +49,10 @@ export function VideoLayout({
             {video}
           </View>
           {hasDetailsUnderVideo && !isFullScreen && (
-            <ScrollContent hasGutter={false}>{details}</ScrollContent>
+            <ScrollContent hasGutter={false}>
+              {details}
+              {footer}
+            </ScrollContent>
           )}
         </View>
         <View
@@ -58,7 +64,7 @@ export function VideoLayout({
             isFullScreen && styles.hidden,
           ]}>
           {renderPanel(
-            !hasDetailsUnderVideo && (
+            !hasDetailsUnderVideo && details && (
               <View style={styles.panelHeader}>{details}</View>
             ),
           )}
@@ -72,7 +78,15 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   row: {flexDirection: 'row'},
   frame: {overflow: 'hidden', backgroundColor: colors.background},
-  inlineFrame: {aspectRatio: VIDEO_ASPECT_RATIO, marginBottom: spacing.lg},
+  // The limit leaves room for the panel's fields while the keyboard is open.
+  stackedVideo: {maxHeight: '45%'},
+  inlineFrame: {
+    width: '100%',
+    flexShrink: 1,
+    alignSelf: 'center',
+    aspectRatio: VIDEO_ASPECT_RATIO,
+    marginBottom: spacing.lg,
+  },
   roundedFrame: {borderRadius: radii.card},
   sidePanel: {width: '31%', minWidth: 300},
   panelHeader: {gap: spacing.md, paddingBottom: spacing.md},

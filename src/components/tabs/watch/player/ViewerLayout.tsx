@@ -4,12 +4,14 @@ import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {useServices} from '../../../../hooks/contexts';
+import {useEvent} from '../../../../hooks/schedule/useEvent';
 import {useAction} from '../../../../hooks/useAction';
 import {useLayout} from '../../../../hooks/useLayout';
 import {useFullScreen} from '../../../../hooks/watch/useFullScreen';
 import {colors, spacing} from '../../../../styles/tokens';
 import {Button, IconButton} from '../../../ui/Button';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
+import {MoreReplays} from './MoreReplays';
 import {VideoLayout, type VideoLayoutProps} from './VideoLayout';
 
 interface ViewerLayoutProps extends Pick<
@@ -17,7 +19,7 @@ interface ViewerLayoutProps extends Pick<
   'video' | 'details' | 'renderPanel'
 > {
   title: string;
-  subtitle?: string | null;
+  eventId: string;
   /** `null` hides the Share button. */
   shareText: string | null;
 }
@@ -25,7 +27,7 @@ interface ViewerLayoutProps extends Pick<
 /** The VideoLayout of a viewer, with Share and Full screen. */
 export function ViewerLayout({
   title,
-  subtitle,
+  eventId,
   shareText,
   video,
   ...layoutProps
@@ -33,6 +35,7 @@ export function ViewerLayout({
   const {t} = useTranslation();
   const {externalApps} = useServices();
   const {isCompact} = useLayout();
+  const {data: game} = useEvent(eventId);
   const [isFullScreen, setIsFullScreen] = useFullScreen();
   const [shareVideo] = useAction((text: string) =>
     externalApps.shareText(text),
@@ -61,8 +64,9 @@ export function ViewerLayout({
     <VideoLayout
       {...layoutProps}
       isFullScreen={isFullScreen}
+      footer={<MoreReplays eventId={eventId} />}
       header={
-        <ScreenHeader title={title} subtitle={subtitle} actions={actions} />
+        <ScreenHeader title={title} subtitle={game?.title} actions={actions} />
       }
       video={
         <>

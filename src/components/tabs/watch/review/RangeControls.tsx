@@ -11,6 +11,7 @@ import {formatDuration} from '../../../../i18n/textFormat';
 import {spacing} from '../../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {RowGroup} from '../../../ui/Card';
+import {RangeBar} from './RangeBar';
 import {TimeStepper} from './TimeStepper';
 
 /** After the end is trimmed, the preview plays this many seconds up to it. */
@@ -51,6 +52,7 @@ export function RangeControls({
 
   return (
     <>
+      <RangeBar range={range} positionSec={positionSec} />
       <View style={styles.buttons}>
         <Button
           label={t('media.highlightEditor.startHere')}

@@ -101,7 +101,11 @@ const styles = StyleSheet.create({
   },
   fullWidth: {width: '100%'},
   details: {flexGrow: 1, flexBasis: 260, gap: spacing.md},
-  heading: {flexDirection: 'row', alignItems: 'flex-start'},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    marginRight: -spacing.md,
+  },
   text: {flex: 1, gap: 6},
   row: {
     flexDirection: 'row',
