@@ -12,10 +12,9 @@ export async function revokeTokens(userId: string): Promise<EpochMs> {
   await auth.revokeRefreshTokens(userId);
   // `auth_time` has whole seconds, so a token from earlier in this second must be refused too.
   const validAfterSec = Math.floor(Date.now() / SECOND_MS) + 1;
-  const revocation = {
+  await getTokenRevocationReference(userId).set({
     validAfterSec,
     expiresAt: Timestamp.fromMillis(Date.now() + REVOCATION_RETENTION_MS),
-  };
-  await getTokenRevocationReference(userId).set(revocation);
+  });
   return validAfterSec * SECOND_MS;
 }

@@ -14,13 +14,14 @@ import {ScrollContent} from '../ui/ScrollContent';
 import {Typography} from '../ui/Typography';
 import {BrandMark} from './BrandMark';
 import {IllustrationPanel} from './IllustrationPanel';
-import {GameDayIllustration} from './illustrations/GameDayIllustration';
 
 interface AuthLayoutProps {
   /** Replaces the app's icon above the title. */
   icon?: LucideIcon;
   title: string;
   message: string;
+  /** Drawn over the field in a tablet's picture. */
+  illustration?: ReactNode;
   footer?: ReactNode;
   children: ReactNode;
 }
@@ -30,6 +31,7 @@ export function AuthLayout({
   icon: Icon,
   title,
   message,
+  illustration,
   footer,
   children,
 }: AuthLayoutProps) {
@@ -38,11 +40,7 @@ export function AuthLayout({
   const {isCompact, isShort, isSplit} = useLayout();
   const [hasBackButton] = useState(navigation.canGoBack);
   const isPhone = isCompact || isShort;
-  const illustration = (
-    <IllustrationPanel>
-      <GameDayIllustration />
-    </IllustrationPanel>
-  );
+  const panel = <IllustrationPanel>{illustration}</IllustrationPanel>;
   const background = (
     <View style={styles.gradient}>
       <Gradient color={colors.brand} direction="vertical" startOpacity={0.34} />
@@ -53,7 +51,7 @@ export function AuthLayout({
     <Screen background={isPhone && background}>
       <View style={styles.panes}>
         {!isPhone && isSplit && (
-          <View style={styles.sideIllustration}>{illustration}</View>
+          <View style={styles.sideIllustration}>{panel}</View>
         )}
         <View style={styles.formPane}>
           <HeaderBar>
@@ -68,7 +66,7 @@ export function AuthLayout({
           </HeaderBar>
           <ScrollContent>
             {!isPhone && !isSplit && (
-              <View style={styles.topIllustration}>{illustration}</View>
+              <View style={styles.topIllustration}>{panel}</View>
             )}
             <View
               style={[styles.form, hasBackButton && styles.formUnderHeader]}>
@@ -104,7 +102,7 @@ const styles = StyleSheet.create({
   gradient: {position: 'absolute', top: 0, left: 0, right: 0, height: '42%'},
   panes: {flex: 1, flexDirection: 'row'},
   sideIllustration: {width: '52%', padding: spacing.xxl, paddingRight: 0},
-  topIllustration: {height: 480},
+  topIllustration: {height: 400, marginBottom: spacing.md},
   formPane: {flex: 1},
   form: {
     flexGrow: 1,

@@ -16,8 +16,8 @@ import {colors, teamColors} from '../../styles/tokens';
 const LAMP_CENTERS = [-8, 8].flatMap(cy => [-17, 0, 17].map(cx => ({cx, cy})));
 
 const FLOODLIGHT_TRANSFORMS = [
-  'translate(190 190)',
-  'translate(610 190) scale(-1 1)',
+  'translate(190 265)',
+  'translate(610 265) scale(-1 1)',
 ];
 
 /** A floodlit field at night. It fills its parent and is cropped around its centre. */
@@ -71,8 +71,8 @@ export function FieldBackdrop() {
         </G>
         {FLOODLIGHT_TRANSFORMS.map(transform => (
           <G key={transform} transform={transform}>
-            <Rect x={-2} y={18} width={4} height={272} fill={colors.outline} />
-            <Path d="M-24 4 L24 -12 L520 470 H-30 Z" fill={getFill('beam')} />
+            <Rect x={-2} y={18} width={4} height={197} fill={colors.outline} />
+            <Path d="M-24 4 L24 -12 L520 420 H-30 Z" fill={getFill('beam')} />
             <Circle r={120} fill={getFill('glow')} />
             {LAMP_CENTERS.map(({cx, cy}) => (
               <Circle

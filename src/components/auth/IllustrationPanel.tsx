@@ -13,7 +13,9 @@ export function IllustrationPanel({style, children}: IllustrationPanelProps) {
   return (
     <View aria-hidden style={[styles.panel, style]}>
       <FieldBackdrop />
+      <View style={styles.topSpacer} />
       <View style={styles.content}>{children}</View>
+      <View style={styles.bottomSpacer} />
     </View>
   );
 }
@@ -22,12 +24,14 @@ const styles = StyleSheet.create({
   panel: {
     flex: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     padding: spacing.xl,
     borderRadius: radii.bubble,
     borderWidth: 1,
     borderColor: colors.divider,
     overflow: 'hidden',
   },
-  content: {width: '100%', maxWidth: 400, gap: spacing.md, top: '9%'},
+  content: {width: '100%', maxWidth: 400, gap: spacing.md},
+  // Unequal, so that the content stays below the floodlights where there is room.
+  topSpacer: {flex: 5},
+  bottomSpacer: {flex: 2},
 });

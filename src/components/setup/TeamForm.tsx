@@ -1,6 +1,6 @@
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {SPORT_RULES} from '../../../domain/scoring/sports';
 import {SPORTS, type Sport} from '../../../domain/teams/models';
 import {
@@ -99,12 +99,11 @@ export function TeamForm({
         error={sport.fieldState.error?.message}>
         <ChipGroup>
           {SPORTS.map(option => (
-            <ChoiceChip
-              key={option}
+            <View key={option} style={styles.sportOption}><ChoiceChip
               label={t(`common.sports.${option}`)}
               isSelected={option === sport.field.value}
               onPress={() => selectSport(option)}
-            />
+            /></View>
           ))}
         </ChipGroup>
       </Field>
@@ -124,3 +123,8 @@ export function TeamForm({
     </FormScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  // Three to a row.
+  sportOption: {flexGrow: 1, minWidth: '30%'},
+});

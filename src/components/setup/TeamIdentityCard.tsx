@@ -1,4 +1,3 @@
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Team} from '../../../domain/teams/models';
 import {formatTeamSeason} from '../../i18n/teamText';
@@ -8,18 +7,15 @@ import {IdentityCard} from './IdentityCard';
 
 interface TeamIdentityCardProps {
   team: Pick<Team, 'name' | 'color' | 'sport' | 'seasonLabel'>;
-  children?: ReactNode;
 }
 
-export function TeamIdentityCard({team, children}: TeamIdentityCardProps) {
+export function TeamIdentityCard({team}: TeamIdentityCardProps) {
   const {t} = useTranslation();
   return (
     <IdentityCard
       color={teamColors[team.color]}
       image={<Crest name={team.name} color={team.color} size={72} />}
       title={team.name}
-      subtitle={formatTeamSeason(t, team)}>
-      {children}
-    </IdentityCard>
+      subtitle={formatTeamSeason(t, team)} />
   );
 }

@@ -68,7 +68,7 @@ export function TeamCard({membership}: {membership: Membership}) {
         startOpacity={0.35}
       />
       <Crest name={team.name} color={team.color} size={crestSize} />
-      <View style={styles.text}>
+      <View style={[styles.text, styles.teamText]}>
         <Typography variant="heading" align="center" numberOfLines={2}>
           {team.name}
         </Typography>
@@ -135,7 +135,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
-  tabletCard: {minHeight: 290},
+  tabletCard: {minHeight: 290, paddingVertical: spacing.xxxl},
   openCard: {borderColor: colors.primaryButton},
   actionCard: {
     borderStyle: 'dashed',
@@ -148,4 +148,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondaryButton,
   },
   text: {alignSelf: 'stretch', gap: 2},
+  teamText: {flexGrow: 1, justifyContent: 'center'},
 });

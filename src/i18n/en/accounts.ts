@@ -37,7 +37,7 @@ export const accounts = {
     },
   },
   illustrations: {
-    teamName: 'Harbor Comets',
+    teamName: 'Bay Comets',
     opponentName: 'Pine Valley',
     period: '2nd half',
     highlight: 'Goal · #9 Nia',
@@ -93,7 +93,7 @@ export const accounts = {
         "This address hadn't been verified, so we removed its old password and signed out other devices. Set a new one, or keep signing in by code.",
     },
     changeTitle: 'Change your password',
-    changeMessage: "Forgot it, or never had one? We'll e-mail you a code.",
+    changeMessage: "Confirm it's you with your current password, or with a code if you don't have one.",
     save: 'Save password',
     saved: 'Password saved',
   },
@@ -173,7 +173,7 @@ export const accountErrors: Record<AccountErrorCode, string> = {
     'This account has been turned off. Contact support for help.',
   codeExpired: 'That code has expired. Ask for a new one.',
   codeIncorrect:
-    "That code isn't right. Check the latest e-mail and try again.",
+    "That code isn't right. Check your latest e-mail.",
   codesLocked:
     'Too many wrong codes. Use your password, or try again in 24 hours.',
   credentialsIncorrect: "That e-mail and password don't match.",

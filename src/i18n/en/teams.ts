@@ -178,9 +178,9 @@ export const teams = {
       title: 'Score on the stream',
       subtitle: 'Draws the score and period into the video',
     },
-    endStreamTitle: 'End the live stream?',
+    endStreamTitle: 'Turn streaming off?',
     endStreamMessage:
-      'A game is live now. Turning streaming off ends it for everyone watching.',
+      'Nobody will be able to go live, and any stream in progress ends now.',
     endStreamConfirm: 'Turn off',
   },
   leave: {
@@ -203,6 +203,8 @@ export const teams = {
     title: 'Get your team ready',
     progress: '{{doneCount}} of {{stepCount}} done',
     dismiss: 'Hide the checklist',
+    addEvent: 'Add an event',
+    importSchedule: 'Import a schedule',
     doneLabel: '{{title}}, done',
     steps: {
       players: {

@@ -50,7 +50,7 @@ export function IntroductionScreen() {
           <IllustrationPanel style={styles.illustration}>
             <Illustration />
           </IllustrationPanel>
-          <View style={[styles.textPane, isTablet && styles.tabletTextPane]}>
+          <View style={[styles.textPane, isSplit && styles.splitTextPane, isTablet && styles.tabletTextPane]}>
             <View style={styles.progress}>
               <ProgressSegments
                 label={t('accounts.introduction.progress', {
@@ -106,7 +106,7 @@ export function IntroductionScreen() {
 const styles = StyleSheet.create({
   panes: {flexGrow: 1, gap: spacing.xxl},
   splitPanes: {flexDirection: 'row'},
-  illustration: {minHeight: 300},
+  illustration: {minHeight: 290},
   textPane: {
     width: '100%',
     maxWidth: sizes.dialogWidth + 2 * spacing.xxxl,
@@ -114,6 +114,7 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.sm,
   },
+  splitTextPane: {width: '44%'},
   tabletTextPane: {
     paddingHorizontal: spacing.xxxl,
     paddingVertical: spacing.xxxl,

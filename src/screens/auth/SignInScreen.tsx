@@ -6,6 +6,7 @@ import {
   EmailField,
   PasswordField,
 } from '../../components/auth/CredentialFields';
+import {GameDayIllustration} from '../../components/auth/illustrations/GameDayIllustration';
 import {SubmitButton} from '../../components/auth/SubmitButton';
 import {Banner} from '../../components/ui/Banner';
 import {Button} from '../../components/ui/Button';
@@ -33,6 +34,7 @@ export function SignInScreen({navigation}: ScreenProps<'SignIn'>) {
     <AuthLayout
       title={t('common.appName')}
       message={t('accounts.tagline')}
+      illustration={<GameDayIllustration />}
       footer={
         <Button
           label={t('accounts.privacy.title')}

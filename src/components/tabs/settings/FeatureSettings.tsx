@@ -6,7 +6,6 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {TeamFeature} from '../../../../domain/teams/models';
 import {useSession, useTeam} from '../../../hooks/contexts';
-import {useActiveBroadcasts} from '../../../hooks/streaming/useActiveBroadcasts';
 import {useConfirmation} from '../../../hooks/useConfirmation';
 import {spacing} from '../../../styles/tokens';
 import {RowGroup} from '../../ui/Card';
@@ -18,7 +17,6 @@ export function FeatureSettings() {
   const {callFunction} = useSession();
   const {id: teamId, features, isScoreOverlayEnabled} = useTeam().team;
   const requestConfirmation = useConfirmation();
-  const hasActiveBroadcast = useActiveBroadcasts().documents.length > 0;
 
   const getFeatureRowProps = (feature: TeamFeature) => ({
     title: t(`teams.features.${feature}.title`),
@@ -28,7 +26,7 @@ export function FeatureSettings() {
       callFunction('updateTeam', {teamId, features: {[feature]: isEnabled}}),
   });
 
-  const confirmBroadcastEnd = () =>
+  const confirmStreamingChange = async (isEnabled: boolean) => isEnabled ||
     requestConfirmation({
       title: t('teams.features.endStreamTitle'),
       message: t('teams.features.endStreamMessage'),
@@ -50,7 +48,7 @@ export function FeatureSettings() {
         <OptimisticSwitchRow
           icon={Radio}
           {...getFeatureRowProps('streaming')}
-          confirmChange={hasActiveBroadcast ? confirmBroadcastEnd : undefined}
+          confirmChange={confirmStreamingChange}
         />
         {features.streaming && features.scorekeeping && (
           <OptimisticSwitchRow

@@ -5,14 +5,12 @@ import Palette from 'lucide-react-native/icons/palette';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
-import {MEMBER_FLAGS} from '../../../../domain/teams/models';
 import {getTimeZoneCity} from '../../../../domain/teams/timeZones';
 import {useTeam} from '../../../hooks/contexts';
 import {usePermission} from '../../../hooks/usePermission';
 import {TeamIdentityCard} from '../../setup/TeamIdentityCard';
 import {Button} from '../../ui/Button';
 import {RowGroup} from '../../ui/Card';
-import {Chip} from '../../ui/Chip';
 import {ListRow, type ListRowProps} from '../../ui/ListRow';
 import {Typography} from '../../ui/Typography';
 
@@ -30,12 +28,7 @@ export function TeamDetailsSettings() {
   const canManageTeam = usePermission('manageTeam');
   return (
     <>
-      <TeamIdentityCard team={team}>
-        <Chip label={t(`common.roles.${membership.role}`)} />
-        {MEMBER_FLAGS.filter(flag => membership[flag]).map(flag => (
-          <Chip key={flag} label={t(`teams.members.flags.${flag}.title`)} />
-        ))}
-      </TeamIdentityCard>
+      <TeamIdentityCard team={team} />
       <RowGroup>
         <ValueRow
           icon={Palette}

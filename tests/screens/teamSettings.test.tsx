@@ -1,0 +1,109 @@
+import {fireEvent, waitFor} from '@testing-library/react-native';
+import {getTeamPath} from '../../domain/paths';
+import {readDocument, writeTeamDocuments} from '../support/adminDatabase';
+import {renderApp} from '../support/renderApp';
+import {createEmptyTeamFixture, type MemberName} from '../support/teamFixture';
+
+async function openSettings(memberName: MemberName) {
+  const fixture = await createEmptyTeamFixture();
+  const app = await renderApp({user: fixture[memberName], teamId: fixture.teamId});
+  await app.openTab('Team settings');
+  return {...fixture, app};
+}
+
+test('a family member is not offered the staff settings', async () => {
+  const {app} = await openSettings('family');
+
+  await app.findByText('Leave team');
+
+  expect(app.queryAllByText(/^(Features|Destinations|Reported messages|Delete team)$/)).toHaveLength(0);
+});
+
+test('Share invite passes the code and its link to the share sheet', async () => {
+  const {app} = await openSettings('coach');
+  await app.pressControl('Invite families');
+
+  await app.pressControl('Share invite');
+
+  expect(app.services.externalApps.shareText).toHaveBeenCalledWith(expect.stringMatching(/HAWK-7M3X.*fieldlight:\/\/join\/HAWK7M3X/s));
+});
+
+test('a manager changes the colour, time zone and period count', async () => {
+  const {app, teamId} = await openSettings('manager');
+  await app.pressControl('Team details');
+  await app.pressControl('Edit team');
+
+  await app.pressControl('Maroon', 'radio');
+  await app.pressControl('More periods');
+  await app.pressControl(/^Time zone,/);
+  await app.enterText('Search for a city', 'new y');
+  await app.pressControl(/^New York/);
+  await app.pressControl('Save');
+
+  await app.findByText('Team saved');
+  expect(await readDocument(getTeamPath(teamId))).toMatchObject({color: 'maroon', periodsPerGame: 3, timeZone: 'America/New_York'});
+});
+
+test('a coach sees who cannot be reached by e-mail', async () => {
+  const {app, teamId, family} = await openSettings('coach');
+  await writeTeamDocuments(teamId, {memberships: [{id: family.id, isEmailVerified: false}]});
+
+  await app.pressControl('Members and roles');
+
+  expect(await app.findByRole('button', {name: /No e-mail/})).toHaveTextContent(/Dana Chen/);
+});
+
+test('making a member a manager turns on their flags', async () => {
+  const {app} = await openSettings('coach');
+  await app.pressControl('Members and roles');
+  await app.pressControl(/Dana Chen/);
+
+  await app.pressControl('Manager', 'radio');
+
+  expect(await app.findAllByRole('switch', {checked: true})).toHaveLength(2);
+});
+
+test('a switch moves back when saving fails', async () => {
+  const {app} = await openSettings('coach');
+  await app.pressControl('Features');
+  app.device.setAirplaneMode(true);
+
+  fireEvent(await app.findByRole('switch', {name: 'Team chat'}), 'valueChange', false);
+
+  await app.findByText('Internet connection required.');
+  expect(app.getByRole('switch', {name: 'Team chat'})).toBeChecked();
+});
+
+test("removing a member closes the team on that member's device and clears it", async () => {
+  const {app, family, teamId} = await openSettings('coach');
+  const familyApp = await renderApp({user: family, teamId});
+  await familyApp.findByText('No events yet.');
+  await app.pressControl('Members and roles');
+  await app.pressControl(/Dana Chen/);
+
+  await app.pressControl('Remove from team');
+  await app.pressControl('Remove');
+
+  await familyApp.findByText('Create or join a team.');
+  await waitFor(async () => expect((await familyApp.device.storage.getAllKeys()).join()).not.toContain(teamId));
+});
+
+test('leaving the team returns to the Team picker', async () => {
+  const {app} = await openSettings('family');
+
+  await app.pressControl('Leave team');
+  await app.pressControl('Leave');
+
+  expect(await app.findByText('Create or join a team.')).toBeOnTheScreen();
+});
+
+test('a coach deletes the team after typing the confirmation word', async () => {
+  const {app, teamId} = await openSettings('coach');
+  await app.pressControl('Delete team');
+
+  await app.enterText('Type DELETE to confirm', 'delete');
+  await app.pressControl('Delete for everyone');
+
+  await app.findByText('Create or join a team.');
+  expect(await readDocument(getTeamPath(teamId))).toBeUndefined();
+});
