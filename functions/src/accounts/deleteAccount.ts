@@ -21,26 +21,7 @@ import {loadAdminAuth} from './adminAuth';
 import {getUserMembershipsQuery} from './memberIdentity';
 import {getCodeReference} from './oneTimeCodes';
 import {revokeTokens} from './revokeTokens';
-
-type UserIdField = [collectionName: string, fieldName: string];
-
-/** A document that names the user in one of these fields is the user's personal data. */
-const AUTHOR_FIELDS: UserIdField[] = [
-  ['announcements', 'authorId'],
-  ['messageReports', 'submittedBy'],
-  ['messages', 'authorId'],
-  ['notificationJobs', 'actorUserId'],
-  ['notifications', 'actorUserId'],
-];
-
-/** A document that names the user in one of these fields belongs to the team, and loses only the ID. */
-const ATTRIBUTION_FIELDS: UserIdField[] = [
-  ['availability', 'updatedBy'],
-  ['broadcasts', 'broadcasterId'],
-  ['destinations', 'approvedBy'],
-  ['scoreEvents', 'createdBy'],
-  ['teams', 'createdBy'],
-];
+import {ATTRIBUTION_FIELDS, AUTHOR_FIELDS, type UserIdField} from './userIdFields';
 
 /** Checks every team first, so that a refusal leaves all memberships in place. */
 async function leaveAllTeams(userId: string): Promise<void> {

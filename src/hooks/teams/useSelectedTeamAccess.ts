@@ -1,6 +1,7 @@
 import {useEffect, useMemo, useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
+import {hasErrorCode} from '../../../domain/common/errors';
 import type {Membership, Team} from '../../../domain/teams/models';
 import type {TeamAccess} from '../../../domain/teams/permissions';
 import {createTeamDetailsQuery} from '../../services/queries/teamQueries';
@@ -40,10 +41,20 @@ export function useSelectedTeamAccess(): TeamAccess | null {
   const membership = ownMemberships.documents.find(
     ({teamId}) => teamId === selectedTeamId,
   );
-  const {data: team} = useDocument(
+  const {data: team, error} = useDocument(
     membership ? createTeamDetailsQuery(membership.teamId) : null,
   );
   useMembershipEndNotice(team, ownMemberships);
+
+  // A denial arrives at once, while the membership's removal waits for the stream's next snapshot.
+  const isTeamDenied = hasErrorCode(error, 'notPermitted');
+  const refreshMemberships = ownMemberships.retryQuery;
+  useEffect(() => {
+    if (isTeamDenied) {
+      refreshMemberships();
+    }
+  }, [isTeamDenied, refreshMemberships]);
+
   return useMemo(
     () => (team && membership ? {team, membership} : null),
     [team, membership],
