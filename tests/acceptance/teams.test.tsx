@@ -26,12 +26,20 @@ test('acceptance 1: a new user creates a team, and the Team picker lists it with
   await app.pressControl('Create team');
   await app.pressControl('Lakeside Otters, switch team');
 
-  expect(await app.findByRole('button', {name: 'Lakeside Otters, Hockey · Winter 2027, Coach'})).toBeOnTheScreen();
+  expect(
+    await app.findByRole('button', {
+      name: 'Lakeside Otters, Hockey · Winter 2027, Coach',
+    }),
+  ).toBeOnTheScreen();
 });
 
 test('acceptance 11: turning streaming off removes Go live and Live now for the other members', async () => {
   const {coach, broadcaster, family, teamId} = await createTeamFixture();
-  const liveGame = buildEvent({teamId, title: 'vs Hillcrest', opponent: 'Hillcrest'});
+  const liveGame = buildEvent({
+    teamId,
+    title: 'vs Hillcrest',
+    opponent: 'Hillcrest',
+  });
   await writeTeamDocuments(teamId, {events: [liveGame]});
   const destinationId = await connectDevYouTubeChannel(coach, teamId);
   await startDevBroadcast(coach, {teamId, eventId: liveGame.id, destinationId});
@@ -45,7 +53,11 @@ test('acceptance 11: turning streaming off removes Go live and Live now for the 
   await coachApp.openTab('Team settings');
   await coachApp.pressControl('Features');
 
-  fireEvent(await coachApp.findByRole('switch', {name: 'Streaming'}), 'valueChange', false);
+  fireEvent(
+    await coachApp.findByRole('switch', {name: 'Streaming'}),
+    'valueChange',
+    false,
+  );
   await coachApp.pressControl('Turn off');
 
   await broadcasterApp.waitForTextRemoval('Go live');

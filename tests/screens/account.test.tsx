@@ -31,7 +31,12 @@ test("the next user of a device finds none of the previous user's data", async (
   const app = await renderApp({
     user: family,
     teamId,
-    services: {createPushService: context => ({...createFakePushService(context), clearAll})},
+    services: {
+      createPushService: context => ({
+        ...createFakePushService(context),
+        clearAll,
+      }),
+    },
   });
   await app.findByLabelText('Maya Chen: Going');
   await app.device.secretStorage.setSecret(family.id, 'streamKey', 'secret');
@@ -43,8 +48,12 @@ test("the next user of a device finds none of the previous user's data", async (
   await signInByPassword(app, nextUser.email);
 
   await app.findByText('Create or join a team.');
-  expect(await readDeviceStorage(app)).not.toMatch(new RegExp([family.id, family.email, teamId, 'Maya'].join('|')));
-  expect(await app.device.secretStorage.getSecret(family.id, 'streamKey')).toBeNull();
+  expect(await readDeviceStorage(app)).not.toMatch(
+    new RegExp([family.id, family.email, teamId, 'Maya'].join('|')),
+  );
+  expect(
+    await app.device.secretStorage.getSecret(family.id, 'streamKey'),
+  ).toBeNull();
   expect(clearAll).toHaveBeenCalled();
 });
 
@@ -70,7 +79,11 @@ test('a change that was queued before the sign-in expired is sent after the next
 
   await signInByPassword(app, family.email);
 
-  await waitFor(async () => expect(await readTeamCollection(teamId, 'availability')).toMatchObject([{status: 'going'}]));
+  await waitFor(async () =>
+    expect(await readTeamCollection(teamId, 'availability')).toMatchObject([
+      {status: 'going'},
+    ]),
+  );
 });
 
 test('a new member is prompted to verify their address', async () => {
@@ -86,7 +99,9 @@ test('a new member is prompted to verify their address', async () => {
   await enterMailedCode(app, user.email);
 
   await app.findByText('E-mail address verified');
-  expect(await readTeamDocument(teamId, 'memberships', user.id)).toMatchObject({isEmailVerified: true});
+  expect(await readTeamDocument(teamId, 'memberships', user.id)).toMatchObject({
+    isEmailVerified: true,
+  });
 });
 
 test('a changed name appears on the Account screen', async () => {
@@ -97,7 +112,9 @@ test('a changed name appears on the Account screen', async () => {
   await app.enterText('Your name', 'Robin Ames');
   await app.pressControl('Save');
 
-  expect(await app.findByRole('button', {name: /Robin Ames/})).toBeOnTheScreen();
+  expect(
+    await app.findByRole('button', {name: /Robin Ames/}),
+  ).toBeOnTheScreen();
 });
 
 test('the current password authorizes a new one', async () => {
@@ -112,7 +129,9 @@ test('the current password authorizes a new one', async () => {
   await app.pressControl('Save password');
 
   await app.findByText('Password saved');
-  await expect(signInWithEmailAndPassword(createApiClient().auth, user.email, newPassword)).resolves.toBeDefined();
+  await expect(
+    signInWithEmailAndPassword(createApiClient().auth, user.email, newPassword),
+  ).resolves.toBeDefined();
 });
 
 test('deleting the account returns to Sign in and clears the device', async () => {
@@ -135,5 +154,7 @@ test('a last coach is asked to hand over or delete the team before deleting the 
   await app.pressControl(/^Delete account/);
   await app.pressControl('Delete my account');
 
-  expect(await app.findByText(/^You're the only coach of Lakeside Otters/)).toBeOnTheScreen();
+  expect(
+    await app.findByText(/^You're the only coach of Lakeside Otters/),
+  ).toBeOnTheScreen();
 });

@@ -6,7 +6,11 @@ import {getUserPath} from '../../domain/paths';
 import {createInviteLink} from '../../domain/teams/inviteCode';
 import {readDocument} from '../support/adminDatabase';
 import {createJoinableTeam} from '../support/createJoinableTeam';
-import {createEmailAddress, createIncorrectCode, readLatestCode} from '../support/oneTimeCodes';
+import {
+  createEmailAddress,
+  createIncorrectCode,
+  readLatestCode,
+} from '../support/oneTimeCodes';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {enterMailedCode, signInByPassword} from '../support/signInActions';
 
@@ -31,7 +35,9 @@ test('the introduction is not shown again after a restart', async () => {
 
   const restartedApp = await renderApp({device: app.device});
 
-  expect(await restartedApp.findByLabelText('E-mail address')).toBeOnTheScreen();
+  expect(
+    await restartedApp.findByLabelText('E-mail address'),
+  ).toBeOnTheScreen();
 });
 
 test('an incorrect password shows on its field and keeps the typed text', async () => {
@@ -40,7 +46,11 @@ test('an incorrect password shows on its field and keeps the typed text', async 
 
   await signInByPassword(app, email, 'incorrect');
 
-  expect(await app.getField('Password').findByText("That e-mail and password don't match.")).toBeOnTheScreen();
+  expect(
+    await app
+      .getField('Password')
+      .findByText("That e-mail and password don't match."),
+  ).toBeOnTheScreen();
   expect(app.getByLabelText('Password')).toHaveDisplayValue('incorrect');
 });
 
@@ -50,7 +60,9 @@ test('signing in without a connection says that one is required', async () => {
 
   await signInByPassword(app, createEmailAddress());
 
-  expect(await app.findByText('Internet connection required.')).toBeOnTheScreen();
+  expect(
+    await app.findByText('Internet connection required.'),
+  ).toBeOnTheScreen();
 });
 
 test('a sign-up by code asks for a name and stores the profile', async () => {
@@ -64,7 +76,12 @@ test('a sign-up by code asks for a name and stores the profile', async () => {
 
   await app.findByText('Create or join a team.');
   const userId = app.services.firebase.auth.currentUser?.uid ?? '';
-  expect(await readDocument(getUserPath(userId))).toEqual({id: userId, email, displayName: 'Robin Ames', createdAt: expect.any(Number)});
+  expect(await readDocument(getUserPath(userId))).toEqual({
+    id: userId,
+    email,
+    displayName: 'Robin Ames',
+    createdAt: expect.any(Number),
+  });
 });
 
 test('a code that is pasted after an incorrect one replaces it', async () => {
@@ -104,18 +121,26 @@ test('Forgot password sets a new password after a code', async () => {
   await app.pressControl('Save password');
 
   await app.findByText('Create or join a team.');
-  const {user} = await signInWithEmailAndPassword(createApiClient().auth, email, newPassword);
+  const {user} = await signInWithEmailAndPassword(
+    createApiClient().auth,
+    email,
+    newPassword,
+  );
   expect(user.uid).toBe(id);
 });
 
 test('an invite link that was opened before sign-in fills in the invite code', async () => {
   const {inviteCode} = await createJoinableTeam();
   const {email} = await createApiUser();
-  jest.mocked(Linking.getInitialURL).mockResolvedValueOnce(createInviteLink(inviteCode));
+  jest
+    .mocked(Linking.getInitialURL)
+    .mockResolvedValueOnce(createInviteLink(inviteCode));
   const app = await openSignIn();
 
   await signInByPassword(app, email);
   await app.pressControl('Join team');
 
-  expect(await app.findByLabelText('Lakeside Otters, switch team')).toBeOnTheScreen();
+  expect(
+    await app.findByLabelText('Lakeside Otters, switch team'),
+  ).toBeOnTheScreen();
 });

@@ -6,7 +6,10 @@ import {createEmptyTeamFixture, type MemberName} from '../support/teamFixture';
 
 async function openSettings(memberName: MemberName) {
   const fixture = await createEmptyTeamFixture();
-  const app = await renderApp({user: fixture[memberName], teamId: fixture.teamId});
+  const app = await renderApp({
+    user: fixture[memberName],
+    teamId: fixture.teamId,
+  });
   await app.openTab('Team settings');
   return {...fixture, app};
 }
@@ -16,7 +19,11 @@ test('a family member is not offered the staff settings', async () => {
 
   await app.findByText('Leave team');
 
-  expect(app.queryAllByText(/^(Features|Destinations|Reported messages|Delete team)$/)).toHaveLength(0);
+  expect(
+    app.queryAllByText(
+      /^(Features|Destinations|Reported messages|Delete team)$/,
+    ),
+  ).toHaveLength(0);
 });
 
 test('Share invite passes the code and its link to the share sheet', async () => {
@@ -25,7 +32,9 @@ test('Share invite passes the code and its link to the share sheet', async () =>
 
   await app.pressControl('Share invite');
 
-  expect(app.services.externalApps.shareText).toHaveBeenCalledWith(expect.stringMatching(/HAWK-7M3X.*fieldlight:\/\/join\/HAWK7M3X/s));
+  expect(app.services.externalApps.shareText).toHaveBeenCalledWith(
+    expect.stringMatching(/HAWK-7M3X.*fieldlight:\/\/join\/HAWK7M3X/s),
+  );
 });
 
 test('a manager changes the colour, time zone and period count', async () => {
@@ -41,16 +50,24 @@ test('a manager changes the colour, time zone and period count', async () => {
   await app.pressControl('Save');
 
   await app.findByText('Team saved');
-  expect(await readDocument(getTeamPath(teamId))).toMatchObject({color: 'maroon', periodsPerGame: 3, timeZone: 'America/New_York'});
+  expect(await readDocument(getTeamPath(teamId))).toMatchObject({
+    color: 'maroon',
+    periodsPerGame: 3,
+    timeZone: 'America/New_York',
+  });
 });
 
 test('a coach sees who cannot be reached by e-mail', async () => {
   const {app, teamId, family} = await openSettings('coach');
-  await writeTeamDocuments(teamId, {memberships: [{id: family.id, isEmailVerified: false}]});
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: family.id, isEmailVerified: false}],
+  });
 
   await app.pressControl('Members and roles');
 
-  expect(await app.findByRole('button', {name: /No e-mail/})).toHaveTextContent(/Dana Chen/);
+  expect(await app.findByRole('button', {name: /No e-mail/})).toHaveTextContent(
+    /Dana Chen/,
+  );
 });
 
 test('making a member a manager turns on their flags', async () => {
@@ -68,7 +85,11 @@ test('a switch moves back when saving fails', async () => {
   await app.pressControl('Features');
   app.device.setAirplaneMode(true);
 
-  fireEvent(await app.findByRole('switch', {name: 'Team chat'}), 'valueChange', false);
+  fireEvent(
+    await app.findByRole('switch', {name: 'Team chat'}),
+    'valueChange',
+    false,
+  );
 
   await app.findByText('Internet connection required.');
   expect(app.getByRole('switch', {name: 'Team chat'})).toBeChecked();
@@ -85,7 +106,11 @@ test("removing a member closes the team on that member's device and clears it", 
   await app.pressControl('Remove');
 
   await familyApp.findByText('Create or join a team.');
-  await waitFor(async () => expect((await familyApp.device.storage.getAllKeys()).join()).not.toContain(teamId));
+  await waitFor(async () =>
+    expect((await familyApp.device.storage.getAllKeys()).join()).not.toContain(
+      teamId,
+    ),
+  );
 });
 
 test('leaving the team returns to the Team picker', async () => {

@@ -21,7 +21,11 @@ import {loadAdminAuth} from './adminAuth';
 import {getUserMembershipsQuery} from './memberIdentity';
 import {getCodeReference} from './oneTimeCodes';
 import {revokeTokens} from './revokeTokens';
-import {ATTRIBUTION_FIELDS, AUTHOR_FIELDS, type UserIdField} from './userIdFields';
+import {
+  ATTRIBUTION_FIELDS,
+  AUTHOR_FIELDS,
+  type UserIdField,
+} from './userIdFields';
 
 /** Checks every team first, so that a refusal leaves all memberships in place. */
 async function leaveAllTeams(userId: string): Promise<void> {

@@ -17,4 +17,3 @@ export const ATTRIBUTION_FIELDS: UserIdField[] = [
   ['scoreEvents', 'createdBy'],
   ['teams', 'createdBy'],
 ];
-

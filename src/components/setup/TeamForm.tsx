@@ -99,11 +99,13 @@ export function TeamForm({
         error={sport.fieldState.error?.message}>
         <ChipGroup>
           {SPORTS.map(option => (
-            <View key={option} style={styles.sportOption}><ChoiceChip
-              label={t(`common.sports.${option}`)}
-              isSelected={option === sport.field.value}
-              onPress={() => selectSport(option)}
-            /></View>
+            <View key={option} style={styles.sportOption}>
+              <ChoiceChip
+                label={t(`common.sports.${option}`)}
+                isSelected={option === sport.field.value}
+                onPress={() => selectSport(option)}
+              />
+            </View>
           ))}
         </ChipGroup>
       </Field>

@@ -16,6 +16,7 @@ export function TeamIdentityCard({team}: TeamIdentityCardProps) {
       color={teamColors[team.color]}
       image={<Crest name={team.name} color={team.color} size={72} />}
       title={team.name}
-      subtitle={formatTeamSeason(t, team)} />
+      subtitle={formatTeamSeason(t, team)}
+    />
   );
 }

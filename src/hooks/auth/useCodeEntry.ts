@@ -45,8 +45,13 @@ export function useCodeEntry({sendCode, redeemCode}: CodeActions) {
 
   function changeCode(text: string) {
     // Text that is typed or pasted after a complete code starts a new one.
-    const isAppended = code.length === ONE_TIME_CODE_LENGTH && text.length > code.length && text.startsWith(code);
-    const digits = extractCodeDigits(isAppended ? text.slice(code.length) : text);
+    const isAppended =
+      code.length === ONE_TIME_CODE_LENGTH &&
+      text.length > code.length &&
+      text.startsWith(code);
+    const digits = extractCodeDigits(
+      isAppended ? text.slice(code.length) : text,
+    );
     if (isSubmitting || digits === code) {
       return;
     }

@@ -93,7 +93,8 @@ export const accounts = {
         "This address hadn't been verified, so we removed its old password and signed out other devices. Set a new one, or keep signing in by code.",
     },
     changeTitle: 'Change your password',
-    changeMessage: "Confirm it's you with your current password, or with a code if you don't have one.",
+    changeMessage:
+      "Confirm it's you with your current password, or with a code if you don't have one.",
     save: 'Save password',
     saved: 'Password saved',
   },
@@ -172,8 +173,7 @@ export const accountErrors: Record<AccountErrorCode, string> = {
   accountDisabled:
     'This account has been turned off. Contact support for help.',
   codeExpired: 'That code has expired. Ask for a new one.',
-  codeIncorrect:
-    "That code isn't right. Check your latest e-mail.",
+  codeIncorrect: "That code isn't right. Check your latest e-mail.",
   codesLocked:
     'Too many wrong codes. Use your password, or try again in 24 hours.',
   credentialsIncorrect: "That e-mail and password don't match.",

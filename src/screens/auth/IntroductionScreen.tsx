@@ -50,7 +50,12 @@ export function IntroductionScreen() {
           <IllustrationPanel style={styles.illustration}>
             <Illustration />
           </IllustrationPanel>
-          <View style={[styles.textPane, isSplit && styles.splitTextPane, isTablet && styles.tabletTextPane]}>
+          <View
+            style={[
+              styles.textPane,
+              isSplit && styles.splitTextPane,
+              isTablet && styles.tabletTextPane,
+            ]}>
             <View style={styles.progress}>
               <ProgressSegments
                 label={t('accounts.introduction.progress', {

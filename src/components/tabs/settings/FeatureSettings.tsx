@@ -26,7 +26,8 @@ export function FeatureSettings() {
       callFunction('updateTeam', {teamId, features: {[feature]: isEnabled}}),
   });
 
-  const confirmStreamingChange = async (isEnabled: boolean) => isEnabled ||
+  const confirmStreamingChange = async (isEnabled: boolean) =>
+    isEnabled ||
     requestConfirmation({
       title: t('teams.features.endStreamTitle'),
       message: t('teams.features.endStreamMessage'),

@@ -4,7 +4,10 @@ import FileUp from 'lucide-react-native/icons/file-up';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {SETUP_STEPS, type SetupStep} from '../../../hooks/teams/useTeamSetupProgress';
+import {
+  SETUP_STEPS,
+  type SetupStep,
+} from '../../../hooks/teams/useTeamSetupProgress';
 import {spacing} from '../../../styles/tokens';
 import {ProgressSegments} from '../../setup/ProgressSegments';
 import {ActionSheet} from '../../ui/ActionSheet';
@@ -22,7 +25,10 @@ export function TeamChecklist({isDoneByStep, onDismiss}: TeamChecklistProps) {
   const navigation = useNavigation();
   const [isScheduleMenuVisible, setIsScheduleMenuVisible] = useState(false);
   const doneCount = SETUP_STEPS.filter(step => isDoneByStep[step]).length;
-  const progressText = t('teams.checklist.progress', {doneCount, stepCount: SETUP_STEPS.length});
+  const progressText = t('teams.checklist.progress', {
+    doneCount,
+    stepCount: SETUP_STEPS.length,
+  });
   const actionByStep = {
     players: () => navigation.navigate('TeamTabs', {screen: 'Roster'}),
     schedule: () => setIsScheduleMenuVisible(true),
@@ -30,9 +36,18 @@ export function TeamChecklist({isDoneByStep, onDismiss}: TeamChecklistProps) {
   };
 
   return (
-    <PromptCard title={t('teams.checklist.title')} message={progressText} dismissLabel={t('teams.checklist.dismiss')} onDismiss={onDismiss}>
+    <PromptCard
+      title={t('teams.checklist.title')}
+      message={progressText}
+      dismissLabel={t('teams.checklist.dismiss')}
+      onDismiss={onDismiss}>
       <View style={styles.progress}>
-        <ProgressSegments label={progressText} filledCount={doneCount} segmentCount={SETUP_STEPS.length} color="success" />
+        <ProgressSegments
+          label={progressText}
+          filledCount={doneCount}
+          segmentCount={SETUP_STEPS.length}
+          color="success"
+        />
       </View>
       {SETUP_STEPS.map((step, index) => {
         const title = t(`teams.checklist.steps.${step}.title`);
@@ -42,8 +57,12 @@ export function TeamChecklist({isDoneByStep, onDismiss}: TeamChecklistProps) {
             key={step}
             leading={<StepMarker stepNumber={index + 1} isDone={isDone} />}
             title={title}
-            subtitle={isDone ? null : t(`teams.checklist.steps.${step}.subtitle`)}
-            accessibilityLabel={isDone ? t('teams.checklist.doneLabel', {title}) : title}
+            subtitle={
+              isDone ? null : t(`teams.checklist.steps.${step}.subtitle`)
+            }
+            accessibilityLabel={
+              isDone ? t('teams.checklist.doneLabel', {title}) : title
+            }
             hasChevron
             onPress={actionByStep[step]}
           />
@@ -54,8 +73,17 @@ export function TeamChecklist({isDoneByStep, onDismiss}: TeamChecklistProps) {
         isVisible={isScheduleMenuVisible}
         onClose={() => setIsScheduleMenuVisible(false)}
         actions={[
-          {title: t('teams.checklist.addEvent'), icon: CalendarPlus, onPress: () => navigation.navigate('EventForm')},
-          {title: t('teams.checklist.importSchedule'), icon: FileUp, onPress: () => navigation.navigate('Import', {importType: 'schedule'})},
+          {
+            title: t('teams.checklist.addEvent'),
+            icon: CalendarPlus,
+            onPress: () => navigation.navigate('EventForm'),
+          },
+          {
+            title: t('teams.checklist.importSchedule'),
+            icon: FileUp,
+            onPress: () =>
+              navigation.navigate('Import', {importType: 'schedule'}),
+          },
         ]}
       />
     </PromptCard>

@@ -37,10 +37,17 @@ export function TeamSetupCards() {
   const canManageTeam = usePermission('manageTeam');
   const checklist = useDismissibleCard('checklist');
   const verification = useDismissibleCard('emailVerification');
-  const isDoneByStep = useTeamSetupProgress(canManageTeam && checklist.isVisible);
+  const isDoneByStep = useTeamSetupProgress(
+    canManageTeam && checklist.isVisible,
+  );
 
   if (isDoneByStep && Object.values(isDoneByStep).includes(false)) {
-    return <TeamChecklist isDoneByStep={isDoneByStep} onDismiss={checklist.dismissCard} />;
+    return (
+      <TeamChecklist
+        isDoneByStep={isDoneByStep}
+        onDismiss={checklist.dismissCard}
+      />
+    );
   }
   if (!isEmailVerified && verification.isVisible) {
     return <VerificationCard onDismiss={verification.dismissCard} />;
