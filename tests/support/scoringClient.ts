@@ -5,6 +5,7 @@ import type {ScoreChange} from '../../domain/scoring/contract';
 import type {Team} from '../../domain/teams/models';
 import {readDocument, readTeamDocument} from './adminDatabase';
 import type {TeamFixture} from './teamFixture';
+import {waitUntil} from './waitUntil';
 
 type ScoreChangeRequest = CallableRequest<'applyScoreChange'>;
 
@@ -48,6 +49,11 @@ export function createScoringClient({
       }
     },
     readGameState,
+    waitForVersion: (version: number) =>
+      waitUntil(async () => {
+        const gameState = await readGameState();
+        return gameState?.version === version && gameState;
+      }),
     readEvent: () => readTeamDocument(teamId, 'events', game.id),
     readSeasonRecord: async () =>
       (await readDocument<Team>(getTeamPath(teamId)))?.record,

@@ -1,0 +1,117 @@
+import {getTeamPath} from '../../domain/paths';
+import {writeDocuments, writeTeamDocuments} from '../support/adminDatabase';
+import {AWAY_POINT, FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
+import {renderApp} from '../support/renderApp';
+import {createScoringFixture} from '../support/scoringFixture';
+import {openGameDetail} from '../support/scoringScreens';
+
+async function openResultForm() {
+  const {coach, teamId, eventId} = await createScoringFixture();
+  await writeTeamDocuments(teamId, {
+    events: [{id: eventId, start: Date.now()}],
+  });
+  const app = await openGameDetail(coach, teamId);
+  await app.pressControl(/^Enter result/);
+  return app;
+}
+
+test('a family member follows the score, the periods and the plays live', async () => {
+  const {family, teamId, linkedPlayer, sendChanges} =
+    await createScoringFixture();
+  const app = await openGameDetail(family, teamId);
+
+  await sendChanges(
+    {type: 'playerScore', playerId: linkedPlayer.id, points: 1},
+    NEXT_PERIOD,
+    AWAY_POINT,
+  );
+
+  expect(
+    await app.findByRole('summary', {
+      name: 'Riverside Hawks 1, Oak Park United 1, 2nd half',
+    }),
+  ).toBeOnTheScreen();
+  expect(
+    await app.findByLabelText('Hawks, 1: 1, 2: 0, Total: 1'),
+  ).toBeOnTheScreen();
+  expect(await app.findByText('Goal · #9 Maya Chen')).toBeOnTheScreen();
+});
+
+test('a member without the flags has neither Keep score nor Go live', async () => {
+  const {family, teamId} = await createScoringFixture();
+
+  const app = await openGameDetail(family, teamId);
+
+  expect(
+    app.queryAllByRole('button', {name: /Keep score|Go live/}),
+  ).toHaveLength(0);
+});
+
+test('turning scorekeeping off hides the score, the plays and Keep score', async () => {
+  const {coach, teamId, sendChange} = await createScoringFixture();
+  await sendChange(HOME_POINT);
+  const app = await openGameDetail(coach, teamId);
+  await app.findByText('Play by play');
+
+  await writeDocuments({
+    [getTeamPath(teamId)]: {features: {scorekeeping: false}},
+  });
+
+  await app.waitForTextRemoval('Play by play');
+  expect(app.queryAllByText(/Keep score|1–0/)).toHaveLength(0);
+});
+
+test("a final game shows each player's totals", async () => {
+  const {family, teamId, otherPlayer, sendChanges} =
+    await createScoringFixture();
+  const app = await openGameDetail(family, teamId);
+
+  await sendChanges(
+    {type: 'playerAction', playerId: otherPlayer.id, actionType: 'save'},
+    FINAL,
+  );
+
+  expect(
+    await app.findByLabelText('#1 Noor Haddad, Saves: 1'),
+  ).toBeOnTheScreen();
+});
+
+test('a Player profile adds up the totals of the final games', async () => {
+  const {family, teamId, linkedPlayer} = await createScoringFixture();
+  const totalsByEventId = {first: {goal: 2}, second: {goal: 1}};
+  await writeTeamDocuments(teamId, {
+    playerStatistics: [
+      {id: linkedPlayer.id, playerId: linkedPlayer.id, totalsByEventId},
+    ],
+  });
+  const app = await renderApp({user: family, teamId});
+
+  await app.openTab('Roster');
+  await app.pressControl(/Maya Chen/);
+
+  expect(await app.findByLabelText('Goals: 3')).toBeOnTheScreen();
+});
+
+test('a coach enters the result of a game that nobody scored', async () => {
+  const app = await openResultForm();
+
+  await app.enterText('Riverside Hawks', '3');
+  await app.enterText('Oak Park United', '1');
+  await app.pressControl('Save result');
+
+  expect(await app.findByText('W 3–1')).toBeOnTheScreen();
+});
+
+test('an invalid result shows its errors on the fields', async () => {
+  const app = await openResultForm();
+
+  await app.enterText('Riverside Hawks', 'three');
+  await app.pressControl('Save result');
+
+  expect(
+    await app.getField('Riverside Hawks').findByText('Enter a whole number.'),
+  ).toBeOnTheScreen();
+  expect(
+    app.getField('Oak Park United').getByText('Fill this in.'),
+  ).toBeOnTheScreen();
+});
