@@ -11,6 +11,8 @@ import {
   createSeasonFixture,
   type SeasonFixture,
 } from '../../tests/support/seasonFixture';
+import {addTeamChannel} from '../../tests/support/streamingFixture';
+import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
 import {createLiveGameFixture} from './scoredGames';
 
@@ -26,6 +28,14 @@ async function openScoreboard(
   await pressButton(page, 'Keep score');
   await page.getByRole('radio', {name: '#9 Maya Chen', exact: true}).waitFor();
   return page;
+}
+
+async function captureGameReport(page: Page, stateName: string, lastHeading: string | RegExp) {
+  await page.setViewportSize(WINDOW_SIZES.phone);
+  await page.getByText('Play by play').waitFor({state: 'detached'});
+  await pressButton(page, /vs Oak Park United/);
+  await page.getByRole('heading', {name: lastHeading}).evaluate(heading => heading.scrollIntoView({block: 'center'}));
+  await captureScreen(page, 'game-report', stateName);
 }
 
 function captureScoreboard(page: Page, stateName: string) {
@@ -57,8 +67,8 @@ for (const sport of ['basketball', 'baseball', 'volleyball'] as const) {
     );
     await captureScoreboard(page, sport);
     await pressButton(page, 'Back');
-    await pressButton(page, /vs Oak Park United/);
-    await captureScreen(page, 'game-report', sport);
+    await captureScreen(page, 'game-summary', sport);
+    await captureGameReport(page, sport, /^Score by/);
   });
 }
 
@@ -139,24 +149,28 @@ test('Scoreboard with the longest names and a large team', async ({
   const page = await openScoreboard(openApp, fixture);
   await captureScoreboard(page, 'large-team');
   await pressButton(page, 'Back');
-  await captureScreen(page, 'game-report', 'longest-text');
+  await captureScreen(page, 'game-summary', 'longest-text');
 });
 
 test('a game report as a family sees it', async ({openApp}) => {
   const {family, teamId, sendChange} = await createLiveGameFixture();
   const page = await openApp({user: family, teamId});
   await page.getByText('Goal · #9 Maya Chen').waitFor();
-  await captureScreen(page, 'game-report', 'live-on-schedule');
+  await captureScreen(page, 'game-summary', 'live');
   await pressButton(page, /vs Oak Park United/);
   await sendChange(FINAL);
   await page.getByText('Player totals').waitFor();
-  await captureScreen(page, 'game-report', 'final');
+  await captureScreen(page, 'game-summary', 'final');
+  await captureGameReport(page, 'final', 'Player totals');
 });
 
 test('season totals', async ({openApp}) => {
   const {family, teamId, sendChange} = await createLiveGameFixture();
   await sendChange(FINAL);
   const page = await openApp({user: family, teamId});
+  await page.getByRole('radio', {name: 'Past'}).click();
+  await page.getByText('Season record').waitFor();
+  await captureScreen(page, 'schedule', 'season-record');
   await page.getByRole('tab', {name: 'Roster'}).click();
   await pressButton(page, /Maya Chen/);
   await page.getByText('Season totals').waitFor();
@@ -176,4 +190,15 @@ test('entering a result', async ({openApp}) => {
   await page.getByRole('textbox', {name: 'Riverside Hawks'}).fill('3');
   await pressButton(page, 'Save result');
   await captureScreen(page, 'game-report', 'result-form-error');
+});
+
+test('scoring a basketball game on Go live', async ({openApp}) => {
+  const {coach, teamId} = await addTeamChannel(await createLiveGameFixture('basketball'));
+  const page = await openApp({user: coach, teamId});
+  await pressButton(page, 'Go live');
+  await pressButton(page, 'Start');
+  await page.getByText(/^ON AIR/).waitFor();
+  await captureScreen(page, 'go-live', 'basketball', ALL_SIZE_NAMES);
+  await pressButton(page, /more scoring controls/);
+  await captureScreen(page, 'go-live', 'scoring-sheet', ALL_SIZE_NAMES);
 });

@@ -116,7 +116,7 @@ export interface PlayTextContext {
   playerById: ReadonlyMap<string, Player>;
 }
 
-/** "Goal · #9 Maya Chen", "Goal · Oak Park United" or "2nd half started". */
+/** "Goal · #9 Maya Chen", "Goal · Oak Park" or "2nd half started". */
 export function formatPlayTitle(
   t: TFunction,
   play: Play,
@@ -135,6 +135,6 @@ export function formatPlayTitle(
     formatEventName(t, sport, play),
     playerId
       ? formatPlayerLabel(t, playerById.get(playerId))
-      : side && matchup[side].name,
+      : side && matchup[side].shortName,
   );
 }

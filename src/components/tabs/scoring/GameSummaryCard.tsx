@@ -31,15 +31,18 @@ interface CompetitorColumnProps {
 function CompetitorColumn({matchup, side, isSmall}: CompetitorColumnProps) {
   const {t} = useTranslation();
   const {name, shortName, color} = matchup[side];
+  const displayedName = isSmall ? shortName : name;
+  const isOneWord = !displayedName.includes(' ');
   return (
     <View style={styles.competitor}>
       <Crest name={name} color={color} size={isSmall ? 48 : 64} />
       <Typography
         variant={isSmall ? 'bodyStrong' : 'heading'}
         align="center"
-        numberOfLines={2}
+        numberOfLines={isOneWord ? 1 : 2}
+ adjustsFontSizeToFit={isOneWord}
         style={styles.name}>
-        {isSmall ? shortName : name}
+        {displayedName}
       </Typography>
       {!isSmall && (
         <Typography variant="secondary" color="textOnGradient">

@@ -26,14 +26,14 @@ export function ScoreButtons({
 }: ScoreButtonsProps) {
   const {t} = useTranslation();
   const {pointValues} = SPORT_RULES[useTeam().team.sport];
-  const {isEditable, submitChange, deductPoint} = scoreboard;
+  const {isEditable, playsQuery, submitChange, deductPoint} = scoreboard;
   const sideName = t(`scoring.sides.${side}`);
   const buttonStyle = [styles.button, {width: buttonSize, height: buttonSize}];
   return (
     <View style={[styles.buttons, !isEditable && styles.disabled, style]}>
       <Touchable
         aria-label={t('scoring.scoreboard.deductPoint', {side: sideName})}
-        disabled={!isEditable}
+        disabled={!isEditable || playsQuery.isLoading}
         onPress={() => deductPoint(side)}
         style={[buttonStyle, pointValues.length > 1 && styles.stretched]}>
         <Minus size={buttonSize * 0.36} color={colors.textPrimary} />

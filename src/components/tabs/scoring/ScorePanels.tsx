@@ -19,7 +19,7 @@ import {Typography} from '../../ui/Typography';
 import {ScoreButtons} from './ScoreButtons';
 import {ScoreNumber} from './ScoreNumber';
 
-const MIN_SCORE_SIZE = 56;
+const MIN_SCORE_SIZE = 40;
 const MAX_SCORE_SIZE = 176;
 
 interface SideProps {
@@ -33,18 +33,18 @@ function PanelHeader({scoreboard: {matchup, gameState}, side}: SideProps) {
   const {isCompact, isShort} = useLayout();
   const isPhone = isCompact || isShort;
   const {name, shortName, color} = matchup[side];
+  const align = isShort ? 'center' : undefined;
   return (
-    <View style={[styles.header, isPhone && styles.phoneHeader]}>
+    <View style={isShort ? styles.shortHeader : [styles.header, isCompact && styles.compactHeader]}>
       <Crest name={name} color={color} size={isPhone ? 32 : 40} />
-      <View style={styles.fill}>
-        <Typography variant="heading" numberOfLines={1}>
+      <View style={isShort ? styles.stretched : styles.fill}>
+        <Typography variant={isShort ? 'secondaryStrong' : 'heading'} align={align} numberOfLines={1}>
           {isPhone ? shortName : name}
         </Typography>
-        <Typography variant="secondary" color="textOnGradient">
+        <Typography variant={isShort ? 'caption' : 'secondary'} color="textOnGradient" align={align}>
           {joinDetails(
             t(`scoring.sides.${side}`),
-            isScoredBySets(team.sport) &&
-              t('scoring.setsWon', {count: countSetsWon(gameState)[side]}),
+            isScoredBySets(team.sport) && t('scoring.setsWon', {count: countSetsWon(gameState)[side]}),
           )}
         </Typography>
       </View>
@@ -60,12 +60,12 @@ function FittedScore({scoreboard: {gameState}, side}: SideProps) {
   const score = getSideScores(gameState)[side];
   return (
     <View
-      style={isShort ? styles.shortScoreArea : styles.scoreArea}
+      style={isShort ? styles.fill : styles.scoreArea}
       onLayout={({nativeEvent: {layout}}) =>
         setSize(
           Math.max(
             MIN_SCORE_SIZE,
-            Math.min(layout.height * 0.85, layout.width * 0.6, MAX_SCORE_SIZE),
+            Math.min(layout.height * 0.8, layout.width * 0.6, MAX_SCORE_SIZE),
           ),
         )
       }>
@@ -102,10 +102,10 @@ export function ScorePanels({scoreboard}: {scoreboard: ScoreboardModel}) {
               color={color ? teamColors[color] : colors.opponent}
               startOpacity={color ? 0.45 : 0.3}
             />
-            <View style={isShort ? styles.fill : styles.grow}>
+            
               <PanelHeader scoreboard={scoreboard} side={side} />
               <FittedScore scoreboard={scoreboard} side={side} />
-            </View>
+            
             {!scoreboard.gameState.isFinal && (
               <ScoreButtons
                 scoreboard={scoreboard}
@@ -122,21 +122,21 @@ export function ScorePanels({scoreboard}: {scoreboard: ScoreboardModel}) {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  grow: {flexGrow: 1},
+  stretched: {alignSelf: 'stretch'},
   row: {flexDirection: 'row'},
   centered: {alignItems: 'center', justifyContent: 'center'},
   panels: {flexGrow: 1, gap: spacing.md},
   panel: {flex: 1, padding: spacing.xl},
   phonePanel: {padding: spacing.md},
   shortPanel: {
-    minHeight: 104,
+    minHeight: 88,
     flexDirection: 'row',
     gap: spacing.sm,
     paddingVertical: spacing.sm,
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  phoneHeader: {gap: spacing.sm},
+  compactHeader: {gap: spacing.sm},
+  shortHeader: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
   scoreArea: {flexGrow: 1, minHeight: 112},
-  shortScoreArea: {flexGrow: 1, minHeight: 48},
   shortButtons: {alignSelf: 'center', minWidth: '50%'},
 });

@@ -29,7 +29,7 @@ export function Scoreboard({event}: {event: TeamEvent}) {
   return (
     <>
       <ScoreboardHeader scoreboard={scoreboard} />
-      <ScoreboardBanners scoreboard={scoreboard} isFullWidth />
+      {!isPhone && <ScoreboardBanners scoreboard={scoreboard} isFullWidth />}
       <QueryBoundary
         query={scoreboard.gameStateQuery}
         skeleton={<ScoreboardSkeleton />}>
@@ -64,8 +64,7 @@ export function Scoreboard({event}: {event: TeamEvent}) {
             />
           }
           footer={
-            isPhone &&
-            !gameState.isFinal && (
+            isPhone && (
               <ScoreboardFooter
                 scoreboard={scoreboard}
                 selection={selection}

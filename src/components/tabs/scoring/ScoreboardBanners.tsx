@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../../../hooks/contexts';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useErrorText} from '../../../hooks/useErrorText';
@@ -30,10 +31,11 @@ export function ScoreboardBanners({
     [error, getErrorText],
   );
   useEffect(() => {
-    if (error) {
+    if (errorText) {
       haptics.playEffect('error');
+      AccessibilityInfo.announceForAccessibility(errorText);
     }
-  }, [error, haptics]);
+  }, [errorText, haptics]);
 
   return (
     <>

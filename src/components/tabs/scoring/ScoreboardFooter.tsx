@@ -5,6 +5,7 @@ import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../styles/tokens';
 import {PlayerActionButtons} from './PlayerActionButtons';
+import {ScoreboardBanners} from './ScoreboardBanners';
 import {UndoButton} from './UndoButton';
 import {WhoScoredButton} from './WhoScoredButton';
 
@@ -14,8 +15,8 @@ interface ScoreboardFooterProps {
   onCreditPlay(play: Play): void;
 }
 
-/** A phone's next step: the selected player's actions, or else Undo and "Who scored?". */
-export function ScoreboardFooter({
+/** The selected player's actions, or else Undo and "Who scored?". */
+function FooterButtons({
   scoreboard,
   selection,
   onCreditPlay,
@@ -41,6 +42,17 @@ export function ScoreboardFooter({
         style={styles.button}
       />
     </View>
+  );
+}
+
+/** On a phone the banners are here, so that one that appears does not move the score buttons. */
+export function ScoreboardFooter(props: ScoreboardFooterProps) {
+  const {scoreboard} = props;
+  return (
+    <>
+      <ScoreboardBanners scoreboard={scoreboard} />
+      {!scoreboard.gameState.isFinal && <FooterButtons {...props} />}
+    </>
   );
 }
 

@@ -39,7 +39,8 @@ export function ScoreboardLayout({
       <View style={frameStyle}>
         <View style={styles.mainPane}>
           <ScrollPane>
-            {score}
+            {/* The panels keep their height, so that a new play never moves a button. */}
+            <View style={[styles.portraitScore, !isCompact && styles.tabletPortraitScore]}>{score}</View>
             {players}
             {plays}
           </ScrollPane>
@@ -72,6 +73,8 @@ const styles = StyleSheet.create({
   tabletFrame: {gap: spacing.xl},
   mainPane: {flex: 1, gap: spacing.sm},
   sidePane: {width: '31%', minWidth: 240, gap: spacing.sm},
-  phoneSidePane: {width: '36%'},
+  phoneSidePane: {width: '35%'},
+  portraitScore: {gap: spacing.md},
+  tabletPortraitScore: {minHeight: 460},
   paneContent: {flexGrow: 1, gap: spacing.md},
 });
