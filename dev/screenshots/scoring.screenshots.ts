@@ -30,11 +30,16 @@ async function openScoreboard(
   return page;
 }
 
-async function captureGameReport(page: Page, stateName: string, lastHeading: string | RegExp) {
+async function captureGameReport(
+  page: Page,
+  stateName: string,
+  lastHeading: string | RegExp,
+) {
   await page.setViewportSize(WINDOW_SIZES.phone);
   await page.getByText('Play by play').waitFor({state: 'detached'});
   await pressButton(page, /vs Oak Park United/);
-  await page.getByRole('heading', {name: lastHeading}).evaluate(heading => heading.scrollIntoView({block: 'center'}));
+  await page.getByRole('heading', {name: lastHeading}).hover();
+  await page.mouse.wheel(0, 240);
   await captureScreen(page, 'game-report', stateName);
 }
 
@@ -193,12 +198,21 @@ test('entering a result', async ({openApp}) => {
 });
 
 test('scoring a basketball game on Go live', async ({openApp}) => {
-  const {coach, teamId} = await addTeamChannel(await createLiveGameFixture('basketball'));
+  const {coach, teamId} = await addTeamChannel(
+    await createLiveGameFixture('basketball'),
+  );
   const page = await openApp({user: coach, teamId});
   await pressButton(page, 'Go live');
   await pressButton(page, 'Start');
   await page.getByText(/^ON AIR/).waitFor();
   await captureScreen(page, 'go-live', 'basketball', ALL_SIZE_NAMES);
-  await pressButton(page, /more scoring controls/);
-  await captureScreen(page, 'go-live', 'scoring-sheet', ALL_SIZE_NAMES);
+  for (const sizeName of ALL_SIZE_NAMES) {
+    await page.setViewportSize(WINDOW_SIZES[sizeName]);
+    await pressButton(page, /more scoring controls/);
+    await captureScreen(page, 'go-live', 'scoring-sheet', [sizeName]);
+    await page.getByRole('radio', {name: '#9 Maya Chen'}).click();
+    await captureScreen(page, 'go-live', 'player-action', [sizeName]);
+    await pressButton(page, 'Assist');
+    await pressButton(page, 'Close');
+  }
 });

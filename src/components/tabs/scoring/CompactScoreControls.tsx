@@ -6,6 +6,8 @@ import type {TeamEvent} from '../../../../domain/schedule/models';
 import {getSideScores} from '../../../../domain/scoring/gameState';
 import {SIDES, type Side} from '../../../../domain/scoring/models';
 import {isScorableGame} from '../../../../domain/scoring/results';
+import {SPORT_RULES} from '../../../../domain/scoring/sports';
+import {useTeam} from '../../../hooks/contexts';
 import {
   useScoreboard,
   type ScoreboardModel,
@@ -32,21 +34,27 @@ function SideControls({
   side: Side;
 }) {
   const {t} = useTranslation();
+  const {team} = useTeam();
   const {isCompact, isShort} = useLayout();
   const {name, color} = scoreboard.matchup[side];
   const score = getSideScores(scoreboard.gameState)[side];
+  // Several "+" buttons leave no room for the crest beside the score.
+  const isStacked =
+    SPORT_RULES[team.sport].pointValues.length > 1 && !isCompact;
   return (
-    <Card style={styles.side}>
-      <Crest name={name} color={color} size={36} />
-      <View style={styles.score}>
-        <ScoreNumber
-          score={score}
-          size={36}
-          accessibilityLabel={t('scoring.scoreboard.sideScore', {
-            side: t(`scoring.sides.${side}`),
-            score,
-          })}
-        />
+    <Card style={[styles.side, !isCompact && styles.fill]}>
+      <View style={[styles.competitor, !isStacked && styles.horizontal]}>
+        <Crest name={name} color={color} size={isStacked ? 22 : 36} />
+        <View style={styles.score}>
+          <ScoreNumber
+            score={score}
+            size={isStacked || score > 99 ? 24 : 36}
+            accessibilityLabel={t('scoring.scoreboard.sideScore', {
+              side: t(`scoring.sides.${side}`),
+              score,
+            })}
+          />
+        </View>
       </View>
       <ScoreButtons
         scoreboard={scoreboard}
@@ -60,6 +68,7 @@ function SideControls({
 
 function ScoreControls({event}: {event: TeamEvent}) {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const scoreboard = useScoreboard(event);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const {isFinal, periodLabel} = scoreboard.gameState;
@@ -67,10 +76,12 @@ function ScoreControls({event}: {event: TeamEvent}) {
   return (
     <View style={styles.container}>
       {!isSheetVisible && <ScoreboardBanners scoreboard={scoreboard} />}
-      <View style={styles.row}>
-        {SIDES.map(side => (
-          <SideControls key={side} scoreboard={scoreboard} side={side} />
-        ))}
+      <View style={[styles.container, !isCompact && styles.horizontal]}>
+        <View style={[styles.sides, !isCompact && styles.horizontal]}>
+          {SIDES.map(side => (
+            <SideControls key={side} scoreboard={scoreboard} side={side} />
+          ))}
+        </View>
         <Touchable
           aria-label={t('scoring.scoreboard.moreControls', {status})}
           onPress={() => setIsSheetVisible(true)}
@@ -99,18 +110,21 @@ export function CompactScoreControls({event}: {event: TeamEvent}) {
 }
 
 const styles = StyleSheet.create({
-  container: {flexShrink: 1, gap: spacing.sm},
-  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  fill: {flex: 1},
+  horizontal: {flexDirection: 'row'},
+  container: {gap: spacing.sm},
+  sides: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
   side: {
-    flexGrow: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    gap: spacing.xs,
     padding: spacing.sm,
   },
-  score: {minWidth: 52, alignItems: 'center', paddingHorizontal: spacing.sm},
-  buttons: {flexGrow: 1, flexWrap: 'nowrap'},
+  competitor: {alignItems: 'center', columnGap: spacing.xs},
+  score: {minWidth: 36, alignItems: 'center'},
+  buttons: {flex: 1, flexWrap: 'nowrap', gap: spacing.xs},
   periodButton: {
-    flexGrow: 1,
+    minWidth: 64,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',

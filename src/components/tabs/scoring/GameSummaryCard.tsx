@@ -40,7 +40,7 @@ function CompetitorColumn({matchup, side, isSmall}: CompetitorColumnProps) {
         variant={isSmall ? 'bodyStrong' : 'heading'}
         align="center"
         numberOfLines={isOneWord ? 1 : 2}
- adjustsFontSizeToFit={isOneWord}
+        adjustsFontSizeToFit={isOneWord}
         style={styles.name}>
         {displayedName}
       </Typography>

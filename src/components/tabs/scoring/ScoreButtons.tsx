@@ -65,6 +65,7 @@ const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   disabled: {opacity: opacities.disabled},
   button: {
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.card,

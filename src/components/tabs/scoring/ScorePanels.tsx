@@ -35,16 +35,28 @@ function PanelHeader({scoreboard: {matchup, gameState}, side}: SideProps) {
   const {name, shortName, color} = matchup[side];
   const align = isShort ? 'center' : undefined;
   return (
-    <View style={isShort ? styles.shortHeader : [styles.header, isCompact && styles.compactHeader]}>
+    <View
+      style={
+        isShort
+          ? styles.shortHeader
+          : [styles.header, isCompact && styles.compactHeader]
+      }>
       <Crest name={name} color={color} size={isPhone ? 32 : 40} />
       <View style={isShort ? styles.stretched : styles.fill}>
-        <Typography variant={isShort ? 'secondaryStrong' : 'heading'} align={align} numberOfLines={1}>
+        <Typography
+          variant={isShort ? 'secondaryStrong' : 'heading'}
+          align={align}
+          numberOfLines={1}>
           {isPhone ? shortName : name}
         </Typography>
-        <Typography variant={isShort ? 'caption' : 'secondary'} color="textOnGradient" align={align}>
+        <Typography
+          variant={isShort ? 'caption' : 'secondary'}
+          color="textOnGradient"
+          align={align}>
           {joinDetails(
             t(`scoring.sides.${side}`),
-            isScoredBySets(team.sport) && t('scoring.setsWon', {count: countSetsWon(gameState)[side]}),
+            isScoredBySets(team.sport) &&
+              t('scoring.setsWon', {count: countSetsWon(gameState)[side]}),
           )}
         </Typography>
       </View>
@@ -102,10 +114,10 @@ export function ScorePanels({scoreboard}: {scoreboard: ScoreboardModel}) {
               color={color ? teamColors[color] : colors.opponent}
               startOpacity={color ? 0.45 : 0.3}
             />
-            
-              <PanelHeader scoreboard={scoreboard} side={side} />
-              <FittedScore scoreboard={scoreboard} side={side} />
-            
+
+            <PanelHeader scoreboard={scoreboard} side={side} />
+            <FittedScore scoreboard={scoreboard} side={side} />
+
             {!scoreboard.gameState.isFinal && (
               <ScoreButtons
                 scoreboard={scoreboard}
@@ -136,7 +148,12 @@ const styles = StyleSheet.create({
   },
   header: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
   compactHeader: {gap: spacing.sm},
-  shortHeader: {flex: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.xs},
+  shortHeader: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
   scoreArea: {flexGrow: 1, minHeight: 112},
   shortButtons: {alignSelf: 'center', minWidth: '50%'},
 });

@@ -29,7 +29,9 @@ export function Scoreboard({event}: {event: TeamEvent}) {
   return (
     <>
       <ScoreboardHeader scoreboard={scoreboard} />
-      {!isPhone && <ScoreboardBanners scoreboard={scoreboard} isFullWidth />}
+      {(!isPhone || scoreboard.gameStateQuery.isLoading) && (
+        <ScoreboardBanners scoreboard={scoreboard} isFullWidth />
+      )}
       <QueryBoundary
         query={scoreboard.gameStateQuery}
         skeleton={<ScoreboardSkeleton />}>

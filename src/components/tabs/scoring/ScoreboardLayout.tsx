@@ -40,7 +40,13 @@ export function ScoreboardLayout({
         <View style={styles.mainPane}>
           <ScrollPane>
             {/* The panels keep their height, so that a new play never moves a button. */}
-            <View style={[styles.portraitScore, !isCompact && styles.tabletPortraitScore]}>{score}</View>
+            <View
+              style={[
+                styles.portraitScore,
+                !isCompact && styles.tabletPortraitScore,
+              ]}>
+              {score}
+            </View>
             {players}
             {plays}
           </ScrollPane>

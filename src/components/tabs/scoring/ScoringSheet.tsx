@@ -5,9 +5,11 @@ import {getSideScores} from '../../../../domain/scoring/gameState';
 import type {Play} from '../../../../domain/scoring/plays';
 import {usePlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
-import {formatNamedScore} from '../../../i18n/scoringText';
+import {formatNamedScore, formatPlayerLabel} from '../../../i18n/scoringText';
 import {spacing} from '../../../styles/tokens';
+import {Button} from '../../ui/Button';
 import {Sheet, type SheetProps} from '../../ui/Sheet';
+import {Typography} from '../../ui/Typography';
 import {FinalButton} from './FinalButton';
 import {PeriodBar} from './PeriodBar';
 import {PlayerActionButtons} from './PlayerActionButtons';
@@ -18,6 +20,50 @@ import {ScorerSheet} from './ScorerSheet';
 import {UndoButton} from './UndoButton';
 import {WhoScoredButton} from './WhoScoredButton';
 
+interface PlayControlsProps {
+  scoreboard: ScoreboardModel;
+  onCreditPlay(play: Play): void;
+}
+
+/** A selected player's actions replace the roster, so that they are in view on a short screen. */
+function PlayControls({scoreboard, onCreditPlay}: PlayControlsProps) {
+  const {t} = useTranslation();
+  const selection = usePlayerSelection();
+  if (selection.selectedPlayer) {
+    return (
+      <>
+        <View style={styles.row}>
+          <Typography variant="heading" numberOfLines={2} style={styles.fill}>
+            {formatPlayerLabel(t, selection.selectedPlayer)}
+          </Typography>
+          <Button
+            label={t('common.cancel')}
+            variant="link"
+            onPress={selection.clearSelection}
+          />
+        </View>
+        <PlayerActionButtons scoreboard={scoreboard} selection={selection} />
+      </>
+    );
+  }
+  return (
+    <>
+      <PeriodBar scoreboard={scoreboard} />
+      <View style={styles.row}>
+        <UndoButton scoreboard={scoreboard} style={styles.fill} />
+        <FinalButton scoreboard={scoreboard} />
+      </View>
+      <WhoScoredButton scoreboard={scoreboard} onPress={onCreditPlay} />
+      <PlayerGrid
+        eventId={scoreboard.event.id}
+        selectedPlayerId={null}
+        isDisabled={!scoreboard.isEditable}
+        onSelect={selection.togglePlayer}
+      />
+    </>
+  );
+}
+
 interface ScoringSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
   scoreboard: ScoreboardModel;
 }
@@ -25,9 +71,8 @@ interface ScoringSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
 /** The scoreboard's other controls, for a broadcaster who cannot leave the Go live screen. */
 export function ScoringSheet({scoreboard, ...sheetProps}: ScoringSheetProps) {
   const {t} = useTranslation();
-  const selection = usePlayerSelection();
   const [playToCredit, setPlayToCredit] = useState<Play | null>(null);
-  const {event, gameState, matchup, isEditable} = scoreboard;
+  const {event, gameState, matchup} = scoreboard;
   return (
     <>
       <Sheet
@@ -35,29 +80,12 @@ export function ScoringSheet({scoreboard, ...sheetProps}: ScoringSheetProps) {
         title={t('scoring.scoreboard.title')}
         subtitle={formatNamedScore(t, matchup, getSideScores(gameState))}>
         <ScoreboardBanners scoreboard={scoreboard} />
-        <PeriodBar scoreboard={scoreboard} />
         {event.status === 'final' && <ReopenButton eventId={event.id} />}
         {!gameState.isFinal && (
-          <>
-            <View style={styles.buttons}>
-              <UndoButton scoreboard={scoreboard} style={styles.undoButton} />
-              <FinalButton scoreboard={scoreboard} />
-            </View>
-            <WhoScoredButton
-              scoreboard={scoreboard}
-              onPress={setPlayToCredit}
-            />
-            <PlayerGrid
-              eventId={event.id}
-              selectedPlayerId={selection.selectedPlayer?.id ?? null}
-              isDisabled={!isEditable}
-              onSelect={selection.togglePlayer}
-            />
-            <PlayerActionButtons
-              scoreboard={scoreboard}
-              selection={selection}
-            />
-          </>
+          <PlayControls
+            scoreboard={scoreboard}
+            onCreditPlay={setPlayToCredit}
+          />
         )}
       </Sheet>
       <ScorerSheet
@@ -70,6 +98,6 @@ export function ScoringSheet({scoreboard, ...sheetProps}: ScoringSheetProps) {
 }
 
 const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', gap: spacing.sm},
-  undoButton: {flex: 1},
+  row: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  fill: {flex: 1},
 });
