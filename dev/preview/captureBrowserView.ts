@@ -5,6 +5,8 @@ export const captureBrowserView: StreamingServices['captureView'] = async (
   view,
   {width, height},
 ) => {
+  // The capture copies the current layout, which changes when a font finishes loading.
+  await document.fonts.ready;
   // In react-native-web, a View's ref is its DOM element.
   const dataUrl = await toPng(view as unknown as HTMLElement, {
     canvasWidth: width,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import {createTeamRequestSchema} from '../common/callable';
 import {createIssueOptions, createTextSchema, idSchema} from '../common/fields';
-import {MAX_VIDEO_LINK_LENGTH, parseVideoLink} from '../media/videoLink';
+import {facebookVideoLinkSchema} from '../media/contract';
 import {YOUTUBE_PRIVACY_STATUSES, type BroadcastState} from './models';
 import {timelineSchema} from './timeline';
 
@@ -21,13 +21,6 @@ export const broadcastDetailsShape = {
 export type BroadcastDetails = z.output<
   z.ZodObject<typeof broadcastDetailsShape>
 >;
-
-export const facebookVideoLinkSchema = z.strictObject({
-  link: createTextSchema(MAX_VIDEO_LINK_LENGTH).refine(
-    link => parseVideoLink(link)?.platform === 'facebook_page',
-    createIssueOptions('invalidLiveVideoLink'),
-  ),
-});
 
 export const broadcastRequestSchemas = {
   startBroadcast: createTeamRequestSchema({
@@ -66,7 +59,6 @@ export type BroadcastErrorCode =
   | 'destinationNotApproved'
   | 'eventNotStreamable'
   | 'invalidBroadcastTitle'
-  | 'invalidLiveVideoLink'
   | 'liveStreamingNotEnabled'
   | 'youtubeBroadcastLimitReached'
   | 'youtubeQuotaExceeded'

@@ -36,5 +36,9 @@ process.on('message', streamKey =>
   sessionByStreamKey.get(String(streamKey))?.close(),
 );
 process.on('disconnect', () => process.exit());
+// The parent can exit while this module is still loading.
+if (!process.connected) {
+  process.exit();
+}
 
 void server.run().then(() => sendMessage({type: 'ready'}));

@@ -33,7 +33,7 @@ export const endBroadcast = createUserCallable(
 export const setBroadcastVideoLink = createTeamCallable(
   'setBroadcastVideoLink',
   'viewTeam',
-  async ({teamId, broadcastId, link}, {transaction, membership}) => {
+  async ({teamId, broadcastId, videoLink}, {transaction, membership}) => {
     const reference = getTeamCollection(teamId, 'broadcasts').doc(broadcastId);
     const broadcast = await readDocument(transaction, reference);
     assertCanManageBroadcast(membership, broadcast);
@@ -43,11 +43,11 @@ export const setBroadcastVideoLink = createTeamCallable(
         `broadcastId ${broadcastId} has state ${broadcast.state}`,
       );
     }
-    const video = parseVideoLink(link);
+    const video = parseVideoLink(videoLink);
     if (video?.platform !== broadcast.platform) {
       throw new DomainError(
         'invalidRequest',
-        `link does not belong to platform ${broadcast.platform}`,
+        `videoLink does not belong to platform ${broadcast.platform}`,
       );
     }
     transaction.update(reference, {playbackId: video.playbackId});

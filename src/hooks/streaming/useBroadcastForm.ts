@@ -101,10 +101,10 @@ export function useBroadcastForm(
   });
   const pastedStreamKey = useWatch({control: form.control, name: 'streamKey'});
 
-  // A pasted key and a refusal both belong to one destination.
+  // A pasted key belongs to one destination.
   useEffect(() => {
     form.setValue('streamKey', '');
-    form.clearErrors(['streamKey', 'root']);
+    form.clearErrors('streamKey');
   }, [form, destination?.id]);
 
   const isStreamKeyMissing =
@@ -114,6 +114,10 @@ export function useBroadcastForm(
   return {
     ...destinationChoice,
     ...formControls,
+    chooseDestination(destinationId: string) {
+      form.clearErrors('root');
+      chooseDestination(destinationId);
+    },
     startErrorCode,
     hasSavedKey: savedStreamKey !== null,
     isSavedKeyUsed,

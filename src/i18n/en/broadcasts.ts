@@ -188,8 +188,6 @@ export const broadcastErrors: Record<BroadcastErrorCode, string> = {
     "This destination isn't approved for the team. Ask a coach or manager, or choose another.",
   eventNotStreamable: "Only a game that isn't cancelled can be streamed.",
   invalidBroadcastTitle: "A title can't contain < or >.",
-  invalidLiveVideoLink:
-    "Open the video on Facebook and copy the link from the address bar. Short share links don't work.",
   liveStreamingNotEnabled: "This channel isn't enabled for live streaming.",
   youtubeBroadcastLimitReached:
     'This channel has too many live or scheduled streams. Remove some in YouTube Studio, then try again.',

@@ -157,7 +157,7 @@ describe('a Facebook broadcast', () => {
     await coach.callFunction('setBroadcastVideoLink', {
       teamId,
       broadcastId,
-      link: `${FACEBOOK_VIDEO_URL}?ref=share`,
+      videoLink: `${FACEBOOK_VIDEO_URL}?ref=share`,
     });
     await coach.callFunction('endBroadcast', {teamId, broadcastId});
 
@@ -182,7 +182,7 @@ describe('a Facebook broadcast', () => {
     const request = coach.callFunction('setBroadcastVideoLink', {
       teamId,
       broadcastId,
-      link: 'https://youtu.be/video000001',
+      videoLink: 'https://youtu.be/video000001',
     });
 
     expect(await getErrorCode(request)).toBe('invalidRequest');
@@ -195,7 +195,7 @@ test('a YouTube broadcast refuses a Facebook link', async () => {
   const request = coach.callFunction('setBroadcastVideoLink', {
     teamId,
     broadcastId,
-    link: FACEBOOK_VIDEO_URL,
+    videoLink: FACEBOOK_VIDEO_URL,
   });
 
   expect(await getErrorCode(request)).toBe('invalidRequest');

@@ -50,7 +50,7 @@ describePermissions(broadcastRequestSchemas, {
     allowedActors: [...STAFF, 'broadcaster'],
     createRequest: async fixture => ({
       ...(await startAsBroadcaster(fixture)),
-      link: 'https://www.facebook.com/hawks/videos/1/',
+      videoLink: 'https://www.facebook.com/hawks/videos/1/',
     }),
   },
 });

@@ -1,5 +1,6 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {isPublishingPhase} from '../../../../domain/broadcasts/recoveryState';
 import type {TeamEvent} from '../../../../domain/schedule/models';
@@ -25,6 +26,7 @@ import {OnAirHeader} from './OnAirHeader';
 import {OutcomePanel} from './OutcomePanel';
 import {PreviewControls} from './PreviewControls';
 import {SetupPanel} from './SetupPanel';
+import {StartControls} from './StartControls';
 import {VideoFields} from './VideoFields';
 
 export interface BroadcastConsoleProps {
@@ -56,20 +58,27 @@ export function BroadcastConsole({
   useEffect(() => display.keepAwake(), [display]);
 
   const isTabletLandscape = width > height && !isShort;
-  const isSettingUp = !broadcast && !recovery.result;
+  const isPhone = isCompact || isShort;
   const statusIndicator = (
     <BroadcastStatus store={store} resolution={camera.resolution} />
   );
   const videoFields = (
     <VideoFields camera={camera} isDisabled={form.isSubmitting} />
   );
+  const videoLinkButton = serverBroadcast && (
+    <BroadcastVideoLinkButton
+      broadcast={serverBroadcast}
+      style={isCompact && styles.fullWidth}
+    />
+  );
   const liveControls = (
     <LiveControls
       store={store}
       camera={camera}
       direction={isShort ? 'column' : 'row'}
-      onStop={confirmStop}
-    />
+      onStop={confirmStop}>
+      {isPhone && videoLinkButton}
+    </LiveControls>
   );
   const panel = recovery.result ? (
     <OutcomePanel
@@ -79,7 +88,10 @@ export function BroadcastConsole({
       {...recovery.result}
     />
   ) : (
-    <SetupPanel form={form}>{!isTabletLandscape && videoFields}</SetupPanel>
+    <>
+      <SetupPanel form={form}>{!isTabletLandscape && videoFields}</SetupPanel>
+      {!isShort && <StartControls form={form} />}
+    </>
   );
 
   return (
@@ -101,7 +113,9 @@ export function BroadcastConsole({
           store={store}
           event={event}
           camera={camera}
-          shouldFillHeight={isShort || (isTabletLandscape && !isSettingUp)}>
+          shouldFillHeight={
+            isShort || (isTabletLandscape && broadcast !== null)
+          }>
           {broadcast && recovery.phase !== 'live' ? (
             <ConnectionNotice
               recovery={recovery}
@@ -110,13 +124,15 @@ export function BroadcastConsole({
           ) : (
             <PreviewControls camera={camera}>
               {!broadcast && <CameraButtons camera={camera} />}
-              {broadcast && serverBroadcast && (
-                <BroadcastVideoLinkButton broadcast={serverBroadcast} />
-              )}
+              {broadcast && !isPhone && videoLinkButton}
             </PreviewControls>
           )}
         </CameraPreview>
-        {isSettingUp && isTabletLandscape && videoFields}
+        {!broadcast && isTabletLandscape && videoFields}
+        {/* In a short window, the fields need all of the panel's height above the keyboard. */}
+        {!broadcast && !recovery.result && isShort && (
+          <StartControls form={form} />
+        )}
         {broadcast && (
           <OnAirFooter event={event} controls={!isShort && liveControls} />
         )}
@@ -124,3 +140,7 @@ export function BroadcastConsole({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fullWidth: {width: '100%'},
+});

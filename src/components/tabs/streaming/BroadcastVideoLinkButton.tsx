@@ -1,7 +1,7 @@
 import Link from 'lucide-react-native/icons/link';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {facebookVideoLinkSchema} from '../../../../domain/broadcasts/contract';
+import {facebookVideoLinkSchema} from '../../../../domain/media/contract';
 import {
   isBroadcastActive,
   type Broadcast,
@@ -11,7 +11,7 @@ import {useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {Banner} from '../../ui/Banner';
-import {Button} from '../../ui/Button';
+import {Button, type ButtonProps} from '../../ui/Button';
 import {Sheet} from '../../ui/Sheet';
 import {FormTextField} from '../../ui/TextField';
 import {Typography} from '../../ui/Typography';
@@ -29,12 +29,12 @@ function VideoLinkForm({
   const {callFunction} = useSession();
   const {control, submitForm, isSubmitting, submitError} = useValidatedForm({
     schema: facebookVideoLinkSchema,
-    defaultValues: {link: broadcast.playbackId ?? ''},
-    async onSubmit({link}) {
+    defaultValues: {videoLink: broadcast.playbackId ?? ''},
+    async onSubmit({videoLink}) {
       await callFunction('setBroadcastVideoLink', {
         teamId: team.id,
         broadcastId: broadcast.id,
-        link,
+        videoLink,
       });
       showToast(t('broadcasts.videoLink.saved'));
       onSaved();
@@ -47,7 +47,7 @@ function VideoLinkForm({
       </Typography>
       <FormTextField
         control={control}
-        name="link"
+        name="videoLink"
         label={t('broadcasts.videoLink.label')}
         placeholder={t('broadcasts.videoLink.placeholder')}
         {...URL_INPUT_PROPS}
@@ -65,7 +65,10 @@ function VideoLinkForm({
 }
 
 /** Sets the video link of a live Facebook broadcast. It renders nothing where that does not apply. */
-export function BroadcastVideoLinkButton({broadcast}: {broadcast: Broadcast}) {
+export function BroadcastVideoLinkButton({
+  broadcast,
+  style,
+}: {broadcast: Broadcast} & Pick<ButtonProps, 'style'>) {
   const {t} = useTranslation();
   const {membership} = useTeam();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -89,6 +92,7 @@ export function BroadcastVideoLinkButton({broadcast}: {broadcast: Broadcast}) {
         icon={Link}
         variant="secondary"
         onPress={() => setIsSheetVisible(true)}
+        style={style}
       />
       <Sheet
         title={t('broadcasts.videoLink.title')}

@@ -66,7 +66,11 @@ function DestinationSummary({
         )}
       </Typography>
       {platform === 'facebook_page' && (
-        <Typography variant="secondary" color="textSecondary" numberOfLines={2}>
+        <Typography
+          variant="secondary"
+          color="textSecondary"
+          numberOfLines={1}
+          ellipsizeMode="head">
           {destination.externalId.replace('https://www.', '')}
         </Typography>
       )}

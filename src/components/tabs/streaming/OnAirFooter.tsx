@@ -3,13 +3,27 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
+import {useTeam} from '../../../hooks/contexts';
+import {usePlays} from '../../../hooks/scoring/usePlays';
 import {useLayout} from '../../../hooks/useLayout';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
 import {ScrollContent} from '../../ui/ScrollContent';
 import {CompactScoreControls} from '../scoring/CompactScoreControls';
-import {GameReport} from '../scoring/GameReport';
+import {PlayByPlay} from '../scoring/PlayByPlay';
+
+function GamePlays({event}: {event: TeamEvent}) {
+  const {plays, ...query} = usePlays(event.id);
+  return (
+    <PlayByPlay
+      event={event}
+      plays={plays}
+      query={query}
+      style={styles.plays}
+    />
+  );
+}
 
 /** What stands under the preview during a broadcast: scorekeeping, and `controls`. */
 export function OnAirFooter({
@@ -20,6 +34,7 @@ export function OnAirFooter({
   controls: ReactNode;
 }) {
   const {t} = useTranslation();
+  const {team} = useTeam();
   const {width, height} = useLayout();
   const canKeepScore = usePermission('keepScore');
   if (width <= height) {
@@ -31,7 +46,7 @@ export function OnAirFooter({
             tone="info"
             icon={RotateCw}
           />
-          <GameReport event={event} />
+          {team.features.scorekeeping && <GamePlays event={event} />}
         </ScrollContent>
         {canKeepScore && <CompactScoreControls event={event} />}
         {controls}
@@ -48,7 +63,7 @@ export function OnAirFooter({
           <CompactScoreControls event={event} />
         </View>
       )}
-      {controls}
+      {controls ? <View style={styles.controls}>{controls}</View> : null}
     </View>
   );
 }
@@ -56,9 +71,11 @@ export function OnAirFooter({
 const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
-    alignItems: 'center',
+    alignItems: 'flex-end',
     justifyContent: 'center',
     gap: spacing.lg,
   },
   scoreControls: {flex: 1},
+  controls: {paddingVertical: spacing.sm},
+  plays: {flexGrow: 1},
 });

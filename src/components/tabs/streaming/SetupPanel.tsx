@@ -9,9 +9,8 @@ import {FormTextField} from '../../ui/TextField';
 import {DestinationPicker} from './DestinationPicker';
 import {FilmingNotice} from './FilmingNotice';
 import {FacebookFields, YouTubeFields} from './PlatformFields';
-import {StartControls} from './StartControls';
 
-/** The Go live form. `children` are further fields. Start stays visible at any scroll position. */
+/** The Go live form. `children` are further fields. */
 export function SetupPanel({
   form,
   children,
@@ -22,27 +21,24 @@ export function SetupPanel({
   const {t} = useTranslation();
   const platform = form.destination?.platform;
   return (
-    <>
-      <ScrollContent hasGutter={false} gap={spacing.lg}>
-        <FilmingNotice />
-        <QueryBoundary
-          query={form.destinationsQuery}
-          skeleton={<ListSkeleton rowCount={2} />}>
-          <DestinationPicker form={form} />
-          {platform === 'facebook_page' && <FacebookFields form={form} />}
-          {platform && (
-            <FormTextField
-              control={form.control}
-              name="title"
-              label={t('broadcasts.setup.title')}
-              returnKeyType="done"
-            />
-          )}
-          {platform === 'youtube' && <YouTubeFields form={form} />}
-          {platform && children}
-        </QueryBoundary>
-      </ScrollContent>
-      <StartControls form={form} />
-    </>
+    <ScrollContent hasGutter={false} gap={spacing.lg}>
+      <FilmingNotice />
+      <QueryBoundary
+        query={form.destinationsQuery}
+        skeleton={<ListSkeleton rowCount={2} />}>
+        <DestinationPicker form={form} />
+        {platform === 'facebook_page' && <FacebookFields form={form} />}
+        {platform && (
+          <FormTextField
+            control={form.control}
+            name="title"
+            label={t('broadcasts.setup.title')}
+            returnKeyType="done"
+          />
+        )}
+        {platform === 'youtube' && <YouTubeFields form={form} />}
+        {platform && children}
+      </QueryBoundary>
+    </ScrollContent>
   );
 }

@@ -20,7 +20,7 @@ function StartMessage({
   if (!isOnline) {
     return <Banner message={t('errors.offline')} icon={WifiOff} />;
   }
-  if (isStreamKeyMissing) {
+  if (isStreamKeyMissing && !submitError) {
     return (
       <Typography variant="secondary" color="textSecondary" align="center">
         {t('broadcasts.setup.streamKeyRequired')}
