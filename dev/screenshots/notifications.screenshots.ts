@@ -14,7 +14,10 @@ test('notification permission and settings', async ({openApp}) => {
   await expect(page.getByText("Don't miss a change")).toBeVisible();
   await captureScreen(page, 'schedule', 'notification-offer');
 
-  await pressButton(page, 'Turn on notifications');
+  await page.getByRole('tab', {name: /^Chat/}).click();
+  await captureScreen(page, 'chat', 'notification-offer');
+
+  await pressButton(page, 'Turn on');
   await page.getByRole('tab', {name: 'Team settings'}).click();
   await pressButton(page, /^Notifications/);
   await page.getByRole('switch').first().click();

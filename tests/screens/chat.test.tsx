@@ -34,6 +34,19 @@ function postMessage(author: ApiUser, body: string, sentAt = Date.now()) {
   });
 }
 
+function writeMoreThanOnePage() {
+  const {coach, teamId} = fixture;
+  return writeMessages(
+    Array.from({length: 25}, (_, index) =>
+      buildMessage({
+        teamId,
+        authorId: coach.id,
+        sentAt: Date.now() - DAY_MS + index,
+      }),
+    ),
+  );
+}
+
 async function sendMessage(app: TestApp, body: string) {
   await app.enterText('Message', body);
   await app.pressControl('Send');
@@ -82,17 +95,8 @@ describe('thread', () => {
   });
 
   test('earlier messages load on request', async () => {
-    const {coach, family, teamId} = fixture;
-    await writeMessages(
-      Array.from({length: 25}, (_, index) =>
-        buildMessage({
-          teamId,
-          authorId: coach.id,
-          sentAt: Date.now() - DAY_MS + index,
-        }),
-      ),
-    );
-    const app = await openChat(family);
+    await writeMoreThanOnePage();
+    const app = await openChat(fixture.family);
 
     await app.pressControl('Show earlier messages');
 
@@ -100,9 +104,10 @@ describe('thread', () => {
   });
 
   test('a new message renders no other row', async () => {
-    await postMessage(fixture.coach, 'Bring water.');
+    await writeMoreThanOnePage();
+    await postMessage(fixture.manager, 'Bring water.');
     const app = await openChat(fixture.family);
-    await app.findByText(fixture.coach.displayName);
+    await app.findByText(fixture.manager.displayName);
     // Each render of a row splits its text.
     const splitLinks = jest.spyOn(links, 'splitLinks');
 

@@ -159,6 +159,39 @@ describe('alerts', () => {
   });
 });
 
+describe("another team's alert, pressed while a form is open,", () => {
+  async function openFormAndReceiveAlert() {
+    const {teamId} = await createEmptyTeamFixture({name: 'Hill Owls'}, fixture);
+    const app = await startApp({user: fixture.coach, teamId: fixture.teamId});
+    await app.openTab('Chat');
+    await app.pressControl('Announce');
+    await deliverNotificationJob({
+      teamId,
+      content: {kind: 'memberJoined', displayName: 'Erik Lind'},
+    });
+    return {app, alert: await findAlert('Erik Lind joined')};
+  }
+
+  test('opens its screen if the form is unchanged', async () => {
+    const {app, alert} = await openFormAndReceiveAlert();
+
+    center.pressAlert(alert);
+
+    expect(await app.findByText('Erik Lind')).toBeOnTheScreen();
+  });
+
+  test('asks before typed text is discarded', async () => {
+    const {app, alert} = await openFormAndReceiveAlert();
+    await app.enterText('What should everyone know?', 'Photos are on');
+
+    center.pressAlert(alert);
+
+    expect(await app.findByText('Discard your changes?')).toBeOnTheScreen();
+    await app.pressControl('Keep editing');
+    expect(await app.findByDisplayValue('Photos are on')).toBeOnTheScreen();
+  });
+});
+
 describe('reminders', () => {
   test('a moved event is rescheduled, and its text states no time or location', async () => {
     await startApp();

@@ -65,6 +65,7 @@ export const notifications = {
     title: "Don't miss a change",
     message:
       'Get a reminder before each event, and hear when one moves or is cancelled.',
+    chatOffer: 'Get notified of new messages.',
     turnOn: 'Turn on notifications',
     turnOnShort: 'Turn on',
     notNow: 'Not now',

@@ -1,12 +1,11 @@
 import {useNavigation} from '@react-navigation/native';
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {useMessageReports} from '../../../hooks/chat/useMessageReports';
-import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
 
-export function ReportsBanner() {
+export function ReportsBanner({style}: {style: StyleProp<ViewStyle>}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const count = useMessageReports().reportGroups.length;
@@ -21,11 +20,7 @@ export function ReportsBanner() {
         label: t('chat.reports.review'),
         onPress: () => navigation.navigate('MessageReports'),
       }}
-      style={styles.banner}
+      style={style}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  banner: {marginBottom: spacing.sm},
-});

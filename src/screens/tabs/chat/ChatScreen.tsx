@@ -5,6 +5,7 @@ import {ChatHeaderActions} from '../../../components/tabs/chat/ChatHeaderActions
 import {ChatSidebar} from '../../../components/tabs/chat/ChatSidebar';
 import {MessageComposer} from '../../../components/tabs/chat/MessageComposer';
 import {MessageThread} from '../../../components/tabs/chat/MessageThread';
+import {NotificationOfferBanner} from '../../../components/tabs/chat/NotificationOfferBanner';
 import {ReportsBanner} from '../../../components/tabs/chat/ReportsBanner';
 import {TabScreen} from '../../../components/tabs/TabScreen';
 import {useAnnouncement} from '../../../hooks/chat/useAnnouncement';
@@ -21,7 +22,8 @@ export function ChatScreen() {
       offlineMessage={t('chat.offlineBanner')}>
       <View style={[styles.panes, {paddingHorizontal: gutter}]}>
         <View style={styles.threadPane}>
-          <ReportsBanner />
+          <NotificationOfferBanner style={styles.banner} />
+          <ReportsBanner style={styles.banner} />
           {announcement && !isSplit && (
             <AnnouncementBar announcement={announcement} />
           )}
@@ -41,5 +43,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.xxl,
   },
+  banner: {marginBottom: spacing.sm},
   threadPane: {flex: 1, maxWidth: sizes.chatWidth},
 });
