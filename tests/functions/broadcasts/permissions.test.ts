@@ -1,56 +1,5 @@
-import {buildStartRequest} from '../../../dev/servers/streaming/startDevBroadcast';
 import {broadcastRequestSchemas} from '../../../domain/broadcasts/contract';
-import {EMPTY_TIMELINE} from '../../../domain/broadcasts/timeline';
-import {DEFAULT_FACEBOOK_INGEST_URL} from '../../../domain/destinations/facebookPage';
-import {writeTeamDocuments} from '../../support/adminDatabase';
-import {describePermissions, STAFF} from '../../support/callablePermissions';
-import {buildDestination} from '../../support/streamingFactories';
-import type {TeamFixture} from '../../support/teamFixture';
+import {describePermissions} from '../../support/callablePermissions';
+import {broadcastPermissionCases} from './permissionCases';
 
-async function createStartRequest({teamId, game, coach}: TeamFixture) {
-  const destination = buildDestination({
-    teamId,
-    ownerUserId: coach.id,
-    platform: 'facebook_page',
-    ingestUrl: DEFAULT_FACEBOOK_INGEST_URL,
-    teamShared: true,
-    approvedBy: coach.id,
-  });
-  await writeTeamDocuments(teamId, {destinations: [destination]});
-  return buildStartRequest({
-    teamId,
-    eventId: game.id,
-    destinationId: destination.id,
-  });
-}
-
-async function startAsBroadcaster(fixture: TeamFixture) {
-  const request = await createStartRequest(fixture);
-  await fixture.broadcaster.callFunction('startBroadcast', request);
-  return {teamId: request.teamId, broadcastId: request.broadcastId};
-}
-
-describePermissions(broadcastRequestSchemas, {
-  startBroadcast: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: createStartRequest,
-  },
-  sendBroadcastHeartbeat: {
-    allowedActors: ['broadcaster'],
-    createRequest: async fixture => ({
-      ...(await startAsBroadcaster(fixture)),
-      timeline: EMPTY_TIMELINE,
-    }),
-  },
-  endBroadcast: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: startAsBroadcaster,
-  },
-  setBroadcastVideoLink: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: async fixture => ({
-      ...(await startAsBroadcaster(fixture)),
-      videoLink: 'https://www.facebook.com/hawks/videos/1/',
-    }),
-  },
-});
+describePermissions(broadcastRequestSchemas, broadcastPermissionCases);

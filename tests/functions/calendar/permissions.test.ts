@@ -1,14 +1,5 @@
 import {calendarRequestSchemas} from '../../../domain/calendar/contract';
-import {describePermissions, MEMBERS} from '../../support/callablePermissions';
-import type {TeamFixture} from '../../support/teamFixture';
+import {describePermissions} from '../../support/callablePermissions';
+import {calendarPermissionCases} from './permissionCases';
 
-const linkCase = {
-  allowedActors: MEMBERS,
-  createRequest: ({teamId}: TeamFixture) => ({teamId}),
-  foreignIdErrorCode: null,
-};
-
-describePermissions(calendarRequestSchemas, {
-  getCalendarLink: linkCase,
-  resetCalendarLink: linkCase,
-});
+describePermissions(calendarRequestSchemas, calendarPermissionCases);

@@ -1,44 +1,5 @@
-import {randomUUID} from 'node:crypto';
 import {chatRequestSchemas} from '../../../domain/chat/contract';
-import {
-  describePermissions,
-  MEMBERS,
-  STAFF,
-} from '../../support/callablePermissions';
-import type {TeamFixture} from '../../support/teamFixture';
-import {createMessage} from '../../support/writeMessages';
+import {describePermissions} from '../../support/callablePermissions';
+import {chatPermissionCases} from './permissionCases';
 
-async function createMessageRequest({teamId, unlinkedFamily}: TeamFixture) {
-  const message = await createMessage({teamId, authorId: unlinkedFamily.id});
-  return {teamId, messageId: message.id};
-}
-
-describePermissions(chatRequestSchemas, {
-  pinAnnouncement: {
-    allowedActors: STAFF,
-    foreignIdErrorCode: null,
-    createRequest: ({teamId}) => ({
-      teamId,
-      announcementId: randomUUID(),
-      body: 'Bring water.',
-    }),
-  },
-  unpinAnnouncement: {
-    allowedActors: STAFF,
-    foreignIdErrorCode: null,
-    createRequest: ({teamId}) => ({teamId, announcementId: randomUUID()}),
-  },
-  reportMessage: {
-    allowedActors: MEMBERS,
-    createRequest: async fixture => ({
-      ...(await createMessageRequest(fixture)),
-      reason: 'spam',
-    }),
-  },
-  removeMessage: {allowedActors: STAFF, createRequest: createMessageRequest},
-  dismissMessageReports: {
-    allowedActors: STAFF,
-    foreignIdErrorCode: null,
-    createRequest: createMessageRequest,
-  },
-});
+describePermissions(chatRequestSchemas, chatPermissionCases);

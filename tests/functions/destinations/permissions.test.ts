@@ -1,48 +1,5 @@
 import {destinationRequestSchemas} from '../../../domain/destinations/contract';
-import {writeTeamDocuments} from '../../support/adminDatabase';
-import {describePermissions, STAFF} from '../../support/callablePermissions';
-import {buildDestination} from '../../support/streamingFactories';
-import {buildFacebookRequest} from '../../support/streamingFixture';
-import type {TeamFixture} from '../../support/teamFixture';
+import {describePermissions} from '../../support/callablePermissions';
+import {destinationPermissionCases} from './permissionCases';
 
-async function writeBroadcasterDestination({teamId, broadcaster}: TeamFixture) {
-  const destination = buildDestination({
-    teamId,
-    ownerUserId: broadcaster.id,
-    platform: 'facebook_page',
-    teamShared: true,
-  });
-  await writeTeamDocuments(teamId, {destinations: [destination]});
-  return {teamId, destinationId: destination.id};
-}
-
-describePermissions(destinationRequestSchemas, {
-  startYouTubeConnection: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: ({teamId}) => ({teamId}),
-    foreignIdErrorCode: null,
-  },
-  saveFacebookDestination: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: ({teamId}) => buildFacebookRequest(teamId),
-    foreignIdErrorCode: null,
-  },
-  setDestinationSharing: {
-    allowedActors: ['broadcaster'],
-    createRequest: async fixture => ({
-      ...(await writeBroadcasterDestination(fixture)),
-      teamShared: true,
-    }),
-  },
-  setDestinationApproval: {
-    allowedActors: STAFF,
-    createRequest: async fixture => ({
-      ...(await writeBroadcasterDestination(fixture)),
-      isApproved: true,
-    }),
-  },
-  disconnectDestination: {
-    allowedActors: [...STAFF, 'broadcaster'],
-    createRequest: writeBroadcasterDestination,
-  },
-});
+describePermissions(destinationRequestSchemas, destinationPermissionCases);

@@ -1,24 +1,5 @@
 import {scheduleRequestSchemas} from '../../../domain/schedule/contract';
-import {describePermissions, STAFF} from '../../support/callablePermissions';
-import {buildEventDetails} from '../../support/scheduleFactories';
-import type {TeamFixture} from '../../support/teamFixture';
+import {describePermissions} from '../../support/callablePermissions';
+import {schedulePermissionCases} from './permissionCases';
 
-const scopedEventCase = {
-  allowedActors: STAFF,
-  createRequest: ({teamId, game}: TeamFixture) => ({teamId, eventId: game.id}),
-};
-
-describePermissions(scheduleRequestSchemas, {
-  saveEvent: {
-    allowedActors: STAFF,
-    createRequest: ({teamId, game}) => ({
-      teamId,
-      eventId: game.id,
-      details: buildEventDetails({title: 'Cup final'}),
-      editScope: 'single',
-    }),
-  },
-  cancelEvent: scopedEventCase,
-  restoreEvent: scopedEventCase,
-  deleteEvent: scopedEventCase,
-});
+describePermissions(scheduleRequestSchemas, schedulePermissionCases);
