@@ -58,6 +58,9 @@ test('a new team', async ({openApp}) => {
   await enterText(page, 'Season', 'Spring 2027');
   await page.getByRole('radio', {name: 'Teal'}).click();
   await captureScreen(page, 'team-form', 'filled');
+  await pressButton(page, /^Time zone,/);
+  await captureScreen(page, 'team-form', 'time-zone');
+  await pressButton(page, 'Close');
 
   await pressButton(page, 'Create team');
   await expect(page.getByText('Get your team ready')).toBeVisible();
@@ -96,6 +99,7 @@ test('team settings of a coach', async ({openApp}) => {
   await captureSection(page, 'Team details', 'details');
   await captureSection(page, 'Invite families', 'invite');
   await captureSection(page, 'Features', 'features');
+  await captureSection(page, 'Notifications', 'notifications');
   await captureSection(page, 'Members and roles', 'members');
 
   await pressButton(page, 'Delete team');
