@@ -7,21 +7,19 @@ import {
 } from '../../tests/support/importFixtures';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
-
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name}).click();
+import {pressButton} from './pageActions';
 
 async function openImport(openApp: OpenApp, tabName: 'Schedule' | 'Roster') {
   const fixture = await createEmptyTeamFixture();
   const page = await openApp({user: fixture.coach, teamId: fixture.teamId});
   await page.getByRole('tab', {name: tabName}).click();
-  await pressButton(page, `Import a ${tabName}`);
+  await pressButton(page, `Import a ${tabName.toLowerCase()}`);
   return {...fixture, page};
 }
 
 async function chooseFile(page: Page, name: string, text = readSample(name)) {
   const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Choose a file');
+  await pressButton(page, /Choose a file/);
   await (
     await fileChooser
   ).setFiles({name, mimeType: 'text/plain', buffer: Buffer.from(text)});
@@ -34,8 +32,13 @@ test('import sources', async ({openApp}) => {
   await chooseFile(page, 'season.xlsx', '');
   await captureScreen(page, 'import', 'workbook');
 
-  await pressButton(page, 'Paste from a spreadsheet');
+  await pressButton(page, /Paste from a spreadsheet/);
   await captureScreen(page, 'import', 'paste');
+  await pressButton(page, 'Close');
+
+  await suspendRequests(page, 'firestore');
+  await chooseFile(page, 'schedule-feed.ics');
+  await captureScreen(page, 'import', 'loading');
 });
 
 test('import of a whole league', async ({openApp}) => {
@@ -48,7 +51,7 @@ test('import of a whole league', async ({openApp}) => {
   await captureScreen(page, 'import', 'column', ['tablet']);
   await pressButton(page, 'Close');
 
-  await pressButton(page, 'vs Rovers');
+  await pressButton(page, /vs Rovers/);
   await captureScreen(page, 'import', 'edit-event');
   await pressButton(page, 'Close');
 
@@ -88,6 +91,6 @@ test('import of a roster with a problem', async ({openApp}) => {
   await page.getByText('Import 3 players').waitFor();
   await captureScreen(page, 'import', 'roster');
 
-  await pressButton(page, 'Tess Example');
+  await pressButton(page, /Tess Example/);
   await captureScreen(page, 'import', 'edit-player');
 });

@@ -10,6 +10,8 @@ export const MAX_UID_LENGTH = 500;
 const importedEventSchema = z.strictObject({
   /** Identifies an event, or one occurrence of it, in a calendar feed. A table row has none. */
   uid: createOptionalTextSchema(MAX_UID_LENGTH),
+  /** An end that the source does not state leaves a stored event's duration unchanged. */
+  isEndInferred: z.boolean().default(false),
   details: eventDetailsSchema,
 });
 

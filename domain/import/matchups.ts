@@ -36,7 +36,10 @@ export function parseMatchupText(sourceText = ''): Matchup | null {
   const versusMatch = VERSUS_PATTERN.exec(teamsText);
   const [, team = '', opponent] =
     versusMatch ?? AT_PATTERN.exec(teamsText) ?? [];
-  const isOtherActivity = (detectEventType(team) ?? 'game') !== 'game';
+  const type = detectEventType(team);
+  // A sponsor's name, as in "Joe's Pizza vs Hawks", is not an activity.
+  const isOtherActivity =
+    type === 'practice' || (type === 'other' && !versusMatch);
   if (!opponent || isOtherActivity) {
     return null;
   }
@@ -68,7 +71,10 @@ function readMatchup(values: RowValues): Matchup {
     ? parseMatchupText(opponent)
     : readTitleMatchup(values);
   // In an opponent's cell, "Academy at Lakeside" is one name.
-  const matchup = opponent && textMatchup?.team ? null : textMatchup;
+  const matchup =
+    opponent && textMatchup?.team && !VERSUS_PATTERN.test(opponent)
+      ? null
+      : textMatchup;
   return {
     team: matchup?.team || team,
     opponent: matchup?.opponent ?? opponent,

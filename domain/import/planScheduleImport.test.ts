@@ -74,6 +74,7 @@ test.each<[string, Partial<TeamEvent>]>([
       end: Date.parse('2027-04-18T18:00Z'),
     },
   ],
+  ['has an end that the source lacks', {end: Date.parse('2027-04-17T19:00Z')}],
   ['is final', {status: 'final', title: 'Cup final'}],
 ])('an event that %s is neither duplicated nor changed', (_, edits) => {
   expect(

@@ -45,6 +45,15 @@ function chooseImportKey(
     : getImportKey(importedEvent);
 }
 
+function resolveDetails(
+  {isEndInferred, details}: ImportedEvent,
+  storedEvent?: TeamEvent,
+): EventDetails {
+  return isEndInferred && storedEvent?.timing === 'timed'
+    ? {...details, end: details.start + storedEvent.end - storedEvent.start}
+    : details;
+}
+
 function listChanges(
   storedEvent: TeamEvent,
   importedEvent: ImportedEvent,
@@ -58,8 +67,11 @@ function listChanges(
   if (storedEvent.status !== 'scheduled' || wasMovedInApp) {
     return {};
   }
+
   // A blank in the source, or a type that it does not name, keeps what a coach has entered.
-  const statedDetails = Object.entries(details).filter(
+  const statedDetails = Object.entries(
+    resolveDetails(importedEvent, storedEvent),
+  ).filter(
     ([fieldName, value]) =>
       value !== null && !(fieldName === 'type' && value === 'other'),
   );
@@ -100,7 +112,7 @@ export function planScheduleImport(
     const storedAction = Object.keys(changes).length > 0 ? 'update' : 'none';
     return {
       action: storedEvent ? storedAction : 'add',
-      details: importedEvent.details,
+      details: resolveDetails(importedEvent, storedEvent),
       importKey: chooseImportKey(importedEvent, storedEvent),
       storedEvent,
       changes,

@@ -31,6 +31,20 @@ describe('titles', () => {
     expect(events[0]).toMatchObject({type, title, opponent: null});
   });
 
+  test("a sponsor's name is read as a team", () => {
+    const {events} = previewText("Date,Title\n2027-04-17,Joe's Pizza vs Hawks");
+
+    expect(events).toMatchObject([{title: "at Joe's Pizza"}]);
+  });
+
+  test('a home or away column overrides the order of the teams', () => {
+    const {events} = previewText(
+      'Date,Title,H/A\n2027-04-17,Rovers vs Hawks,Home',
+    );
+
+    expect(events).toMatchObject([{opponent: 'Rovers', isHome: true}]);
+  });
+
   test('"Practice" in the opponent column is a practice', () => {
     const {events} = previewText('Date,Opponent\n2027-04-17,Practice');
 

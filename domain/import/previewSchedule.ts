@@ -158,9 +158,11 @@ function compareWithStoredEvents(
       return {...row, storedEvent: cancelledPlan.shift()?.storedEvent};
     }
     const planned = isImportable(row) ? plan.shift() : undefined;
-    return planned
-      ? {...row, action: planned.action, storedEvent: planned.storedEvent}
-      : row;
+    if (!planned || !row.record) {
+      return row;
+    }
+    const {action, details, storedEvent} = planned;
+    return {...row, action, storedEvent, record: {...row.record, details}};
   });
 }
 
@@ -192,6 +194,13 @@ export function previewSchedule(
     const skipReason =
       sourceRow.skipReason ??
       findSkipReason(sourceRow.values, matchup, ownTeamName);
+    // Most rows of a league's file are about other teams, and converting their times is the costly step.
+    if (
+      skipReason === 'otherTeams' &&
+      !choices.isIncludedByRowNumber[sourceRow.rowNumber]
+    ) {
+      return {...sourceRow, skipReason, record: null, action: null};
+    }
     const year = startYear + (yearOffsets[index] ?? 0);
     return readEventRow({...sourceRow, skipReason}, matchup, {
       ...context,

@@ -33,7 +33,10 @@ function readIdentity(values: RowValues, matchup: Matchup | null) {
       : detectEventType(values.title || opponentText);
   const defaultType = values.homeOrAway ? 'game' : 'other';
   const type = detectEventType(values.type) ?? impliedType ?? defaultType;
-  const isHome = type === 'game' ? (matchup?.isHome ?? null) : null;
+  // Without a team column, the home or away cell is about the user's team, whichever side a title names first.
+  const statedIsHome = values.team ? null : parseHomeOrAway(values.homeOrAway);
+  const isHome =
+    type === 'game' ? (statedIsHome ?? matchup?.isHome ?? null) : null;
   if (type !== 'game' || !opponentText) {
     const typeTitle = values.type?.toLowerCase() === type ? '' : values.type;
     return {
@@ -112,7 +115,9 @@ export function readEventRow(
   });
   return {
     ...row,
-    record: details ? {uid, details} : null,
+    record: details
+      ? {uid, isEndInferred: rowPeriod.inferences.includes('end'), details}
+      : null,
     action: null,
     problems: [...problems, ...(error?.issues.map(convertIssue) ?? [])],
     inferences: [...row.inferences, ...rowPeriod.inferences],

@@ -61,7 +61,7 @@ const problems: Record<ProblemCode, string> = {
 const inferences: Record<Inference, string> = {
   year: 'year',
   meridiem: 'AM/PM',
-  end: '1 hour long',
+  end: 'end time',
   noTime: 'time to be decided',
   endlessRepeat: 'repeats for a year',
   nameSplit: 'last name “{{lastName}}”',
@@ -111,17 +111,16 @@ export const fileImport = {
     preview: 'Preview',
     paste: {
       title: 'Paste from a spreadsheet',
-      hint: 'Copy the cells in Excel, Numbers or Google Sheets',
+      hint: 'Cells from Excel, Numbers or Sheets',
       label: 'Pasted rows',
     },
     link: {
       title: 'Use a calendar link',
-      hint: "The subscribe or iCal link on your league's site",
+      hint: "Your league's subscribe or iCal link",
       label: 'Calendar link',
       placeholder: 'webcal://… or https://…',
     },
-    repeatNote:
-      "Importing again is safe: what's already here is updated, not doubled.",
+    repeatNote: 'Importing again makes no duplicates.',
   },
   preview: {
     title: 'Check and import',
@@ -181,7 +180,7 @@ export const fileImport = {
     assumed: 'Assumed: {{list}}',
     problem: '{{field}}: {{message}}',
     problemWithValue: '{{field}} “{{value}}”: {{message}}',
-    was: 'Was {{details}}',
+    was: 'Before: {{details}}',
     kept: 'Stays as it is on your schedule: {{details}}',
     stillScheduled: 'Still on your schedule',
     arrival: 'Arrive {{count}} min early',

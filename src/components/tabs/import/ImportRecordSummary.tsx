@@ -31,6 +31,7 @@ export function ImportedEventSummary({
   const {formatPeriod} = useEventTimeFormatter();
   const {type, isHome, arrivalMinutes} = details;
   const extraDetails = joinDetails(
+    details.location,
     arrivalMinutes
       ? t('fileImport.row.arrival', {count: arrivalMinutes})
       : null,
@@ -62,13 +63,13 @@ export function ImportedEventSummary({
         </Typography>
         <Typography variant="heading">{details.title}</Typography>
         <Typography variant="secondary" color="textSecondary">
-          {joinDetails(formatPeriod(details), details.location)}
+          {formatPeriod(details)}
         </Typography>
         {extraDetails ? (
           <Typography
             variant="secondary"
             color="textSecondary"
-            numberOfLines={2}>
+            numberOfLines={3}>
             {extraDetails}
           </Typography>
         ) : null}

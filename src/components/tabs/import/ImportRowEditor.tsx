@@ -8,6 +8,7 @@ import {
   type PreviewRow,
   type RowValues,
 } from '../../../../domain/import/models';
+import {useConfirmation} from '../../../hooks/useConfirmation';
 import {formatProblem} from '../../../i18n/importText';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
@@ -49,6 +50,7 @@ export function ImportRowEditor({
   onSkip,
 }: ImportRowEditorProps) {
   const {t} = useTranslation();
+  const requestConfirmation = useConfirmation();
   const {values, problems} = row;
   const [changes, setChanges] = useState<RowValues>({});
   const [phase, setPhase] = useState<'editing' | 'applied' | 'closed'>(
@@ -56,6 +58,20 @@ export function ImportRowEditor({
   );
   if (phase === 'applied' && problems.length === 0) {
     setPhase('closed');
+  }
+
+  async function closeEditor() {
+    const isConfirmed =
+      Object.keys(changes).length === 0 ||
+      (await requestConfirmation({
+        title: t('common.unsavedChanges.title'),
+        confirmLabel: t('common.discard'),
+        cancelLabel: t('common.unsavedChanges.keepEditing'),
+        isDestructive: true,
+      }));
+    if (isConfirmed) {
+      setPhase('closed');
+    }
   }
 
   function getProblemText(field: ImportField | null) {
@@ -78,7 +94,7 @@ export function ImportRowEditor({
         })
       }
       isVisible={phase !== 'closed'}
-      onClose={() => setPhase('closed')}>
+      onClose={closeEditor}>
       {rowProblemText ? <Banner message={rowProblemText} /> : null}
       <View style={styles.grid}>
         {fields.map(field => (
@@ -117,6 +133,7 @@ export function ImportRowEditor({
           label={t('fileImport.row.apply')}
           onPress={() => {
             setPhase('applied');
+            setChanges({});
             onApply(changes);
           }}
           style={styles.halfCell}
