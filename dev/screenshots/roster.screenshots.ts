@@ -9,6 +9,7 @@ import {
   createTeamFixture,
 } from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
+import {pressButton} from './pageActions';
 
 const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512">
   <rect width="512" height="512" fill="skyblue"/><rect y="300" width="512" height="212" fill="seagreen"/>
@@ -16,8 +17,6 @@ const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height
   <rect x="226" y="290" width="60" height="80" rx="30" fill="tan"/><ellipse cx="256" cy="230" rx="82" ry="92" fill="burlywood"/>
   <circle cx="225" cy="222" r="8"/><circle cx="287" cy="222" r="8"/><path d="M224 266q32 36 64 0z" fill="white"/></svg>`;
 
-const pressButton = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', {name, exact: true}).click();
 const openRoster = (page: Page) =>
   page.getByRole('tab', {name: 'Roster'}).click();
 const waitForText = (page: Page, text: string) =>
@@ -126,6 +125,9 @@ test('player profile of a family', async ({openApp}) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'roster', 'family');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'roster', 'offline');
 });
 
 test('player who is removed while the form is open', async ({openApp}) => {

@@ -51,7 +51,7 @@ export const roster = {
   photo: {
     title: 'Player photo',
     description: 'Photo of {{name}}',
-    privacy: 'Only members of this team can see it.',
+    privacy: 'Only your team can see it.',
     add: 'Add photo',
     change: 'Change photo',
     take: 'Take a photo',

@@ -1,5 +1,6 @@
 import {LIMITS} from '../../../domain/common/limits';
 import type {RecordStorage} from '../recordStorage';
+import {createSerialExecutor} from '../serialExecutor';
 import {getTeamStorage} from '../UserContext';
 import type {PhotoReference} from './MediaStore';
 
@@ -13,7 +14,7 @@ interface CachedPhoto {
 
 /** The device's copy of player photos: one per player, and at most a full roster per team. */
 export function createPhotoCache(userStorage: RecordStorage) {
-  let lastWrite: Promise<unknown> = Promise.resolve();
+  const runInOrder = createSerialExecutor();
 
   const getPhotoStorage = (teamId: string) =>
     getTeamStorage(userStorage, teamId).getNamespace('photos');
@@ -48,11 +49,8 @@ export function createPhotoCache(userStorage: RecordStorage) {
       return photo?.photoKey === photoKey ? photo.jpegBase64 : null;
     },
     /** Writes run one at a time, because each one reads and rewrites the index. */
-    writePhoto(photo: PhotoReference, jpegBase64: string): Promise<void> {
-      const write = lastWrite.then(() => storePhoto(photo, jpegBase64));
-      lastWrite = Promise.allSettled([write]);
-      return write;
-    },
+    writePhoto: (photo: PhotoReference, jpegBase64: string) =>
+      runInOrder(() => storePhoto(photo, jpegBase64)),
     removePhoto: ({teamId, playerId}: PhotoReference) =>
       getPhotoStorage(teamId).removeRecords([playerId]),
   };

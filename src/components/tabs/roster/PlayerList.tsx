@@ -5,15 +5,19 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
 import {searchPlayers} from '../../../../domain/roster/searchPlayers';
+import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../styles/tokens';
 import {EmptyState} from '../../ui/EmptyState';
 import {SectionLabel} from '../../ui/SectionLabel';
 import {PlayerLinkCards} from './PlayerLinkCards';
 import {PlayerRow} from './PlayerRow';
+import {PlayerTile, TILE_MARGIN} from './PlayerTile';
 import {SearchField} from './SearchField';
 
 /** A search reorders the rows, and the list must stay at its top instead of following one of them. */
 const SCROLL_ANCHORING = {disabled: true};
+
+const GRID_COLUMN_COUNT = 3;
 
 interface PlayerListProps {
   players: Player[];
@@ -27,6 +31,8 @@ export function PlayerList({
   onSelect,
 }: PlayerListProps) {
   const {t} = useTranslation();
+  const {isCompact, isSplit} = useLayout();
+  const isGrid = !isCompact && !isSplit;
   const [query, setQuery] = useState('');
   const matches = useMemo(
     () => searchPlayers(players, query),
@@ -34,57 +40,66 @@ export function PlayerList({
   );
 
   const renderPlayer: ListRenderItem<Player> = useCallback(
-    ({item, index}) => (
-      <PlayerRow
-        player={item}
-        isFirst={index === 0}
-        isLast={index === matches.length - 1}
-        isSelected={item.id === selectedPlayerId}
-        onPress={onSelect}
-      />
-    ),
-    [matches.length, selectedPlayerId, onSelect],
+    ({item, index}) =>
+      isGrid ? (
+        <PlayerTile player={item} onPress={onSelect} />
+      ) : (
+        <PlayerRow
+          player={item}
+          isFirst={index === 0}
+          isLast={index === matches.length - 1}
+          isSelected={item.id === selectedPlayerId}
+          onPress={onSelect}
+        />
+      ),
+    [isGrid, matches.length, selectedPlayerId, onSelect],
   );
 
   return (
-    <FlashList
-      data={matches}
-      renderItem={renderPlayer}
-      keyExtractor={player => player.id}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
-      ListHeaderComponent={
-        <>
-          <View style={styles.header}>
-            <SearchField
-              label={t('roster.search.label')}
-              placeholder={t('roster.search.placeholder')}
-              query={query}
-              onChange={setQuery}
-            />
-            {query === '' && <PlayerLinkCards />}
+    <View style={[styles.list, isGrid && styles.grid]}>
+      <FlashList
+        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+        data={matches}
+        renderItem={renderPlayer}
+        keyExtractor={player => player.id}
+        maintainVisibleContentPosition={SCROLL_ANCHORING}
+        keyboardShouldPersistTaps="handled"
+        keyboardDismissMode="on-drag"
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={isGrid && styles.gridHeader}>
+            <View style={styles.header}>
+              <SearchField
+                label={t('roster.search.label')}
+                placeholder={t('roster.search.placeholder')}
+                query={query}
+                onChange={setQuery}
+              />
+              {query === '' && <PlayerLinkCards />}
+            </View>
+            {matches.length > 0 && (
+              <SectionLabel>
+                {t('roster.playerCount', {count: matches.length})}
+              </SectionLabel>
+            )}
           </View>
-          {matches.length > 0 && (
-            <SectionLabel>
-              {t('roster.playerCount', {count: matches.length})}
-            </SectionLabel>
-          )}
-        </>
-      }
-      ListEmptyComponent={
-        <EmptyState
-          icon={SearchX}
-          title={t('roster.search.noMatchTitle')}
-          message={t('roster.search.noMatchMessage')}
-        />
-      }
-    />
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon={SearchX}
+            title={t('roster.search.noMatchTitle')}
+            message={t('roster.search.noMatchMessage')}
+          />
+        }
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.xxl},
   header: {gap: spacing.md},
+  list: {flex: 1},
+  grid: {marginHorizontal: -TILE_MARGIN},
+  gridHeader: {paddingHorizontal: TILE_MARGIN},
 });

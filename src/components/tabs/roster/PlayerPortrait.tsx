@@ -42,6 +42,8 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
   const {photoUri, isUploadPending} = usePlayerPhoto(player);
   const {enqueuePhoto, removePhoto} = usePlayerPhotoActions();
   const [removeCurrentPhoto] = useAction(() => removePhoto(player));
+  // An upload in flight cannot be recalled, so removal waits for it.
+  const isUploading = isUploadPending && isOnline;
   const playerName = getPlayerName(player);
 
   return (
@@ -95,7 +97,7 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
           isLabelHidden
           hasPhoto={photoUri !== null}
           onPick={imageBase64 => enqueuePhoto(player.id, imageBase64)}
-          onRemove={photoUri ? removeCurrentPhoto : undefined}
+          onRemove={photoUri && !isUploading ? removeCurrentPhoto : undefined}
           style={styles.photoButton}
         />
       )}

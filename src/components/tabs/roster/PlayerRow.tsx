@@ -4,9 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
 import {getPlayerName} from '../../../../domain/roster/players';
-import {canActForPlayer, isStaff} from '../../../../domain/teams/permissions';
-import {useTeam} from '../../../hooks/contexts';
-import {joinDetails} from '../../../i18n/textFormat';
+import {usePlayerSummary} from '../../../hooks/roster/usePlayerSummary';
 import {colors} from '../../../styles/tokens';
 import {GroupedRow} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
@@ -26,6 +24,22 @@ export function JerseyNumber({number}: Pick<Player, 'number'>) {
   );
 }
 
+export function PlayerBadges({
+  isOwnPlayer,
+  hasFilmingNotice,
+}: {
+  isOwnPlayer: boolean;
+  hasFilmingNotice: boolean;
+}) {
+  const {t} = useTranslation();
+  return (
+    <>
+      {hasFilmingNotice && <VideoOff size={18} color={colors.warning} />}
+      {isOwnPlayer && <Chip label={t('roster.yourPlayer')} tone="info" />}
+    </>
+  );
+}
+
 interface PlayerRowProps {
   player: Player;
   isFirst: boolean;
@@ -41,40 +55,20 @@ export const PlayerRow = memo(function PlayerRowContent({
   isSelected,
   onPress,
 }: PlayerRowProps) {
-  const {t} = useTranslation();
-  const {membership} = useTeam();
-  const {number, familyUserIds} = player;
-  const isOwnPlayer = familyUserIds.includes(membership.userId);
-  const hasFilmingNotice =
-    player.isFilmingDeclined && canActForPlayer(membership, player);
-  const subtitle = joinDetails(
-    player.position,
-    isStaff(membership) && familyUserIds.length === 0 && t('roster.noFamily'),
-  );
+  const {subtitle, accessibilityLabel, ...badges} = usePlayerSummary(player);
   return (
     <GroupedRow isFirst={isFirst} isLast={isLast}>
       <ListRow
         title={getPlayerName(player)}
         subtitle={subtitle}
-        accessibilityLabel={joinDetails(
-          getPlayerName(player),
-          number !== null && t('roster.numberLabel', {number}),
-          subtitle,
-          isOwnPlayer && t('roster.yourPlayer'),
-          hasFilmingNotice && t('roster.filming.title'),
-        )}
+        accessibilityLabel={accessibilityLabel}
         leading={
           <>
-            <JerseyNumber number={number} />
+            <JerseyNumber number={player.number} />
             <PlayerAvatar player={player} size={44} />
           </>
         }
-        trailing={
-          <>
-            {hasFilmingNotice && <VideoOff size={18} color={colors.warning} />}
-            {isOwnPlayer && <Chip label={t('roster.yourPlayer')} tone="info" />}
-          </>
-        }
+        trailing={<PlayerBadges {...badges} />}
         isSelected={isSelected}
         onPress={() => onPress(player.id)}
       />
