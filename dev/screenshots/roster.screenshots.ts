@@ -51,7 +51,7 @@ test('roster of a family without a player', async ({openApp}) => {
   await pressButton(page, 'Pick your player');
   await captureScreen(page, 'roster', 'pick-player');
 
-  await pressButton(page, 'Ava Lind');
+  await pressButton(page, 'Choose Ava Lind');
   await waitForText(page, 'Waiting for a coach');
   await captureScreen(page, 'roster', 'link-requested');
 });

@@ -89,7 +89,7 @@ test('a family picks their player and a coach confirms in one tap', async () => 
   await coachApp.openTab('Roster');
 
   await familyApp.pressControl('Pick your player');
-  await familyApp.pressControl('Noor Haddad');
+  await familyApp.pressControl('Choose Noor Haddad');
   await coachApp.pressControl('Confirm Erik Lind as family of Noor Haddad');
 
   expect(await familyApp.findByText('Your player')).toBeOnTheScreen();

@@ -104,6 +104,7 @@ export const roster = {
     declineLabel: 'Decline {{memberName}} as family of {{playerName}}',
     showAll: 'Show all',
   },
+  choosePerson: 'Choose {{name}}',
   moreResults: '{{count}} more. Search to narrow the list.',
 } as const;
 

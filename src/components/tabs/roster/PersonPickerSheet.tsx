@@ -62,7 +62,7 @@ export function PersonPickerSheet({
         <ListRow
           key={id}
           {...rowProps}
-          accessibilityLabel={rowProps.title}
+          accessibilityLabel={t('roster.choosePerson', {name: rowProps.title})}
           onPress={() => {
             closeSheet();
             onPress();
