@@ -1,9 +1,13 @@
-import {HOUR_MS} from '../../domain/common/time';
+import {DAY_MS, HOUR_MS} from '../../domain/common/time';
 import {writeTeamDocuments} from '../../tests/support/adminDatabase';
-import {test} from '../../tests/support/browserTest';
+import {expect, test} from '../../tests/support/browserTest';
+import {buildEvent} from '../../tests/support/factories';
 import {buildGameState} from '../../tests/support/scoringFactories';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
-import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
+import {
+  createEmptyTeamFixture,
+  createTeamFixture,
+} from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
 
 const GAME_ROW = {name: /^vs Oak Park United/};
@@ -97,4 +101,24 @@ test('calendar subscription', async ({openApp}) => {
   await page.getByRole('button', {name: 'Add to my calendar'}).click();
   await page.getByText('Copy link').waitFor();
   await captureScreen(page, 'calendar', 'default');
+});
+
+test('a long season, scrolled into its second page', async ({openApp}) => {
+  const {family, teamId, game} = await createTeamFixture();
+  await writeTeamDocuments(teamId, {
+    events: Array.from({length: 600}, (_, index) =>
+      buildEvent({
+        teamId,
+        title: `Round ${index + 1}`,
+        start: game.start + (index + 1) * DAY_MS,
+      }),
+    ),
+  });
+  const page = await openApp({user: family, teamId});
+  await page.getByRole('button', GAME_ROW).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 500);
+    expect(await page.getByText('Round 30').count()).toBe(1);
+  }).toPass();
+  await captureScreen(page, 'schedule', 'large-team');
 });

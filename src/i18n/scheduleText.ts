@@ -6,7 +6,7 @@ import {joinDetails} from './textFormat';
 /** "Practice", or "Game · Home". */
 export function formatEventType(
   t: TFunction,
-  {type, isHome}: TeamEvent,
+  {type, isHome}: Pick<TeamEvent, 'type' | 'isHome'>,
 ): string {
   return joinDetails(
     t(`schedule.types.${type}`),

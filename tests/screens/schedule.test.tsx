@@ -125,6 +125,20 @@ describe('answering', () => {
     expect(await waitForAnswer(teamId)).toMatchObject({status: 'maybe'});
   });
 
+  test('works offline for a coach in an event that was never opened', async () => {
+    const {coach, teamId} = await createTeamFixture();
+    const [practice] = await writePracticeSeries(teamId);
+    const app = await renderApp({user: coach, teamId});
+    await app.findByLabelText('No reply: 2');
+    app.device.setAirplaneMode(true);
+
+    await app.pressControl(/^Week 1/);
+    await app.pressControl('Noor Haddad: Going', 'radio');
+    app.device.setAirplaneMode(false);
+
+    expect(await waitForAnswer(teamId)).toMatchObject({eventId: practice.id});
+  });
+
   test('takes a note that the coach sees', async () => {
     const {coach, family, teamId, game, linkedPlayer} =
       await createTeamFixture();

@@ -1,5 +1,7 @@
 import assert from 'node:assert';
+import DateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent} from '@testing-library/react-native';
+import {NativeDateTimePicker} from '../../src/components/ui/NativeDateTimePicker';
 import {readTeamCollection} from '../support/adminDatabase';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {writePracticeSeries} from '../support/scheduleFixture';
@@ -85,6 +87,28 @@ describe('the event form', () => {
       {start: Date.parse('2090-01-05T19:00-08:00')},
       {start: Date.parse('2090-01-12T19:00-08:00')},
     ]);
+  });
+
+  test("takes the iOS picker's time after Done", async () => {
+    const {coach, teamId} = await createTeamFixture();
+    const app = await renderApp({
+      user: coach,
+      teamId,
+      services: {DateTimePicker: NativeDateTimePicker},
+    });
+    await app.pressControl('New event');
+    await app.pressControl(/^Start time/);
+    await app.findByRole('button', {name: 'Done'});
+
+    fireEvent(
+      app.UNSAFE_getByType(DateTimePicker),
+      'valueChange',
+      {},
+      new Date('2025-01-15T09:30'),
+    );
+    await app.pressControl('Done');
+
+    expect(await app.getField('Start').findByText('9:30 AM')).toBeOnTheScreen();
   });
 
   test('edits this and the following events', async () => {

@@ -81,8 +81,13 @@ function IosPickerSheet({
   );
 }
 
-export const NativeDateTimePicker =
-  Platform.OS === 'android' ? AndroidPickerDialog : IosPickerSheet;
+export function NativeDateTimePicker(props: DateTimePickerProps) {
+  return Platform.OS === 'android' ? (
+    <AndroidPickerDialog {...props} />
+  ) : (
+    <IosPickerSheet {...props} />
+  );
+}
 
 const styles = StyleSheet.create({
   picker: {alignSelf: 'center'},

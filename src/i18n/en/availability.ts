@@ -10,6 +10,7 @@ export const availability = {
   groupByAnswer: 'Group by answer',
   sortByNumber: 'Sort by number',
   locked: 'Answers are closed.',
+  missingOffline: "The team's answers load when you're back online.",
   noPlayers: 'Answers show here once the roster has players.',
   note: {
     label: 'Note',

@@ -13,10 +13,11 @@ import type {Player} from '../../../../domain/roster/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useEventAvailability} from '../../../hooks/schedule/useEventAvailability';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
 import {NotificationPermissionCard} from '../../notifications/NotificationPermissionCard';
-import {Card, GroupedRow} from '../../ui/Card';
+import {GroupedRow} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {QueryBoundary} from '../../ui/QueryBoundary';
 import {AvailabilitySummary} from './AvailabilitySummary';
@@ -39,6 +40,7 @@ export function AvailabilityList({
 }: AvailabilityListProps) {
   const {t} = useTranslation();
   const isStaff = usePermission('manageTeam');
+  const isOnline = useIsOnline();
   const roster = usePlayers();
   const availability = useEventAvailability(event.id);
   const [isGroupingChosen, setIsGroupingChosen] = useState(false);
@@ -56,6 +58,40 @@ export function AvailabilityList({
   const players = isGrouped
     ? REPLY_STATUSES.flatMap(status => playersByReply[status])
     : roster.players;
+
+  // Staff can answer offline, even if the device has none of this event's answers.
+  const isMissingOffline = availability.isLoading && !isOnline;
+  const hasRows =
+    players.length > 0 && (isLoaded || (isMissingOffline && canAnswerForAll));
+
+  function renderSummary() {
+    if (isMissingOffline || (isLoaded && !hasRows)) {
+      return (
+        <GroupedRow isFirst isLast={!hasRows}>
+          <ListRow
+            icon={Users}
+            title={t('availability.title')}
+            subtitle={t(
+              isMissingOffline
+                ? 'availability.missingOffline'
+                : 'availability.noPlayers',
+            )}
+          />
+        </GroupedRow>
+      );
+    }
+    return (
+      <QueryBoundary query={query}>
+        <AvailabilitySummary
+          event={event}
+          playersByReply={playersByReply}
+          hasStaffTools={canAnswerForAll}
+          isGrouped={isGrouped}
+          onToggleGrouping={() => setIsGroupingChosen(!isGrouped)}
+        />
+      </QueryBoundary>
+    );
+  }
 
   function renderPlayer({item: player, index}: {item: Player; index: number}) {
     const answer = answerByPlayerId.get(player.id);
@@ -78,7 +114,7 @@ export function AvailabilityList({
 
   return (
     <FlashList
-      data={isLoaded ? players : []}
+      data={hasRows ? players : []}
       renderItem={renderPlayer}
       keyExtractor={player => player.id}
       maintainVisibleContentPosition={{disabled: true}}
@@ -94,25 +130,7 @@ export function AvailabilityList({
           {isOpen && !isStaff && (
             <OwnAnswersCard event={event} onEditNote={onEditNote} />
           )}
-          <QueryBoundary query={query}>
-            {players.length > 0 ? (
-              <AvailabilitySummary
-                event={event}
-                playersByReply={playersByReply}
-                hasStaffTools={canAnswerForAll}
-                isGrouped={isGrouped}
-                onToggleGrouping={() => setIsGroupingChosen(!isGrouped)}
-              />
-            ) : (
-              <Card>
-                <ListRow
-                  icon={Users}
-                  title={t('availability.title')}
-                  subtitle={t('availability.noPlayers')}
-                />
-              </Card>
-            )}
-          </QueryBoundary>
+          {renderSummary()}
         </View>
       }
     />

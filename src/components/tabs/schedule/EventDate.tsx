@@ -4,7 +4,11 @@ import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatt
 import {Typography} from '../../ui/Typography';
 
 /** The weekday over the day of the month. */
-export function EventDate({event}: {event: TeamEvent}) {
+export function EventDate({
+  event,
+}: {
+  event: Pick<TeamEvent, 'start' | 'timing'>;
+}) {
   const {getDisplayDate, formatCalendarDate} = useEventTimeFormatter();
   const date = getDisplayDate(event);
   return (
