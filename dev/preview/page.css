@@ -27,7 +27,7 @@ body,
 #root {
   height: 100%;
   margin: 0;
-  overflow: hidden;
+  overflow: clip;
   background: black;
   color-scheme: dark;
 }
