@@ -51,3 +51,20 @@ export async function suspendRequests(
     () => {},
   );
 }
+
+/** Reloads the page with its reads of one collection sent to a path that the rules deny. */
+export async function failQueries(
+  page: Page,
+  collectionName: string,
+): Promise<void> {
+  const namePattern = new RegExp(
+    `(?<=%22|%2F)${collectionName}(?=%22|%2F)`,
+    'g',
+  );
+  await page.route('**/Listen/channel?*', route =>
+    route.continue({
+      postData: route.request().postData()?.replace(namePattern, 'denied'),
+    }),
+  );
+  await page.reload();
+}
