@@ -18,13 +18,10 @@ import {
   SAMPLE_DURATION_SEC,
   SAMPLE_VIDEO_ID,
 } from './mediaSeasonFixture';
+import {pressButton} from './pageActions';
 
 const LONGEST_TITLE =
   'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).first().click();
-}
 
 function openWatchTab(page: Page) {
   return page.getByRole('tab', {name: 'Watch'}).click();
@@ -53,6 +50,12 @@ test('Watch and the video player', async ({openApp}) => {
   await pressButton(page, 'Show score and plays');
   await captureScreen(page, 'video-player', 'live-with-score');
   await pressButton(page, 'Back');
+
+  await page.getByRole('tab', {name: 'Roster'}).click();
+  await pressButton(page, /^Maya Chen/);
+  await page.getByText('Play all').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'roster', 'player-highlights', ['tablet']);
+  await openWatchTab(page);
 
   await pressButton(page, 'See all highlights');
   await captureScreen(page, 'media-list', 'highlights');
@@ -165,7 +168,7 @@ test('Watch with the longest text', async ({openApp}) => {
   await captureScreen(page, 'watch', 'longest-text');
   await page.context().setOffline(true);
   await captureScreen(page, 'watch', 'offline');
-  await pressButton(page, /^Regional/);
+  await pressButton(page, /^Regional.*, [A-Z][a-z]+ \d+$/);
   await captureScreen(page, 'video-player', 'offline');
 });
 

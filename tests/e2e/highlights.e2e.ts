@@ -1,5 +1,6 @@
 import assert from 'node:assert';
 import type {Page} from '@playwright/test';
+import {pressButton} from '../../dev/screenshots/pageActions';
 import {writeSampleRecording} from '../../dev/servers/video/writeSampleRecording';
 import {SECOND_MS} from '../../domain/common/time';
 import {isReplay} from '../../domain/media/mediaItems';
@@ -11,10 +12,6 @@ import {createStreamingFixture} from '../support/streamingFixture';
 
 /** Covers the rounding of an offset, and the interval between the player's progress reports. */
 const TOLERANCE_SEC = 1.5;
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).first().click();
-}
 
 async function readElapsedSec(goLivePage: Page) {
   const text = await goLivePage.getByText(/^ON AIR/).innerText();

@@ -1,9 +1,8 @@
-import Link from 'lucide-react-native/icons/link';
 import {useTranslation} from 'react-i18next';
 import {facebookVideoLinkSchema} from '../../../../domain/media/contract';
+import {VideoLinkField} from '../../../components/tabs/watch/review/VideoLinkField';
 import {Button} from '../../../components/ui/Button';
 import {FormScreen} from '../../../components/ui/FormScreen';
-import {FormTextField} from '../../../components/ui/TextField';
 import {Typography} from '../../../components/ui/Typography';
 import {useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
@@ -36,15 +35,11 @@ export function FacebookLinkScreen({
   return (
     <FormScreen title={t('media.facebookLink.title')} submitError={submitError}>
       <Typography>{t('media.facebookLink.missing')}</Typography>
-      <FormTextField
+      <VideoLinkField
         control={control}
         name="videoLink"
         label={t('media.facebookLink.field')}
         hint={t('media.facebookLink.hint')}
-        icon={Link}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="done"
         onSubmitEditing={submitForm}
       />

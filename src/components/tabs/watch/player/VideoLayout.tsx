@@ -44,6 +44,7 @@ export function VideoLayout({
             style={[
               styles.frame,
               isFullScreen ? styles.fill : styles.inlineFrame,
+              !isSideBySide && styles.stackedFrame,
               !isEdgeToEdge && styles.roundedFrame,
             ]}>
             {video}
@@ -80,10 +81,8 @@ const styles = StyleSheet.create({
   frame: {overflow: 'hidden', backgroundColor: colors.background},
   // The limit leaves room for the panel's fields while the keyboard is open.
   stackedVideo: {maxHeight: '45%'},
+  stackedFrame: {width: '100%', flexShrink: 1, alignSelf: 'center'},
   inlineFrame: {
-    width: '100%',
-    flexShrink: 1,
-    alignSelf: 'center',
     aspectRatio: VIDEO_ASPECT_RATIO,
     marginBottom: spacing.lg,
   },

@@ -1,5 +1,4 @@
 import {useNavigation} from '@react-navigation/native';
-import Link from 'lucide-react-native/icons/link';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
@@ -19,6 +18,7 @@ import {ListRow} from '../../../ui/ListRow';
 import {SelectField} from '../../../ui/SelectField';
 import {Sheet} from '../../../ui/Sheet';
 import {FormTextField} from '../../../ui/TextField';
+import {VideoLinkField} from './VideoLinkField';
 
 interface AddVideoFormProps {
   gamesQuery: CollectionResult<TeamEvent>;
@@ -65,15 +65,11 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
 
   return (
     <FormScreen title={t('media.addVideo.title')} submitError={submitError}>
-      <FormTextField
+      <VideoLinkField
         control={control}
         name="videoLink"
         label={t('media.addVideo.link')}
         hint={t('media.addVideo.linkHint')}
-        icon={Link}
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         returnKeyType="next"
         onSubmitEditing={() => form.setFocus('title')}
       />
