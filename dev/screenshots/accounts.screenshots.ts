@@ -7,7 +7,7 @@ import {
 import {createApiUser} from '../apiClient';
 import {TEST_PASSWORD} from '../testLogins';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from './pageActions';
+import {enterText, pressButton} from '../../tests/support/pageActions';
 
 test('introduction and sign-in', async ({openApp}) => {
   const page = await openApp();

@@ -16,7 +16,7 @@ import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {createMessage, writeMessages} from '../../tests/support/writeMessages';
 import {captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from './pageActions';
+import {enterText, pressButton} from '../../tests/support/pageActions';
 
 function openChat(page: Page) {
   return page.getByRole('tab', {name: /^Chat/}).click();

@@ -7,7 +7,7 @@ import {
 } from '../../tests/support/importFixtures';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
-import {pressButton} from './pageActions';
+import {pressButton} from '../../tests/support/pageActions';
 
 async function openImport(openApp: OpenApp, tabName: 'Schedule' | 'Roster') {
   const fixture = await createEmptyTeamFixture();

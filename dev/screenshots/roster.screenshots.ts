@@ -9,7 +9,7 @@ import {
   createTeamFixture,
 } from '../../tests/support/teamFixture';
 import {captureScreen, suspendRequests} from './captureScreen';
-import {pressButton} from './pageActions';
+import {pressButton} from '../../tests/support/pageActions';
 
 const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512">
   <rect width="512" height="512" fill="skyblue"/><rect y="300" width="512" height="212" fill="seagreen"/>

@@ -5,6 +5,7 @@ import {
   writeTeamDocuments,
 } from '../../tests/support/adminDatabase';
 import {test, type OpenApp} from '../../tests/support/browserTest';
+import {pressButton} from '../../tests/support/pageActions';
 import {buildPlayer} from '../../tests/support/factories';
 import {FINAL, HOME_POINT} from '../../tests/support/localGame';
 import {
@@ -15,10 +16,6 @@ import {addTeamChannel} from '../../tests/support/streamingFixture';
 import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
 import {createLiveGameFixture} from './scoredGames';
-
-function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).first().click();
-}
 
 async function openScoreboard(
   openApp: OpenApp,

@@ -6,6 +6,7 @@ import {
   writeTeamDocuments,
 } from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
+import {pressButton} from '../../tests/support/pageActions';
 import {buildGameState} from '../../tests/support/scoringFactories';
 import {buildDestination} from '../../tests/support/streamingFactories';
 import {
@@ -18,10 +19,6 @@ import {createTeamFixture} from '../../tests/support/teamFixture';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
 
 const LONG_NAME = 'Northwestern Metropolitan Thunderbirds Development Academy';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 async function captureGoLive(
   page: Page,

@@ -8,7 +8,7 @@ import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {createApiUser} from '../apiClient';
 import {captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from './pageActions';
+import {enterText, pressButton} from '../../tests/support/pageActions';
 
 const LONGEST_TEAM_TEXT = {
   name: 'North Riverside and Eastern Lakeview United Athletic Academy',

@@ -18,7 +18,7 @@ import {
   SAMPLE_DURATION_SEC,
   SAMPLE_VIDEO_ID,
 } from './mediaSeasonFixture';
-import {pressButton} from './pageActions';
+import {pressButton} from '../../tests/support/pageActions';
 
 const LONGEST_TITLE =
   'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';

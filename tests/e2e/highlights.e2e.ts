@@ -1,6 +1,6 @@
 import assert from 'node:assert';
 import type {Page} from '@playwright/test';
-import {pressButton} from '../../dev/screenshots/pageActions';
+import {pressButton} from '../support/pageActions';
 import {writeSampleRecording} from '../../dev/servers/video/writeSampleRecording';
 import {SECOND_MS} from '../../domain/common/time';
 import {isReplay} from '../../domain/media/mediaItems';

@@ -1,5 +1,5 @@
 import type {Page} from '@playwright/test';
-import {pressButton} from '../../dev/screenshots/pageActions';
+import {pressButton} from '../support/pageActions';
 import {readTeamCollection} from '../support/adminDatabase';
 import {expect, test} from '../support/browserTest';
 import {buildSeasonFeed} from '../support/importFixtures';

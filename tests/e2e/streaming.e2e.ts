@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {readTeamCollection} from '../support/adminDatabase';
 import {expect, test} from '../support/browserTest';
+import {pressButton} from '../support/pageActions';
 import {
   addFacebookPage,
   createStreamingFixture,
@@ -13,10 +14,6 @@ import {
 } from '../support/videoFrames';
 
 const LAST_FRAME_OFFSET_SEC = -0.5;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', {name, exact: true}).click();
-}
 
 /** Returns the YouTube video ID. */
 async function startStream(page: Page, teamId: string) {

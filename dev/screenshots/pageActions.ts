@@ -1,9 +1,0 @@
-import type {Page} from '@playwright/test';
-
-export function pressButton(page: Page, name: string | RegExp) {
-  return page.getByRole('button', {name, exact: true}).last().click();
-}
-
-export function enterText(page: Page, name: string, text: string) {
-  return page.getByRole('textbox', {name, exact: true}).fill(text);
-}
