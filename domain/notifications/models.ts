@@ -7,6 +7,12 @@ export type EventSummary = Pick<
   'id' | 'title' | 'start' | 'timing' | 'location'
 >;
 
+/** What one import or series changed besides the events that its notification is about. */
+export interface OtherScheduleChanges {
+  movedCount: number;
+  addedCount: number;
+}
+
 /** `eventCount` is above 1 for a series or an import, and `event` is then the earliest one. */
 export type NotificationContent =
   | {kind: 'eventAdded'; event: EventSummary; eventCount: number}
@@ -15,8 +21,14 @@ export type NotificationContent =
       event: EventSummary;
       previousEvent: EventSummary;
       eventCount: number;
+      otherChanges?: OtherScheduleChanges;
     }
-  | {kind: 'eventCancelled'; event: EventSummary; eventCount: number}
+  | {
+      kind: 'eventCancelled';
+      event: EventSummary;
+      eventCount: number;
+      otherChanges?: OtherScheduleChanges;
+    }
   | {kind: 'replyNeeded'; event: EventSummary}
   | {kind: 'announcement'; body: string}
   | {kind: 'memberJoined'; displayName: string}

@@ -55,6 +55,16 @@ test('an import gives its event count', () => {
   );
 });
 
+test('a mixed import counts its other changes', () => {
+  const otherChanges = {movedCount: 1, addedCount: 2};
+
+  expect(
+    formatBody({kind: 'eventCancelled', event, eventCount: 1, otherChanges}),
+  ).toBe(
+    'Cancelled: Practice, Tue, Mar 9, 17:30 · 1 other event moved · 2 events added',
+  );
+});
+
 test("a device in another zone shows the team's time as well", () => {
   expect(
     formatBody(

@@ -2,6 +2,7 @@ import type {TFunction} from 'i18next';
 import {hasTimeChanged} from '../../domain/notifications/delivery';
 import type {
   EventSummary,
+  OtherScheduleChanges,
   UserNotification,
 } from '../../domain/notifications/models';
 import {getGameOutcome} from '../../domain/scoring/results';
@@ -29,21 +30,38 @@ export function formatNotificationBody(
     );
   }
 
+  function appendOtherChanges(body: string, changes?: OtherScheduleChanges) {
+    const {movedCount = 0, addedCount = 0} = changes ?? {};
+    return joinDetails(
+      body,
+      movedCount > 0 &&
+        t('notifications.alerts.alsoMoved', {count: movedCount}),
+      addedCount > 0 &&
+        t('notifications.alerts.alsoAdded', {count: addedCount}),
+    );
+  }
+
   switch (content.kind) {
     case 'eventAdded':
     case 'eventCancelled':
-      return t(`notifications.alerts.${content.kind}`, {
-        count: content.eventCount,
-        title: content.event.title,
-        details: formatStart(content.event),
-      });
+      return appendOtherChanges(
+        t(`notifications.alerts.${content.kind}`, {
+          count: content.eventCount,
+          title: content.event.title,
+          details: formatStart(content.event),
+        }),
+        'otherChanges' in content ? content.otherChanges : undefined,
+      );
     case 'eventMoved':
-      return t('notifications.alerts.eventMoved', {
-        count: content.eventCount,
-        title: content.event.title,
-        previous: formatDifferences(content.previousEvent, content.event),
-        current: formatDifferences(content.event, content.previousEvent),
-      });
+      return appendOtherChanges(
+        t('notifications.alerts.eventMoved', {
+          count: content.eventCount,
+          title: content.event.title,
+          previous: formatDifferences(content.previousEvent, content.event),
+          current: formatDifferences(content.event, content.previousEvent),
+        }),
+        content.otherChanges,
+      );
     case 'replyNeeded':
       return t('notifications.alerts.replyNeeded', {
         title: content.event.title,

@@ -2,6 +2,7 @@ import {hasTimeChanged} from '../../../domain/notifications/delivery';
 import type {
   EventSummary,
   NotificationContent,
+  OtherScheduleChanges,
   UserNotification,
 } from '../../../domain/notifications/models';
 import type {Mail} from '../common/mail';
@@ -47,6 +48,16 @@ function describeOtherEvents(eventCount: number, participle: string) {
   return eventCount > 1 && `${subject} also ${participle}.`;
 }
 
+function describeOtherChanges(changes?: OtherScheduleChanges) {
+  const {movedCount = 0, addedCount = 0} = changes ?? {};
+  const formatSubject = (count: number) =>
+    count === 1 ? '1 other event was' : `${count} other events were`;
+  return [
+    movedCount > 0 && `${formatSubject(movedCount)} moved.`,
+    addedCount > 0 && `${formatSubject(addedCount)} added.`,
+  ];
+}
+
 function getMailContent(
   content: NotificationContent,
   timeZone: string,
@@ -61,6 +72,7 @@ function getMailContent(
           `"${event.title}" has a new ${change}.`,
           `Now: ${formatTimeAndLocation(event, timeZone)}\nWas: ${formatTimeAndLocation(previousEvent, timeZone)}`,
           describeOtherEvents(eventCount, 'moved'),
+          ...describeOtherChanges(content.otherChanges),
           'Open Fieldlight to see the schedule or change your answer.',
         ],
       };
@@ -72,6 +84,7 @@ function getMailContent(
           `"${content.event.title}" is cancelled.`,
           `Was: ${formatTimeAndLocation(content.event, timeZone)}`,
           describeOtherEvents(content.eventCount, 'cancelled'),
+          ...describeOtherChanges(content.otherChanges),
           'Open Fieldlight to see the schedule.',
         ],
       };

@@ -11,6 +11,10 @@ export const notifications = {
     eventCancelled_one: 'Cancelled: {{title}}, {{details}}',
     eventCancelled_other:
       '{{count}} events cancelled, starting with {{title}}, {{details}}',
+    alsoMoved_one: '1 other event moved',
+    alsoMoved_other: '{{count}} other events moved',
+    alsoAdded_one: '1 event added',
+    alsoAdded_other: '{{count}} events added',
     replyNeeded:
       "Reply needed: {{title}}, {{details}}. Going, Maybe or Can't go?",
     announcement: 'Announcement: {{body}}',
