@@ -3,6 +3,7 @@ import {idSchema} from '../../../domain/common/fields';
 import type {Team} from '../../../domain/teams/models';
 import {getTeamCollection, getTeamReference} from '../common/database';
 import {getCalendarTokens, isTokenCurrent} from './calendarTokens';
+import {redactPlayerNames} from './redactPlayerNames';
 
 /** The team that `token` gives access to, for as long as the token's owner is a member. */
 async function findSubscribedTeam(token: string): Promise<Team | undefined> {
@@ -33,10 +34,14 @@ export const calendarFeed = onRequest(async (request, response) => {
     response.sendStatus(404);
     return;
   }
-  const {docs} = await getTeamCollection(team.id, 'events')
-    .orderBy('start')
-    .get();
-  const events = docs.map(snapshot => snapshot.data());
+  const [eventSnapshot, playerSnapshot] = await Promise.all([
+    getTeamCollection(team.id, 'events').orderBy('start').get(),
+    getTeamCollection(team.id, 'players').get(),
+  ]);
+  const events = redactPlayerNames(
+    eventSnapshot.docs.map(snapshot => snapshot.data()),
+    playerSnapshot.docs.map(snapshot => snapshot.data()),
+  );
   // Imported on first use, so that ical-generator stays out of the other functions' cold start.
   const {serializeCalendar} = await import('./serializeCalendar');
   response.type('text/calendar').send(serializeCalendar(team, events));

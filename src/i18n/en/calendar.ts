@@ -10,7 +10,7 @@ export const calendar = {
   copyLink: 'Copy link',
   copyLinkHint: 'For Outlook and other calendar apps',
   privacy:
-    'The link is yours alone, so keep it private. It shows titles, times and places, but no roster, answers or notes, and it stops working if you leave the team.',
+    'The link is yours alone, so keep it private. It shows titles, times and places, but no player names, answers or notes, and it stops working if you leave the team.',
   reset: {
     label: 'Reset my link',
     hint: 'If it reached someone outside your family',

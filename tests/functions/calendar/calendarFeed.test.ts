@@ -49,9 +49,15 @@ test('a cancellation keeps the UID and raises the sequence', async () => {
   ]);
 });
 
-test('the feed holds no player name, even from the notes', async () => {
+test('the feed holds no player name, even from a title or notes', async () => {
   await writeTeamDocuments(fixture.teamId, {
-    events: [{id: fixture.game.id, notes: 'Maya Chen brings oranges'}],
+    events: [
+      {
+        id: fixture.game.id,
+        title: 'vs Oak Park United, Noor in goal',
+        notes: 'Maya Chen brings oranges',
+      },
+    ],
   });
 
   const feed = await fetchFeed();
