@@ -21,6 +21,7 @@ import {
   loadTeamSelectionStore,
   type TeamSelectionStore,
 } from './teamSelectionStore';
+import {watchPlayerPhotos} from './watchPlayerPhotos';
 import {loadWriteQueue, type WriteQueue} from './writeQueue';
 
 /** The stores and services of one signed-in user. */
@@ -124,6 +125,7 @@ export async function loadUserSession(
   let disposal: Promise<void> | undefined;
   function dispose() {
     unsubscribeFromReconnect();
+    stopWatchingPhotos();
     queryCache.dispose();
     writeQueue.dispose();
     scoreChangeQueue.dispose();
@@ -151,5 +153,6 @@ export async function loadUserSession(
     },
   };
   watchMemberships(session);
+  const stopWatchingPhotos = watchPlayerPhotos(session);
   return session;
 }

@@ -1,9 +1,11 @@
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, waitFor} from '@testing-library/react-native';
+import {createFirestoreMediaStore} from '../../src/services/media/createFirestoreMediaStore';
 import {readTeamCollection} from '../support/adminDatabase';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {createTeamFixture} from '../support/teamFixture';
 import {createJpegBase64} from '../support/testImages';
 import {waitUntil} from '../support/waitUntil';
+import {createMessage} from '../support/writeMessages';
 
 const photoServices = {photoPicker: {pickPhoto: createJpegBase64}};
 
@@ -139,25 +141,65 @@ test('a photo upload survives a restart', async () => {
   expect(photo.playerId).toBe(linkedPlayer.id);
 });
 
-test("another member's photo still shows after a restart in airplane mode", async () => {
-  const {coach, family, teamId, otherPlayer} = await createTeamFixture();
-  const imageBase64 = await createJpegBase64();
-  await coach.callFunction('setPlayerPhoto', {
-    teamId,
-    playerId: otherPlayer.id,
-    photoKey: 'photo',
-    imageBase64,
+describe('a device that has only opened Schedule', () => {
+  const services = {createMediaStore: createFirestoreMediaStore};
+
+  async function hasStoredRecord({device}: TestApp, keySuffix: string) {
+    return (await device.storage.getAllKeys()).some(key =>
+      key.endsWith(keySuffix),
+    );
+  }
+
+  async function openSchedule() {
+    const fixture = await createTeamFixture();
+    const {coach, family, teamId, otherPlayer} = fixture;
+    await coach.callFunction('setPlayerPhoto', {
+      teamId,
+      playerId: otherPlayer.id,
+      photoKey: 'portrait',
+      imageBase64: await createJpegBase64(),
+    });
+    await createMessage({teamId, authorId: coach.id, body: 'Bring water'});
+    const app = await renderApp({user: family, teamId, services});
+    for (const keySuffix of [
+      'photos/portrait',
+      'messages?latest',
+      'events?upcoming',
+    ]) {
+      await waitUntil(() => hasStoredRecord(app, keySuffix));
+    }
+    return {...fixture, app};
+  }
+
+  test('shows the schedule, chat, roster, photos and teams after a restart in airplane mode', async () => {
+    const {
+      app: {device, unmount},
+    } = await openSchedule();
+    unmount();
+    device.setAirplaneMode(true);
+
+    const app = await renderApp({device, services});
+
+    expect(await app.findByText('vs Oak Park United')).toBeOnTheScreen();
+    await app.openTab('Chat');
+    expect(await app.findByText('Bring water')).toBeOnTheScreen();
+    await openProfile(app, 'Noor Haddad');
+    expect(await app.findByLabelText('Photo of Noor Haddad')).toBeOnTheScreen();
+    await app.pressControl('Back');
+    await app.pressControl('Riverside Hawks, switch team');
+    expect(await app.findByText('Riverside Hawks')).toBeOnTheScreen();
   });
-  const app = await renderApp({user: family, teamId});
-  await openProfile(app, 'Noor Haddad');
-  await app.findByLabelText('Photo of Noor Haddad');
-  app.unmount();
-  app.device.setAirplaneMode(true);
 
-  const restartedApp = await renderApp({device: app.device});
-  await openProfile(restartedApp, 'Noor Haddad');
+  test('deletes the photo of a player whom a coach removes', async () => {
+    const {app, coach, teamId, otherPlayer} = await openSchedule();
 
-  expect(
-    await restartedApp.findByLabelText('Photo of Noor Haddad'),
-  ).toBeOnTheScreen();
+    await coach.callFunction('removePlayer', {
+      teamId,
+      playerId: otherPlayer.id,
+    });
+
+    await waitFor(async () =>
+      expect(await hasStoredRecord(app, 'photos/portrait')).toBe(false),
+    );
+  });
 });

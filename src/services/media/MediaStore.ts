@@ -13,6 +13,8 @@ export interface MediaStore {
   /** Resolves a photo to an image URI, and a video to its embed URL. */
   urlFor(media: PhotoReference | VideoReference): Promise<string>;
   remove(photo: PhotoReference): Promise<void>;
+  /** Makes the device hold exactly these photos of the team: it removes the others and downloads the missing. */
+  syncPhotos(teamId: string, photos: PhotoReference[]): Promise<void>;
 }
 
 /** Both platforms decode an image by its content, so the media type also serves a picked PNG. */

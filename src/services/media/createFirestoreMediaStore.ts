@@ -2,6 +2,7 @@ import {DomainError} from '../../../domain/common/errors';
 import {getEmbedUrl} from '../../../domain/media/embedUrl';
 import {getTeamDocumentPath} from '../../../domain/paths';
 import type {PlayerPhoto} from '../../../domain/roster/models';
+import {createSerialExecutor} from '../serialExecutor';
 import type {UserContext} from '../UserContext';
 import {getImageUri, type MediaStore, type PhotoReference} from './MediaStore';
 import {createPhotoCache} from './photoCache';
@@ -14,6 +15,7 @@ export function createFirestoreMediaStore({
   crashReporter,
 }: UserContext): MediaStore {
   const cache = createPhotoCache(storage);
+  const runInOrder = createSerialExecutor();
 
   async function downloadPhoto(photo: PhotoReference): Promise<string> {
     const path = getTeamDocumentPath(
@@ -31,6 +33,10 @@ export function createFirestoreMediaStore({
     return storedPhoto.jpegBase64;
   }
 
+  async function loadPhoto(photo: PhotoReference): Promise<string> {
+    return (await cache.readPhoto(photo)) ?? downloadPhoto(photo);
+  }
+
   return {
     put: ({teamId, playerId, photoKey}, imageBase64) =>
       callFunction('setPlayerPhoto', {teamId, playerId, photoKey, imageBase64}),
@@ -38,14 +44,22 @@ export function createFirestoreMediaStore({
       if (media.kind === 'video') {
         return getEmbedUrl(media);
       }
-      return getImageUri(
-        (await cache.readPhoto(media)) ?? (await downloadPhoto(media)),
-      );
+      return getImageUri(await loadPhoto(media));
     },
-    async remove(photo) {
-      const {teamId, playerId, photoKey} = photo;
-      await callFunction('removePlayerPhoto', {teamId, playerId, photoKey});
-      await cache.removePhoto(photo);
-    },
+    remove: ({teamId, playerId, photoKey}) =>
+      callFunction('removePlayerPhoto', {teamId, playerId, photoKey}),
+    // In order, so that a download for an earlier roster cannot outlast the removals for a later one.
+    syncPhotos: (teamId, photos) =>
+      runInOrder(async () => {
+        const cachedKeys = await cache.retainPhotos(
+          teamId,
+          photos.map(({photoKey}) => photoKey),
+        );
+        for (const photo of photos.filter(
+          ({photoKey}) => !cachedKeys.includes(photoKey),
+        )) {
+          await loadPhoto(photo);
+        }
+      }),
   };
 }

@@ -1,57 +1,49 @@
-import {LIMITS} from '../../../domain/common/limits';
 import type {RecordStorage} from '../recordStorage';
 import {createSerialExecutor} from '../serialExecutor';
 import {getTeamStorage} from '../UserContext';
 import type {PhotoReference} from './MediaStore';
 
-/** The IDs of the players who have a cached photo, least recently written first. */
-const INDEX_KEY = 'photoIndex';
+/** The record that lists the cached photo keys, so that they can be compared without reading any image. */
+const INDEX_KEY = 'photoKeys';
 
-interface CachedPhoto {
-  photoKey: string;
-  jpegBase64: string;
-}
-
-/** The device's copy of player photos: one per player, and at most a full roster per team. */
+/** The device's copy of player photos, by team and photo key. */
 export function createPhotoCache(userStorage: RecordStorage) {
+  // Changes run one at a time, because each one reads and rewrites the index.
   const runInOrder = createSerialExecutor();
 
   const getPhotoStorage = (teamId: string) =>
     getTeamStorage(userStorage, teamId).getNamespace('photos');
-
-  async function storePhoto(
-    {teamId, playerId, photoKey}: PhotoReference,
-    jpegBase64: string,
-  ) {
-    const teamStorage = getTeamStorage(userStorage, teamId);
-    const storedIds = (await teamStorage.readRecord<string[]>(INDEX_KEY)) ?? [];
-    const playerIds = [...storedIds.filter(id => id !== playerId), playerId];
-    await Promise.all([
-      teamStorage.writeRecord(
-        INDEX_KEY,
-        playerIds.slice(-LIMITS.playersPerTeam),
-      ),
-      getPhotoStorage(teamId).removeRecords(
-        playerIds.slice(0, -LIMITS.playersPerTeam),
-      ),
-      getPhotoStorage(teamId).writeRecord(playerId, {photoKey, jpegBase64}),
-    ]);
-  }
+  const readIndex = async (teamId: string) =>
+    (await getTeamStorage(userStorage, teamId).readRecord<string[]>(
+      INDEX_KEY,
+    )) ?? [];
+  const writeIndex = (teamId: string, photoKeys: string[]) =>
+    getTeamStorage(userStorage, teamId).writeRecord(INDEX_KEY, photoKeys);
 
   return {
-    async readPhoto({
-      teamId,
-      playerId,
-      photoKey,
-    }: PhotoReference): Promise<string | null> {
-      const photo =
-        await getPhotoStorage(teamId).readRecord<CachedPhoto>(playerId);
-      return photo?.photoKey === photoKey ? photo.jpegBase64 : null;
-    },
-    /** Writes run one at a time, because each one reads and rewrites the index. */
-    writePhoto: (photo: PhotoReference, jpegBase64: string) =>
-      runInOrder(() => storePhoto(photo, jpegBase64)),
-    removePhoto: ({teamId, playerId}: PhotoReference) =>
-      getPhotoStorage(teamId).removeRecords([playerId]),
+    readPhoto: ({teamId, photoKey}: PhotoReference) =>
+      getPhotoStorage(teamId).readRecord<string>(photoKey),
+
+    writePhoto: ({teamId, photoKey}: PhotoReference, jpegBase64: string) =>
+      runInOrder(async () => {
+        await writeIndex(teamId, [
+          ...new Set(await readIndex(teamId)).add(photoKey),
+        ]);
+        await getPhotoStorage(teamId).writeRecord(photoKey, jpegBase64);
+      }),
+
+    /** Removes the team's photos other than `photoKeys`, and returns the keys that are still cached. */
+    retainPhotos: (teamId: string, photoKeys: string[]) =>
+      runInOrder(async () => {
+        const cachedKeys = await readIndex(teamId);
+        const retainedKeys = cachedKeys.filter(key => photoKeys.includes(key));
+        if (retainedKeys.length < cachedKeys.length) {
+          await getPhotoStorage(teamId).removeRecords(
+            cachedKeys.filter(key => !photoKeys.includes(key)),
+          );
+          await writeIndex(teamId, retainedKeys);
+        }
+        return retainedKeys;
+      }),
   };
 }
