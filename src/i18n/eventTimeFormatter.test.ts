@@ -13,11 +13,11 @@ const tournament = buildEvent({
   end: Date.parse('2027-01-11T00:00-08:00'),
 });
 
-function createFormatter(timeZone: string) {
+function createFormatter(timeZone: string, is24HourClock = true) {
   const dateFormatter = createDateFormatter({
     locale: 'en-US',
     timeZone,
-    is24HourClock: true,
+    is24HourClock,
   });
   return createEventTimeFormatter(
     createI18n().t,
@@ -35,6 +35,20 @@ test('formatPeriod names a near day relatively', () => {
     'Tomorrow, 19:00 – 20:00',
   );
 });
+
+test.each([
+  ['10:00', /^Today, 10:00 – 11:00\sAM$/],
+  ['11:30', /^Today, 11:30\sAM – 12:30\sPM$/],
+])(
+  'formatPeriod from %s writes each day period once',
+  (time, expectedPattern) => {
+    const event = buildEvent({start: Date.parse(`2027-01-06T${time}-08:00`)});
+
+    expect(createFormatter(TEST_TIME_ZONE, false).formatPeriod(event)).toMatch(
+      expectedPattern,
+    );
+  },
+);
 
 test("a device in another zone gets its own time with the team's beside it", () => {
   expect(createFormatter('Europe/London').formatStart(thursdayGame)).toBe(

@@ -19,6 +19,14 @@ type EventStart = Pick<EventPeriod, 'start' | 'timing'>;
 
 const RELATIVE_DAY_NAMES = ['yesterday', 'today', 'tomorrow'] as const;
 
+/** "10:00" for "10:00 AM" before "11:15 AM". Hermes has no `Intl.DateTimeFormat.formatRange`. */
+function omitSharedDayPeriod(startTime: string, endTime: string): string {
+  const clockText = startTime.replace(/\D+$/, '');
+  return endTime.endsWith(startTime.slice(clockText.length))
+    ? clockText
+    : startTime;
+}
+
 /** Formats event times in the device's zone, with the team's time beside them where the two differ. */
 export function createEventTimeFormatter(
   t: TFunction,
@@ -104,7 +112,10 @@ export function createEventTimeFormatter(
     const startTime = formatDate(period.start, 'time', timeZone);
     const endTime = formatDate(period.end, 'time', timeZone);
     return t('schedule.time.range', {
-      start: t('schedule.time.dayAndTime', {day: firstDay, time: startTime}),
+      start: t('schedule.time.dayAndTime', {
+        day: firstDay,
+        time: isSingleDay ? omitSharedDayPeriod(startTime, endTime) : startTime,
+      }),
       end: isSingleDay
         ? endTime
         : t('schedule.time.dayAndTime', {day: lastDay, time: endTime}),
