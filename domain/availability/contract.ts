@@ -12,7 +12,8 @@ export const availabilityRequestSchemas = {
     eventId: idSchema,
     playerId: idSchema,
     status: z.enum(AVAILABILITY_STATUSES),
-    note: createOptionalTextSchema(MAX_AVAILABILITY_NOTE_LENGTH),
+    /** Without it the stored note stays. `null` erases it. */
+    note: createOptionalTextSchema(MAX_AVAILABILITY_NOTE_LENGTH).optional(),
     changedAt: epochMsSchema,
   }),
   remindFamilies: createTeamRequestSchema({eventId: idSchema}),

@@ -125,9 +125,19 @@ describe('answering', () => {
     expect(await waitForAnswer(teamId)).toMatchObject({status: 'maybe'});
   });
 
-  test('works offline for a coach in an event that was never opened', async () => {
-    const {coach, teamId} = await createTeamFixture();
+  test('keeps the note when a coach answers offline in an event that was never opened', async () => {
+    const {coach, teamId, otherPlayer} = await createTeamFixture();
     const [practice] = await writePracticeSeries(teamId);
+    await writeTeamDocuments(teamId, {
+      availability: [
+        buildAvailability({
+          eventId: practice.id,
+          playerId: otherPlayer.id,
+          status: 'maybe',
+          note: 'Dentist',
+        }),
+      ],
+    });
     const app = await renderApp({user: coach, teamId});
     await app.findByLabelText('No reply: 2');
     app.device.setAirplaneMode(true);
@@ -136,7 +146,32 @@ describe('answering', () => {
     await app.pressControl('Noor Haddad: Going', 'radio');
     app.device.setAirplaneMode(false);
 
-    expect(await waitForAnswer(teamId)).toMatchObject({eventId: practice.id});
+    const answer = await waitUntil(async () =>
+      (await readTeamCollection(teamId, 'availability')).find(
+        ({status}) => status === 'going',
+      ),
+    );
+    expect(answer.note).toBe('Dentist');
+  });
+
+  test('keeps a queued note when the answer changes again offline', async () => {
+    const {family, teamId} = await createTeamFixture();
+    const app = await renderApp({user: family, teamId});
+    await app.findByRole('radio', {name: 'Maya Chen: Maybe'});
+    app.device.setAirplaneMode(true);
+    await app.pressControl('Maya Chen: Maybe', 'radio');
+    await app.pressControl('Note for Maya Chen');
+    await app.enterText('Note', 'Dentist');
+    await app.pressControl('Save note');
+    await app.findByText('“Dentist”');
+
+    await app.pressControl('Maya Chen: Going', 'radio');
+    app.device.setAirplaneMode(false);
+
+    expect(await waitForAnswer(teamId)).toMatchObject({
+      status: 'going',
+      note: 'Dentist',
+    });
   });
 
   test('takes a note that the coach sees', async () => {

@@ -37,8 +37,10 @@ export const setAvailability = createTeamCallable(
       return;
     }
     assertAvailabilityOpen(event);
+    const {note = storedAvailability?.note ?? null} = change;
     transaction.set(reference, {
       ...change,
+      note,
       id: reference.id,
       changedAt,
       updatedBy: membership.userId,

@@ -9,9 +9,13 @@ export function useLatestAnswers(
 ): Map<string, AvailabilityAnswer> {
   const queueItems = useQueueItems('availability');
   return useMemo(() => {
+    const storedAnswerById = selectLatestAnswers(storedAnswers);
     const queuedAnswers = queueItems
       .filter(item => item.status !== 'rejected')
-      .map(item => item.payload);
+      .map(({targetId, payload}) => ({
+        note: storedAnswerById.get(targetId)?.note ?? null,
+        ...payload,
+      }));
     return selectLatestAnswers([...storedAnswers, ...queuedAnswers]);
   }, [storedAnswers, queueItems]);
 }

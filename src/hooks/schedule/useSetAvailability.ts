@@ -1,7 +1,10 @@
 import {getAvailabilityId} from '../../../domain/availability/availability';
-import type {AvailabilityAnswer} from '../../../domain/availability/models';
+import type {Write} from '../../services/queuedWrites';
+import {getQueueItemId, type QueueItem} from '../../stores/writeQueue';
 import {useRuntime, useSession, useTeam} from '../contexts';
 import {useShowError} from '../useErrorText';
+
+type AnswerChange = Omit<Write<'availability'>['payload'], 'changedAt'>;
 
 /** Returns a function that queues an answer. The answer shows at once, with or without a connection. */
 export function useSetAvailability() {
@@ -10,22 +13,27 @@ export function useSetAvailability() {
   const teamId = useTeam().team.id;
   const showError = useShowError();
 
-  return function setAvailability({
-    eventId,
-    playerId,
-    status,
-    note,
-  }: Omit<AvailabilityAnswer, 'changedAt'>) {
+  /** The write that a new one for `targetId` replaces. It can hold a note that the server does not have yet. */
+  function findQueuedWrite(targetId: string) {
+    const itemId = getQueueItemId({kind: 'availability', teamId, targetId});
+    return writeQueue
+      .getState()
+      .items.find(
+        (item): item is QueueItem<'availability'> =>
+          item.id === itemId && item.status !== 'rejected',
+      );
+  }
+
+  return function setAvailability(change: AnswerChange) {
+    const targetId = getAvailabilityId(change.eventId, change.playerId);
     writeQueue
       .enqueueWrite({
         kind: 'availability',
         teamId,
-        targetId: getAvailabilityId(eventId, playerId),
+        targetId,
         payload: {
-          eventId,
-          playerId,
-          status,
-          note,
+          ...findQueuedWrite(targetId)?.payload,
+          ...change,
           changedAt: serverClock.getTime(),
         },
       })

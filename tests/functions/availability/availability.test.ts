@@ -23,7 +23,6 @@ function setAvailability(
     eventId: game.id,
     playerId: linkedPlayer.id,
     status: 'going',
-    note: null,
     changedAt: Date.now(),
     ...fields,
   });
@@ -40,6 +39,24 @@ describe('setAvailability', () => {
     expect(await readAnswers()).toMatchObject([
       {status: 'maybe', note: 'Dentist', updatedBy: fixture.family.id},
     ]);
+  });
+
+  test('keeps the stored note when the request has none', async () => {
+    await setAvailability({note: 'Dentist'});
+
+    await setAvailability({status: 'maybe'});
+
+    expect(await readAnswers()).toMatchObject([
+      {status: 'maybe', note: 'Dentist'},
+    ]);
+  });
+
+  test('erases the stored note for a blank one', async () => {
+    await setAvailability({note: 'Dentist'});
+
+    await setAvailability({note: ''});
+
+    expect(await readAnswers()).toMatchObject([{note: null}]);
   });
 
   test('ignores an earlier tap that arrives later', async () => {

@@ -25,7 +25,8 @@ export function NoteSheet({player, answer, onClose}: NoteSheetProps) {
     schema: noteSchema,
     defaultValues: {note: answer.note ?? ''},
     async onSubmit({note}) {
-      setAvailability({...answer, note});
+      const {eventId, playerId, status} = answer;
+      setAvailability({eventId, playerId, status, note});
       onClose();
     },
   });

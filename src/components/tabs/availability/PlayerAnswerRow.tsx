@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import MessageSquarePlus from 'lucide-react-native/icons/message-square-plus';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import {memo} from 'react';
@@ -46,7 +47,7 @@ function PlayerAnswerRowView({
   );
 
   function chooseStatus(status: AvailabilityStatus) {
-    setAvailability({eventId, playerId: player.id, status, note});
+    setAvailability({eventId, playerId: player.id, status});
     onAnswer?.();
   }
 
@@ -103,7 +104,7 @@ function PlayerAnswerRowView({
 }
 
 /** A player with the Going, Maybe and Can't go control, which wraps under the name in a narrow row. */
-export const PlayerAnswerRow = memo(PlayerAnswerRowView);
+export const PlayerAnswerRow = memo(PlayerAnswerRowView, isEqual);
 
 const styles = StyleSheet.create({
   row: {
