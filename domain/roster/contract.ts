@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {createTeamRequestSchema} from '../common/callable';
+import {createEditedFieldsSchema} from '../common/editedFields';
 import {idSchema} from '../common/fields';
 import {MAX_PHOTO_UPLOAD_LENGTH} from './models';
 import {playerDetailsSchema} from './playerDetails';
@@ -13,6 +14,7 @@ export const rosterRequestSchemas = {
     /** False for an edit, which must not recreate a player who was removed in the meantime. */
     isNew: z.boolean(),
     details: playerDetailsSchema,
+    editedFields: createEditedFieldsSchema(playerDetailsSchema),
   }),
   removePlayer: playerRequestSchema,
   setFilmingDeclined: playerRequestSchema.extend({
@@ -34,6 +36,7 @@ export type RosterErrorCode =
   | 'jerseyNumberTaken'
   | 'playerLimitReached'
   | 'linkRequestLimitReached'
+  | 'selfLinkRefused'
   | 'photoUnsupported'
   | 'photoCameraDenied'
   | 'photoCameraUnavailable';

@@ -1,4 +1,5 @@
 import {DomainError} from '../../../domain/common/errors';
+import {canLinkOwnAccount} from '../../../domain/roster/familyLinks';
 import {MAX_LINK_REQUESTS_PER_MEMBER} from '../../../domain/roster/models';
 import {
   assertPermission,
@@ -9,7 +10,10 @@ import {
   readDocument,
   readDocuments,
 } from '../common/database';
-import {createTeamCallable} from '../common/teamTransaction';
+import {
+  createTeamCallable,
+  type TeamTransaction,
+} from '../common/teamTransaction';
 import {readPlayer, updatePlayer} from './playerRecords';
 
 interface FamilyLink {
@@ -30,14 +34,34 @@ function assertSelfOrStaff(access: TeamAccess, userId: string) {
   }
 }
 
-/**
- * Links a member to a player, and resolves that member's request if there is one. A coach or manager who
- * is a parent can link their own account, because their role already lets them act for every player.
- */
+async function assertCanLinkOwnAccount({
+  transaction,
+  team,
+  membership: {userId},
+}: TeamTransaction) {
+  const staff = await readDocuments(
+    transaction,
+    getTeamCollection(team.id, 'memberships').where('role', 'in', [
+      'coach',
+      'manager',
+    ]),
+  );
+  if (!canLinkOwnAccount(userId, staff)) {
+    throw new DomainError(
+      'selfLinkRefused',
+      `userId ${userId} is not the only coach or manager of teamId ${team.id}`,
+    );
+  }
+}
+
+/** Links a member to a player, and resolves that member's request if there is one. */
 export const linkFamily = createTeamCallable(
   'linkFamily',
   'manageTeam',
   async (link, context) => {
+    if (link.userId === context.membership.userId) {
+      await assertCanLinkOwnAccount(context);
+    }
     const [player, member] = await Promise.all([
       readPlayer(context, link.playerId),
       readDocument(

@@ -1,3 +1,4 @@
+import {mergeEditedFields} from '../../../domain/common/editedFields';
 import {assertPermission} from '../../../domain/teams/permissions';
 import {
   countDocuments,
@@ -17,18 +18,21 @@ import {
 export const savePlayer = createTeamCallable(
   'savePlayer',
   'viewTeam',
-  async ({teamId, playerId, isNew, details}, context) => {
+  async (request, context) => {
+    const {teamId, playerId, isNew, editedFields} = request;
     const {transaction} = context;
     const players = getTeamCollection(teamId, 'players');
     // A retried creation finds its own player, and updates it.
     const shouldCreate =
       isNew &&
       !(await readOptionalDocument(transaction, players.doc(playerId)));
+    let {details} = request;
     if (shouldCreate) {
       assertPermission(context, 'manageTeam');
       assertPlayerLimit((await countDocuments(transaction, players)) + 1);
     } else {
-      await readEditablePlayer(context, playerId);
+      const storedPlayer = await readEditablePlayer(context, playerId);
+      details = mergeEditedFields(details, editedFields, storedPlayer);
     }
 
     if (details.number !== null) {

@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
+import {listEditedFields} from '../../../domain/common/editedFields';
 import type {Player} from '../../../domain/roster/models';
 import {playerTextSchema} from '../../../domain/roster/playerDetails';
 import {getPlayerName} from '../../../domain/roster/players';
@@ -23,6 +24,8 @@ export function usePlayerForm(player: Player | undefined) {
   const teamId = useTeam().team.id;
   const {enqueuePhoto} = usePlayerPhotoActions();
   const [playerId, setPlayerId] = useState(() => player?.id ?? createId());
+  // `player` follows other people's edits, whereas the form keeps the values that it opened with.
+  const [originalPlayer] = useState(player ?? null);
   const shouldAddAnotherRef = useRef(false);
 
   const {form, submitForm, ...formState} = useValidatedForm({
@@ -40,6 +43,8 @@ export function usePlayerForm(player: Player | undefined) {
         playerId,
         isNew: !player,
         details,
+        editedFields:
+          originalPlayer && listEditedFields(details, originalPlayer),
       });
       if (imageBase64) {
         await enqueuePhoto(playerId, imageBase64);

@@ -113,6 +113,8 @@ export const rosterErrors: Record<RosterErrorCode, string> = {
   playerLimitReached: 'A team can have up to {{limit}} players.',
   linkRequestLimitReached:
     'You can have up to {{limit}} requests waiting. Withdraw one first.',
+  selfLinkRefused:
+    'Another coach or manager has to confirm your own player. Tap “This is my player” to ask.',
   photoUnsupported: "That picture can't be used. Choose another photo.",
   photoCameraDenied:
     "Fieldlight can't use the camera. Allow it in your device's settings, or choose a photo from your library.",

@@ -36,8 +36,21 @@ test('linking a member resolves their request', async () => {
   expect(await readTeamCollection(teamId, 'playerLinkRequests')).toEqual([]);
 });
 
-test('a coach who is a parent is linked beside the existing family', async () => {
-  const {coach, family, teamId, linkedPlayer} = await createTeamFixture();
+test('a coach cannot link their own account while a manager can confirm it', async () => {
+  const {coach, teamId, otherPlayer} = await createTeamFixture();
+  const request = {teamId, playerId: otherPlayer.id, userId: coach.id};
+
+  expect(await getErrorCode(coach.callFunction('linkFamily', request))).toBe(
+    'selfLinkRefused',
+  );
+});
+
+test('the only coach or manager links their own account beside the existing family', async () => {
+  const {coach, manager, family, teamId, linkedPlayer} =
+    await createTeamFixture();
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: manager.id, role: 'family'}],
+  });
 
   await coach.callFunction('linkFamily', {
     teamId,

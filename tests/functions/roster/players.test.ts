@@ -30,6 +30,21 @@ function buildSaveRequest(
 }
 
 describe('savePlayer', () => {
+  test('an edit keeps the stored value of a field outside editedFields', async () => {
+    const {coach, teamId, otherPlayer} = await createTeamFixture();
+
+    await coach.callFunction('savePlayer', {
+      ...buildSaveRequest(teamId, {number: 3, position: 'Forward'}),
+      playerId: otherPlayer.id,
+      isNew: false,
+      editedFields: ['position'],
+    });
+
+    expect(
+      await readTeamDocument(teamId, 'players', otherPlayer.id),
+    ).toMatchObject({number: otherPlayer.number, position: 'Forward'});
+  });
+
   test('a retried creation gives one player', async () => {
     const {coach, teamId} = await createTeamFixture();
     const request = buildSaveRequest(teamId);

@@ -2,6 +2,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {canLinkOwnAccount} from '../../../../domain/roster/familyLinks';
 import type {Player} from '../../../../domain/roster/models';
 import type {Membership} from '../../../../domain/teams/models';
 import {useSession} from '../../../hooks/contexts';
@@ -140,6 +141,11 @@ export function PlayerFamily({player}: {player: Player}) {
   const {members, ...membersQuery} = useMembers();
   const isLinked = ({userId}: {userId: string}) =>
     player.familyUserIds.includes(userId);
+  const canLinkSelf = canLinkOwnAccount(session.userId, members);
+  const linkableMembers = members.filter(
+    member =>
+      !isLinked(member) && (canLinkSelf || member.userId !== session.userId),
+  );
 
   return (
     <View>
@@ -160,12 +166,9 @@ export function PlayerFamily({player}: {player: Player}) {
             />
           )}
           {canManageTeam && (
-            <LinkMemberButton
-              player={player}
-              members={members.filter(member => !isLinked(member))}
-            />
+            <LinkMemberButton player={player} members={linkableMembers} />
           )}
-          {!canManageTeam && !isLinked(session) && (
+          {!canLinkSelf && !isLinked(session) && (
             <RequestLinkButton player={player} />
           )}
         </RowGroup>

@@ -10,8 +10,10 @@ import {PickPlayerCard} from './PickPlayerCard';
 // Each card mounts only when it has something to show, because mounting starts its listeners.
 
 function StaffLinkCard() {
-  const {documents: requests} = useQuery(
-    createLinkRequestsQuery(useTeam().team.id),
+  const {team, membership} = useTeam();
+  const {documents} = useQuery(createLinkRequestsQuery(team.id));
+  const requests = documents.filter(
+    ({submittedBy}) => submittedBy !== membership.userId,
   );
   return requests.length > 0 ? <LinkRequestsCard requests={requests} /> : null;
 }
