@@ -1,4 +1,4 @@
-// Prints what the app's Import screen would make of a file, as JSON.
+// Prints what the app's Import screen would make of a file, as JSON. Skipped rows and inferred values go to stderr.
 // The exit code is 1 if the file as a whole cannot be imported.
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
@@ -13,7 +13,7 @@ import {
   type PreviewRow,
 } from '../../domain/import/models';
 import {previewImport} from '../../domain/import/previewImport';
-import {isImportable, listRecords} from '../../domain/import/previewRows';
+import {listRecords} from '../../domain/import/previewRows';
 import {assertImportableFile, readSource} from '../../domain/import/readSource';
 import {toWallClock} from '../../domain/schedule/zonedTime';
 import {createI18n} from '../../src/i18n/createI18n';
@@ -109,13 +109,19 @@ function formatPreview(preview: ImportPreview) {
         message: t(`fileImport.questions.${kind}`, {example}),
       })),
     errors: records.length > limit ? [...rowErrors, limitError] : rowErrors,
-    inferences: rows
-      .filter(row => isImportable(row) && row.inferences.length > 0)
-      .map(({rowNumber, inferences}) => ({rowNumber, inferred: inferences})),
-    skipped: rows.flatMap(({rowNumber, skipReason}) =>
-      skipReason ? {rowNumber, reason: skipReason} : [],
-    ),
   };
+}
+
+/** One line for each row that is skipped or has inferred values. */
+function listRowNotes(rows: PreviewRow[]): string[] {
+  return rows.flatMap(({rowNumber, skipReason, inferences}) => {
+    if (skipReason) {
+      return `row ${rowNumber} skipped: ${skipReason}`;
+    }
+    return inferences.length > 0
+      ? `row ${rowNumber} inferred: ${inferences.join(', ')}`
+      : [];
+  });
 }
 
 /** Resolves once the text is flushed, since the process exits next and a pipe is written asynchronously. */
@@ -130,15 +136,13 @@ runScript(async () => {
   const bytes = await readFile(filePath);
   try {
     assertImportableFile({name: filePath, byteCount: bytes.length});
-    await printJson(
-      formatPreview(
-        previewImport(
-          readSource(bytes.toString('utf8'), context),
-          context,
-          choices,
-        ),
-      ),
+    const preview = previewImport(
+      readSource(bytes.toString('utf8'), context),
+      context,
+      choices,
     );
+    listRowNotes(preview.rows).forEach(note => console.error(note));
+    await printJson(formatPreview(preview));
     return 0;
   } catch (error) {
     if (!(error instanceof DomainError)) {

@@ -16,6 +16,11 @@ export function readSingleLine(text: string): string {
   return BLANK_PATTERN.test(line) ? '' : line;
 }
 
+/** "TBD", "t.b.a.", "to be confirmed" or "?". */
+export function isUndecided(text = ''): boolean {
+  return /^(time )?(t\.?b\.?[dac]\.?|to be \w+|\?+)$/i.test(text);
+}
+
 export function isAffirmative(text = ''): boolean {
   return /^(y|yes|true|x)$/i.test(text) || Number(text) === 1;
 }

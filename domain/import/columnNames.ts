@@ -12,28 +12,28 @@ export const COLUMN_NAMES: {
       'end time, end date time, end, ends, finish, finish time, until, to',
     duration: 'duration, duration minutes, length, minutes',
     allDay: 'all day event, all day',
-    type: 'event type, type, activity, category, game practice, game event, game type',
+    type: 'event type, type, activity, category, game practice, game event, game type, match type',
     title:
-      'title, event title, event name, subject, summary, name, event, matchup, fixture, teams, match, game',
+      'title, event title, event name, game event name, subject, summary, name, event, matchup, fixture, teams, match, game',
     opponent:
       'opponent name, opponent, opponents, opposition, opposing team, opp, versus, vs, against, team 2 name, team 2, gegner, rival',
     homeOrAway:
       'home or away, home away, h a, team 1 is home, is home, home game',
-    homeTeam: 'home team, home team name, home, host, heim',
+    homeTeam: 'home team, home team name, home, host, heim, heimmannschaft',
     awayTeam:
-      'away team, away team name, visiting team, visitor team, away, visitor, visitors, guest, gast',
+      'away team, away team name, visiting team, visitor team, away, visitor, visitors, guest, gast, gastmannschaft',
     team: 'team 1 name, team 1, team name, team',
     location:
-      'location name, location, venue, venue name, facility, site, place, where, ground, park, arena, stadium, complex, ort, lugar, lieu',
+      'location name, location, venue, venue name, facility, site, place, where, ground, park, arena, stadium, complex, ort, spielort, lugar, lieu',
     field:
       'field, field name, field #, field number, field no, pitch, court, rink, diamond, gym, location details',
     address: 'location address, address, venue address',
     arrival:
-      'arrival time, arrival, arrival minutes, arrive, arrive by, arrive early, meet time, meet',
+      'arrival time, arrival, arrival minutes, arrive, arrive by, arrive early, meet time, meet up, meet',
     uniform: 'uniform, kit, jersey, jersey color, jersey colour',
     notes:
       'notes, note, description, comments, comment, details, remarks, info',
-    status: 'status, game status, cancelled, canceled',
+    status: 'status, game status, status notes, cancelled, canceled',
   },
   roster: {
     firstName:

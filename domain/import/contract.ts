@@ -12,6 +12,8 @@ const importedEventSchema = z.strictObject({
   uid: createOptionalTextSchema(MAX_UID_LENGTH),
   /** An end that the source does not state leaves a stored event's duration unchanged. */
   isEndInferred: z.boolean().default(false),
+  /** A cancelled event cancels the stored one that it matches, and is never added. */
+  isCancelled: z.boolean().default(false),
   details: eventDetailsSchema,
 });
 

@@ -20,6 +20,8 @@ const MONTH_NAMES =
 const WEEKDAY_NAMES = ['sun', 'mon', 'tue', 'wed', 'thu', 'fri', 'sat'];
 const WEEKDAY_PATTERN = /\(?\b(sun|mon|tue|wed|thu|fri|sat)[a-z]*[.,)]*/;
 
+/** "Sa, " before a numeric date. Two letters differ by language, so the weekday is not checked. */
+const SHORT_WEEKDAY_PATTERN = /^[a-z]{2}\.?,? (?=\d+[-/.]\d)/;
 /** A time of day at the end of a date: "14:30", "2 PM" or "T14:30:00Z". */
 const TRAILING_TIME_PATTERN =
   /(?:T|,? (?:at |@ |- )?)(\d{1,2}(?::\d\d| ?[ap]\.?m\b).*)$/i;
@@ -95,7 +97,11 @@ export function parseDateParts(
 ): DateParts | null {
   const fullText = sourceText.normalize('NFKC').toLowerCase();
   const weekdayName = WEEKDAY_PATTERN.exec(fullText)?.[1];
-  const text = fullText.replace(WEEKDAY_PATTERN, '').trim().replace(/,$/, '');
+  const text = fullText
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(SHORT_WEEKDAY_PATTERN, '')
+    .trim()
+    .replace(/,$/, '');
   const tokens = splitNumericDate(text, order) ?? splitNamedDate(text);
   if (!tokens) {
     return null;

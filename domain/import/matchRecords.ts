@@ -12,9 +12,9 @@ export function groupByKey<Item, Key>(
   return itemsByKey;
 }
 
-/** Two records match when their keys are equal. A stored record with the key `null` matches nothing. */
+/** Two records match when their keys are equal. A record with the key `null` matches nothing. */
 interface MatchRule<Imported, Stored> {
-  getImportedKey(record: Imported): string;
+  getImportedKey(record: Imported): string | null;
   getStoredKey(record: Stored): string | null;
 }
 
@@ -29,7 +29,8 @@ export function matchRecords<Imported, Stored>(
   for (const {getImportedKey, getStoredKey} of rules) {
     const candidatesByKey = groupByKey([...unmatchedRecords], getStoredKey);
     for (const record of importedRecords.filter(item => !matches.has(item))) {
-      const match = candidatesByKey.get(getImportedKey(record))?.shift();
+      const key = getImportedKey(record);
+      const match = key !== null && candidatesByKey.get(key)?.shift();
       if (match) {
         matches.set(record, match);
         unmatchedRecords.delete(match);

@@ -9,6 +9,8 @@ const AT_PATTERN = /^(?:(.+?) )?(?:at |@ ?)(.+)$/i;
 const GAME_PREFIX_PATTERN =
   /^(?:(?:home|away|league|cup|playoff) )?(?:game|match|scrimmage|friendly|playoffs?|(?:semi-?|quarter-?)?final|home|away)(?: #?\d+)?(?: ?[:–-] ?| (?=vs?\.? |versus |at |@))/i;
 
+const SIDE_SUFFIX_PATTERN = / ?\((h|a|home|away)\)$/i;
+
 /** The two sides of a row. An empty `team` stands for the user's team, where the row names only its opponent. */
 export interface Matchup {
   team: string;
@@ -31,8 +33,9 @@ export function parseHomeOrAway(text = ''): boolean | null {
 /** Reads "Hawks vs Rovers", "Hawks @ Comets" or "at Comets", but not "Practice at Mill Park". */
 export function parseMatchupText(sourceText = ''): Matchup | null {
   const text = sourceText.replace(GAME_PREFIX_PATTERN, '');
-  const statedSide = /^(home|away)\b|\((h|a|home|away)\)$/i.exec(sourceText);
-  const teamsText = text.replace(/ ?\((h|a|home|away)\)$/i, '');
+  const statedSide =
+    /^(home|away)\b/i.exec(sourceText) ?? SIDE_SUFFIX_PATTERN.exec(sourceText);
+  const teamsText = text.replace(SIDE_SUFFIX_PATTERN, '');
   const versusMatch = VERSUS_PATTERN.exec(teamsText);
   const [, team = '', opponent] =
     versusMatch ?? AT_PATTERN.exec(teamsText) ?? [];
@@ -46,9 +49,7 @@ export function parseMatchupText(sourceText = ''): Matchup | null {
   return {
     team,
     opponent,
-    isHome:
-      parseHomeOrAway(statedSide?.[1] ?? statedSide?.[2]) ??
-      versusMatch !== null,
+    isHome: parseHomeOrAway(statedSide?.[1]) ?? versusMatch !== null,
   };
 }
 
@@ -77,8 +78,11 @@ function readMatchup(values: RowValues): Matchup {
       : textMatchup;
   return {
     team: matchup?.team || team,
-    opponent: matchup?.opponent ?? opponent,
-    isHome: parseHomeOrAway(values.homeOrAway) ?? matchup?.isHome ?? null,
+    opponent: matchup?.opponent ?? opponent.replace(SIDE_SUFFIX_PATTERN, ''),
+    isHome:
+      parseHomeOrAway(values.homeOrAway) ??
+      matchup?.isHome ??
+      parseHomeOrAway(SIDE_SUFFIX_PATTERN.exec(opponent)?.[1]),
   };
 }
 

@@ -100,7 +100,7 @@ export interface TableRow {
   /** Counts from 1, as a spreadsheet does. */
   rowNumber: number;
   cells: string[];
-  /** A title above the header, a repetition of the header or a totals row. */
+  /** A title above the header, a repetition of the header, a section heading or a totals row. */
   isHeading: boolean;
 }
 
@@ -153,7 +153,7 @@ export const NO_CHOICES: ImportChoices = {
 };
 
 /** What saving does with a record. */
-export type ImportAction = 'add' | 'update' | 'none';
+export type ImportAction = 'add' | 'update' | 'cancel' | 'none';
 
 export interface PreviewRow<
   Details = ImportedEvent | PlayerDetails,

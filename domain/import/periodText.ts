@@ -3,10 +3,17 @@ import type {EpochMs} from '../common/time';
 import {toWallClock} from '../schedule/zonedTime';
 import {isDateText, splitDateAndTime} from './dateText';
 import type {RowValues} from './models';
-import {parseTimeRange} from './timeText';
+import {formatMinutes, HOUR_MINUTES, parseTimeRange} from './timeText';
 
 const ISO_INSTANT_PATTERN =
   /^20\d\d-\d\d-\d\d(T\d\d:\d\d(:[\d.]+)?| \d\d:\d\d:[\d.]+)(Z|[+-]\d\d(:?\d\d)?)$/;
+
+/** "May 8-9" or "May 8-9, 2027". */
+const MONTH_FIRST_RANGE_PATTERN =
+  /^([a-z]+\.? )(\d\d?) ?[-–&] ?(\d\d?)(,? \d{4})?$/i;
+/** "8-9 May" or "8-9 May 2027". */
+const DAY_FIRST_RANGE_PATTERN =
+  /^()(\d\d?) ?[-–&] ?(\d\d?)( [a-z]{3,}\.?(?: \d{4})?)$/i;
 
 /** A row's start and end as four texts, however its columns combine them. */
 export type PeriodText = Record<
@@ -31,6 +38,28 @@ function splitDateCell(text: string, timeZone: string) {
   return Number.isNaN(instant)
     ? splitDateAndTime(text)
     : formatInstant(instant, timeZone);
+}
+
+/** A spreadsheet shows a time without its format as a fraction of a day, or on a day around 1900. */
+function convertSpreadsheetTime(text: string): string {
+  return /^0[.,]\d+$/.test(text)
+    ? formatMinutes(
+        Math.round(Number(text.replace(',', '.')) * 24 * HOUR_MINUTES),
+      )
+    : text.replace(/^(1899-12-3[01]|[\d/.]{4,6}(1899|1900))[ T]/, '');
+}
+
+/** The first and the last date of a range of days within one month, or `null` for any other text. */
+function splitDayRange(text: string): [string, string] | null {
+  const [, prefix, firstDay, lastDay, suffix = ''] =
+    MONTH_FIRST_RANGE_PATTERN.exec(text) ??
+    DAY_FIRST_RANGE_PATTERN.exec(text) ??
+    [];
+  // A longer span is more likely a day and a two-digit year, as in "Apr 10-27".
+  const dayCount = Number(lastDay) - Number(firstDay);
+  return dayCount > 0 && dayCount < 7
+    ? [`${prefix}${firstDay}${suffix}`, `${prefix}${lastDay}${suffix}`]
+    : null;
 }
 
 function readDateAndTime(
@@ -59,13 +88,14 @@ export function readPeriodText(
 ): PeriodText {
   const [date, time] = readDateAndTime(
     values.date ?? '',
-    values.time ?? '',
+    convertSpreadsheetTime(values.time ?? ''),
     timeZone,
   );
   const [endDate, endTime] = readDateAndTime(
     values.endDate ?? '',
-    values.endTime ?? '',
+    convertSpreadsheetTime(values.endTime ?? ''),
     timeZone,
   );
-  return {date, time, endDate, endTime};
+  const [firstDate, lastDate] = splitDayRange(date) ?? [date, ''];
+  return {date: firstDate, time, endDate: endDate || lastDate, endTime};
 }

@@ -15,11 +15,10 @@ const FEED_LINES = [
 const FEED_TEXT = buildCalendarText(FEED_LINES);
 
 function planText(text: string, storedEvents: TeamEvent[]) {
-  return planScheduleImport(
-    previewText(text).importedEvents,
-    storedEvents,
-    TEST_TIME_ZONE,
-  );
+  return planScheduleImport(previewText(text).importedEvents, storedEvents, {
+    timeZone: TEST_TIME_ZONE,
+    today: '2027-01-01',
+  });
 }
 
 /** The events that a first import of `text` stores, after a coach has made `edits`. */
@@ -82,15 +81,101 @@ test.each<[string, Partial<TeamEvent>]>([
   ).toMatchObject([{action: 'none'}]);
 });
 
-test('a cancelled feed event points to the event that is still scheduled', () => {
-  const events = buildStoredEvents(FEED_TEXT);
-
-  const {rows} = previewText(
-    buildCalendarText([...FEED_LINES, 'STATUS:CANCELLED']),
-    {events},
-  );
-
-  expect(rows).toMatchObject([
-    {skipReason: 'cancelled', storedEvent: events[0]},
+describe('a cancelled row', () => {
+  const CANCELLED_FEED_TEXT = buildCalendarText([
+    ...FEED_LINES,
+    'STATUS:CANCELLED',
   ]);
+
+  test.each([
+    ['STATUS', CANCELLED_FEED_TEXT],
+    ['a title prefix', FEED_TEXT.replace('Hawks', '[CANCELED] Hawks')],
+    ['an opponent suffix', `${TABLE_TEXT} - postponed`],
+    ['the time cell', TABLE_TEXT.replace('10:00 AM', 'PPD')],
+    [
+      'a note',
+      `${TABLE_TEXT.replace('Opponent', 'Opponent,Notes')},Rained out`,
+    ],
+  ])('marked by %s cancels the stored event', (_description, text) => {
+    const events = buildStoredEvents(TABLE_TEXT);
+
+    expect(previewText(text, {events}).rows).toMatchObject([
+      {action: 'cancel', storedEvent: events[0]},
+    ]);
+  });
+
+  test('is not one whose note is conditional', () => {
+    const text = `${TABLE_TEXT.replace('Opponent', 'Opponent,Notes')},Cancelled if it rains`;
+
+    expect(previewText(text).rows).toMatchObject([{action: 'add'}]);
+  });
+
+  test('does not cancel the other game of a doubleheader', () => {
+    const text = `${TABLE_TEXT.replace('10:00', '8:00')} (cancelled)`;
+
+    expect(
+      previewText(text, {events: buildStoredEvents(TABLE_TEXT)}).skipReasons,
+    ).toEqual(['cancelled']);
+  });
+
+  test('is not sent once the user skips it', () => {
+    const {importedEvents} = previewText(CANCELLED_FEED_TEXT, {
+      events: buildStoredEvents(FEED_TEXT),
+      isIncludedByRowNumber: {1: false},
+    });
+
+    expect(importedEvents).toEqual([]);
+  });
+});
+
+test.each([
+  ['the same start', 'none', FEED_TEXT],
+  ['a new start', 'update', FEED_TEXT.replace('0417', '0424')],
+])(
+  'a cancelled event that the feed lists with %s gets the action %s',
+  (_description, action, text) => {
+    expect(
+      planText(text, buildStoredEvents(FEED_TEXT, {status: 'cancelled'})),
+    ).toMatchObject([{action}]);
+  },
+);
+
+describe('a game on a new day', () => {
+  const SEASON_TEXT = `${TABLE_TEXT}\n2027-04-24,10:00 AM,Comets`;
+
+  test('moves the game that the revised table no longer lists', () => {
+    const plan = planText(
+      SEASON_TEXT.replace('04-17', '05-01'),
+      buildStoredEvents(SEASON_TEXT),
+    );
+
+    expect(plan).toMatchObject([{action: 'update'}, {action: 'none'}]);
+  });
+
+  test('is added when the table still lists the earlier game', () => {
+    const plan = planText(
+      `${SEASON_TEXT}\n2027-05-01,10:00 AM,Rovers`,
+      buildStoredEvents(SEASON_TEXT),
+    );
+
+    expect(plan[2]).toMatchObject({action: 'add'});
+  });
+
+  test('is added when the table is another schedule', () => {
+    const plan = planText(
+      TABLE_TEXT.replace('04-17', '05-01'),
+      buildStoredEvents(SEASON_TEXT),
+    );
+
+    expect(plan).toMatchObject([{action: 'add'}]);
+  });
+
+  test('is added when the earlier game is in the past', () => {
+    const plan = planText(
+      SEASON_TEXT,
+      buildStoredEvents(SEASON_TEXT.replace('2027-04-17', '2026-12-05')),
+    );
+
+    expect(plan).toMatchObject([{action: 'add'}, {action: 'none'}]);
+  });
 });

@@ -1,14 +1,14 @@
 import {pickChangedDetails} from '../schedule/eventChanges';
 import type {EventDetails} from '../schedule/eventDetails';
-import {getStartDate} from '../schedule/eventPeriod';
 import type {TeamEvent} from '../schedule/models';
-import {normalizeName} from './cellText';
 import type {ImportedEvent} from './contract';
-import {matchRecords} from './matchRecords';
+import {
+  chooseImportKey,
+  getImportKey,
+  matchEvents,
+  type MatchContext,
+} from './matchEvents';
 import type {ImportAction} from './models';
-
-const UID_KEY_PREFIX = 'uid:';
-const ROW_KEY_PREFIX = 'row:';
 
 export interface PlannedEvent {
   action: ImportAction;
@@ -17,32 +17,6 @@ export interface PlannedEvent {
   storedEvent?: TeamEvent;
   /** What an update changes in `storedEvent`. */
   changes: Partial<EventDetails>;
-}
-
-function getSubjectKey({type, opponent, title}: EventDetails): string {
-  return `${type}:${normalizeName(opponent ?? title)}`;
-}
-
-/** Equal for two events with the same opponent or title at the same time. */
-export function getOccurrenceKey(details: EventDetails): string {
-  return `${details.start}:${getSubjectKey(details)}`;
-}
-
-function getImportKey({uid, details}: ImportedEvent): string {
-  return uid
-    ? UID_KEY_PREFIX + uid
-    : ROW_KEY_PREFIX + getOccurrenceKey(details);
-}
-
-/** A table row does not replace the key by which a feed follows the same event. */
-function chooseImportKey(
-  importedEvent: ImportedEvent,
-  storedEvent?: TeamEvent,
-): string {
-  return !importedEvent.uid &&
-    storedEvent?.importKey?.startsWith(UID_KEY_PREFIX)
-    ? storedEvent.importKey
-    : getImportKey(importedEvent);
 }
 
 function resolveDetails(
@@ -58,16 +32,6 @@ function listChanges(
   storedEvent: TeamEvent,
   importedEvent: ImportedEvent,
 ): Partial<EventDetails> {
-  const {uid, details} = importedEvent;
-  // A row's key holds its start, so the same key with another start means that a coach moved the event.
-  const wasMovedInApp =
-    !uid &&
-    storedEvent.importKey === getImportKey(importedEvent) &&
-    storedEvent.start !== details.start;
-  if (storedEvent.status !== 'scheduled' || wasMovedInApp) {
-    return {};
-  }
-
   // A blank in the source, or a type that it does not name, keeps what a coach has entered.
   const statedDetails = Object.entries(
     resolveDetails(importedEvent, storedEvent),
@@ -78,40 +42,45 @@ function listChanges(
   return pickChangedDetails(storedEvent, Object.fromEntries(statedDetails));
 }
 
-/** Decides, for each imported event in order, whether it is new or corresponds to a stored event. */
+function chooseAction(
+  storedEvent: TeamEvent,
+  importedEvent: ImportedEvent,
+  changes: Partial<EventDetails>,
+): ImportAction {
+  const {status, importKey} = storedEvent;
+  const hasNewStart = 'start' in changes;
+  // A row's key holds its start, so the same key with another start means that a coach moved the event.
+  const wasMovedInApp =
+    hasNewStart &&
+    !importedEvent.uid &&
+    importKey === getImportKey(importedEvent);
+  if (wasMovedInApp || status === 'live' || status === 'final') {
+    return 'none';
+  }
+  if (importedEvent.isCancelled) {
+    return status === 'scheduled' ? 'cancel' : 'none';
+  }
+  // A postponed event is back on once the source gives it a new start.
+  const shouldUpdate =
+    status === 'cancelled' ? hasNewStart : Object.keys(changes).length > 0;
+  return shouldUpdate ? 'update' : 'none';
+}
+
+/** Decides what saving does with each imported event, in order. */
 export function planScheduleImport(
   importedEvents: readonly ImportedEvent[],
   storedEvents: readonly TeamEvent[],
-  timeZone: string,
+  context: MatchContext,
 ): PlannedEvent[] {
-  const getDayKey = (details: EventDetails) =>
-    `${getStartDate(details, timeZone)}:${getSubjectKey(details)}`;
-  const matches = matchRecords(
-    importedEvents,
-    [...storedEvents].sort((first, second) => first.start - second.start),
-    [
-      {getImportedKey: getImportKey, getStoredKey: ({importKey}) => importKey},
-      {
-        getImportedKey: ({details}) => getOccurrenceKey(details),
-        getStoredKey: getOccurrenceKey,
-      },
-      // A table has no UID, so a row whose time changed is recognised by its day.
-      {
-        getImportedKey: ({details}) => getDayKey(details),
-        getStoredKey: stored =>
-          stored.importKey?.startsWith(ROW_KEY_PREFIX) ||
-          stored.timing === 'timeToBeDecided'
-            ? getDayKey(stored)
-            : null,
-      },
-    ],
-  );
+  const matches = matchEvents(importedEvents, storedEvents, context);
   return importedEvents.map(importedEvent => {
     const storedEvent = matches.get(importedEvent);
     const changes = storedEvent ? listChanges(storedEvent, importedEvent) : {};
-    const storedAction = Object.keys(changes).length > 0 ? 'update' : 'none';
+    const unmatchedAction = importedEvent.isCancelled ? 'none' : 'add';
     return {
-      action: storedEvent ? storedAction : 'add',
+      action: storedEvent
+        ? chooseAction(storedEvent, importedEvent, changes)
+        : unmatchedAction,
       details: resolveDetails(importedEvent, storedEvent),
       importKey: chooseImportKey(importedEvent, storedEvent),
       storedEvent,

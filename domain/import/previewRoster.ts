@@ -1,7 +1,7 @@
 import type * as z from 'zod';
 import type {Player} from '../roster/models';
 import {playerTextSchema, type PlayerDetails} from '../roster/playerDetails';
-import {isAffirmative} from './cellText';
+import {isAffirmative, isUndecided} from './cellText';
 import type {
   ImportChoices,
   ImportField,
@@ -16,6 +16,8 @@ import {applySkips, isImportable, listRecords} from './previewRows';
 const ADULT_ROLE_PATTERN =
   /\b(coach|manager|parent|guardian|staff|trainer|volunteer|non.?player)\b/i;
 
+const SECTION_HEADING_PATTERN =
+  /^(players|coaches|managers|(?:coaching |team )?staff|parents|volunteers):?$/i;
 /** "#9 Maya Chen" or "Maya Chen #9". */
 const EMBEDDED_NUMBER_PATTERN = /^#?(\d\d?)(?: -)? | (?:- )?\(?#?(\d\d?)\)?$/;
 
@@ -68,7 +70,9 @@ function readPlayerRow(row: SourceRow): PreviewRow<PlayerDetails> {
   const {data, error} = playerTextSchema.safeParse({
     firstName,
     lastName,
-    number: (values.number || number).normalize('NFKC'),
+    number: isUndecided(values.number)
+      ? ''
+      : (values.number || number).normalize('NFKC'),
     position: values.position ?? null,
   });
   const problems = [
@@ -94,13 +98,29 @@ function readPlayerRow(row: SourceRow): PreviewRow<PlayerDetails> {
   };
 }
 
+/** Skips a heading such as "Coaches" and the rows under it, up to a heading "Players". */
+function skipAdultSections(rows: SourceRow[]): SourceRow[] {
+  let isInAdultSection = false;
+  return rows.map(row => {
+    const sectionName = SECTION_HEADING_PATTERN.exec(row.cells.join(''))?.[1];
+    if (sectionName) {
+      isInAdultSection =
+        !row.skipReason && sectionName.toLowerCase() !== 'players';
+      return {...row, skipReason: 'heading'};
+    }
+    // A jersey number marks a player, even where no heading ends the adults' section.
+    isInAdultSection &&= !row.values.number && !row.skipReason;
+    return isInAdultSection ? {...row, skipReason: 'nonPlayer'} : row;
+  });
+}
+
 export function previewRoster(
   sourceRows: SourceRow[],
   choices: ImportChoices,
   storedPlayers: readonly Player[],
 ): PreviewRow<PlayerDetails>[] {
   const rows = applySkips(
-    sourceRows.map(readPlayerRow),
+    skipAdultSections(sourceRows).map(readPlayerRow),
     choices,
     getNameAndNumberKey,
   );

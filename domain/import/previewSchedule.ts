@@ -1,6 +1,5 @@
 import type {TeamEvent} from '../schedule/models';
-import {isAffirmative} from './cellText';
-import type {ImportedEvent} from './contract';
+import {isMarkedCancelled, removeCancellationMarkers} from './cancellation';
 import {DATE_ORDERS, parseDateParts} from './dateText';
 import {
   findOwnTeamName,
@@ -14,22 +13,18 @@ import type {
   ImportChoices,
   ImportContext,
   ImportQuestion,
-  PreviewRow,
   RowValues,
   SkipReason,
   SourceRow,
 } from './models';
 import {readPeriodText} from './periodText';
-import {getOccurrenceKey, planScheduleImport} from './planScheduleImport';
-import {applySkips, isImportable, listRecords} from './previewRows';
+import {planEventRows, type EventRow} from './planEventRows';
 import {readEventRow} from './readEventRow';
 import {detectDateOrder, inferStartYear, listYearOffsets} from './resolveDates';
 import {is24HourText} from './timeText';
 
 /** The answer that none of the file's teams is the user's. No row is then filtered out. */
 export const NO_TEAM_ANSWER = '';
-
-type EventRow = PreviewRow<ImportedEvent>;
 
 function findSkipReason(
   values: RowValues,
@@ -50,17 +45,12 @@ function findSkipReason(
   }
   if (
     [matchup?.opponent, values.title, values.type].some(text =>
-      /^(bye( week)?|no (game|practice)s?)$/i.test(text ?? ''),
+      /^(bye( week)?|no (game|practice)s?)($| ?[:(]| [-–—] )/i.test(text ?? ''),
     )
   ) {
     return 'bye';
   }
-  const isCancelled =
-    isAffirmative(values.status) ||
-    /\b(cancell?ed|postponed|rained out)\b/i.test(
-      `${values.status} ${values.title}`,
-    );
-  return isCancelled ? 'cancelled' : null;
+  return isMarkedCancelled(values) ? 'cancelled' : null;
 }
 
 function createTeamQuestion(
@@ -136,36 +126,6 @@ function readDateConventions(
   };
 }
 
-/** Adds what saving would do, and for a cancelled row the stored event that is still scheduled. */
-function compareWithStoredEvents(
-  rows: EventRow[],
-  storedEvents: readonly TeamEvent[],
-  timeZone: string,
-): EventRow[] {
-  const plan = planScheduleImport(listRecords(rows), storedEvents, timeZone);
-  const matchedEvents = new Set(plan.map(({storedEvent}) => storedEvent));
-  const cancelledPlan = planScheduleImport(
-    rows.flatMap(
-      ({skipReason, record}) => (skipReason === 'cancelled' && record) || [],
-    ),
-    storedEvents.filter(
-      stored => stored.status === 'scheduled' && !matchedEvents.has(stored),
-    ),
-    timeZone,
-  );
-  return rows.map(row => {
-    if (row.skipReason === 'cancelled' && row.record) {
-      return {...row, storedEvent: cancelledPlan.shift()?.storedEvent};
-    }
-    const planned = isImportable(row) ? plan.shift() : undefined;
-    if (!planned || !row.record) {
-      return row;
-    }
-    const {action, details, storedEvent} = planned;
-    return {...row, action, storedEvent, record: {...row.record, details}};
-  });
-}
-
 export function previewSchedule(
   sourceRows: SourceRow[],
   context: ImportContext,
@@ -173,7 +133,7 @@ export function previewSchedule(
   storedEvents: readonly TeamEvent[],
 ): {rows: EventRow[]; questions: ImportQuestion[]} {
   const rowValues = sourceRows.map(({values, skipReason}) =>
-    skipReason ? {} : values,
+    skipReason ? {} : removeCancellationMarkers(values),
   );
   const matchups = readMatchups(rowValues, context.teamName);
   const teamQuestion = createTeamQuestion(
@@ -209,13 +169,8 @@ export function previewSchedule(
       is24HourFile,
     });
   });
-  const selectedRows = applySkips(
-    rows,
-    choices,
-    ({details}) => `${getOccurrenceKey(details)}:${details.location}`,
-  );
   return {
-    rows: compareWithStoredEvents(selectedRows, storedEvents, context.timeZone),
+    rows: planEventRows(rows, choices, storedEvents, context),
     questions: teamQuestion ? [teamQuestion, ...questions] : questions,
   };
 }

@@ -1,6 +1,8 @@
 import type * as z from 'zod';
 import {deriveGameTitle, eventDetailsSchema} from '../schedule/eventDetails';
 import type {EventType} from '../schedule/models';
+import {removeCancellationMarkers} from './cancellation';
+import {isUndecided} from './cellText';
 import type {ImportedEvent} from './contract';
 import {detectEventType} from './eventTypes';
 import {parseHomeOrAway, readTitleMatchup, type Matchup} from './matchups';
@@ -22,16 +24,17 @@ const DEFAULT_TITLES: Record<EventType, string> = {
 
 function readIdentity(values: RowValues, matchup: Matchup | null) {
   const opponentText = matchup?.opponent ?? '';
-  // A table without a title column says "Practice" in the opponent's place.
-  const isPractice =
-    detectEventType(opponentText) === 'practice' &&
+  // A table without a title column says "Practice" or "Spring Tournament" in the opponent's place.
+  const isActivity =
+    (detectEventType(opponentText) === 'practice' ||
+      /\b(tournament|photos|pictures|picture day)$/i.test(opponentText)) &&
     !values.title &&
     !values.type;
   const impliedType =
-    opponentText && !isPractice
+    opponentText && !isActivity
       ? 'game'
       : detectEventType(values.title || opponentText);
-  const defaultType = values.homeOrAway ? 'game' : 'other';
+  const defaultType = values.homeOrAway && !isActivity ? 'game' : 'other';
   const type = detectEventType(values.type) ?? impliedType ?? defaultType;
   // Without a team column, the home or away cell is about the user's team, whichever side a title names first.
   const statedIsHome = values.team ? null : parseHomeOrAway(values.homeOrAway);
@@ -61,7 +64,7 @@ function readIdentity(values: RowValues, matchup: Matchup | null) {
 function joinLocation(values: RowValues): string {
   const fieldName = values.field?.replace(/^(?=\d+[a-z]?$)/i, '#');
   return [...new Set([values.location, fieldName, values.address])]
-    .filter(Boolean)
+    .filter(text => text && !isUndecided(text))
     .join(', ');
 }
 
@@ -84,7 +87,8 @@ export function readEventRow(
   matchup: Matchup | null,
   conventions: PeriodConventions,
 ): PreviewRow<ImportedEvent> {
-  const {values, uid} = row;
+  const {uid} = row;
+  const values = removeCancellationMarkers(row.values);
   const problems = [...row.problems];
   if (
     values.homeOrAway &&
@@ -116,7 +120,12 @@ export function readEventRow(
   return {
     ...row,
     record: details
-      ? {uid, isEndInferred: rowPeriod.inferences.includes('end'), details}
+      ? {
+          uid,
+          isEndInferred: rowPeriod.inferences.includes('end'),
+          isCancelled: row.skipReason === 'cancelled',
+          details,
+        }
       : null,
     action: null,
     problems: [...problems, ...(error?.issues.map(convertIssue) ?? [])],

@@ -50,7 +50,7 @@ describe('dates', () => {
     ['', 'missing'],
     ['2/30/2027', 'invalidDate'],
     ['29 Feb', 'invalidDate'],
-    ['Apr 17-18', 'invalidDate'],
+    ['Apr 17-27', 'invalidDate'],
     ['4/17/2072', 'invalidDate'],
     ['next week', 'invalidDate'],
     ['Sun 4/17/2027', 'wrongWeekday'],

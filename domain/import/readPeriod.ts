@@ -5,7 +5,7 @@ import {
   toInstant,
   type CalendarDate,
 } from '../schedule/zonedTime';
-import {isAffirmative} from './cellText';
+import {isAffirmative, isUndecided} from './cellText';
 import {parseDateParts, toCalendarDate, type DateOrder} from './dateText';
 import type {ImportContext, Inference, RowProblem, RowValues} from './models';
 import {readPeriodText, type PeriodText} from './periodText';
@@ -24,7 +24,6 @@ const MAX_DURATION_MS = 7 * DAY_MS;
 /** An end time before the start is on the next day only if the event is then at most this long. */
 const MAX_OVERNIGHT_DURATION_MS = 6 * HOUR_MS;
 
-const UNDECIDED_PATTERN = /^(time )?(t\.?b\.?[dac]\.?|to be \w+|\?+)$/i;
 const ALL_DAY_PATTERN = /^all[ -]?day$/i;
 
 /** What the whole file says about how to read one row's dates and times. */
@@ -105,8 +104,7 @@ function readTimedPeriod(
   if (!range) {
     return {code: 'invalidTime', field: 'time'};
   }
-  const hasEndText =
-    text.endTime !== '' && !UNDECIDED_PATTERN.test(text.endTime);
+  const hasEndText = text.endTime !== '' && !isUndecided(text.endTime);
   const endTime = hasEndText ? parseTimeRange(text.endTime)?.start : range.end;
   if (endTime === undefined) {
     return {code: 'invalidTime', field: 'endTime'};
@@ -170,7 +168,7 @@ export function readPeriod(
   }
   const isAllDay =
     isAffirmative(values.allDay) || ALL_DAY_PATTERN.test(text.time);
-  if (!isAllDay && text.time && !UNDECIDED_PATTERN.test(text.time)) {
+  if (!isAllDay && text.time && !isUndecided(text.time)) {
     return readTimedPeriod(text, values.duration, dates, conventions);
   }
   const period = toEventPeriod(

@@ -53,6 +53,16 @@ function removeSpaceBeforeQuotes(text: string): string {
   );
 }
 
+/** "Week 3" or a footnote: text in the first cell of an otherwise empty row, with no date or time in it. */
+function isScheduleHeading([firstCell = '', ...otherCells]: string[]): boolean {
+  return (
+    otherCells.length >= 2 &&
+    !otherCells.some(Boolean) &&
+    !isDateText(firstCell) &&
+    !/\d[-/.:]\d/.test(firstCell)
+  );
+}
+
 export function readTable(
   sourceText: string,
   importType: ImportType,
@@ -88,6 +98,7 @@ export function readTable(
       cells,
       isHeading:
         rowIndex < headerIndex ||
+        (importType === 'schedule' && isScheduleHeading(cells)) ||
         cells.join('') === headerText ||
         /^(totals?:?|```\w*)$/i.test(cells.find(Boolean) ?? ''),
     }))

@@ -1,3 +1,5 @@
+import {MAX_ARRIVAL_MINUTES} from '../schedule/eventDetails';
+
 export const HOUR_MINUTES = 60;
 const HALF_DAY_MINUTES = 12 * HOUR_MINUTES;
 
@@ -170,7 +172,14 @@ export function parseArrival(
     return null;
   }
   const leadMinutes = startMinutes - time.minutes;
-  return time.isAmbiguous ? leadMinutes % HALF_DAY_MINUTES : leadMinutes;
+  if (!time.isAmbiguous) {
+    return leadMinutes;
+  }
+  // Before a 9:00 start, "1:00" is no plausible time of day, so it is a duration.
+  const shortestLeadMinutes = leadMinutes % HALF_DAY_MINUTES;
+  return shortestLeadMinutes > MAX_ARRIVAL_MINUTES
+    ? time.minutes
+    : shortestLeadMinutes;
 }
 
 /** As `HH:mm`. */

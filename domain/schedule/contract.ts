@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import {createTeamRequestSchema} from '../common/callable';
+import {createEditedFieldsSchema} from '../common/editedFields';
 import {idSchema} from '../common/fields';
 import {eventDetailsSchema} from './eventDetails';
 import {SERIES_SCOPES} from './models';
@@ -19,6 +20,7 @@ export const scheduleRequestSchemas = {
     details: eventDetailsSchema,
     recurrence: recurrenceSchema.nullable().default(null),
     editScope: z.enum(SERIES_SCOPES).nullable().default(null),
+    editedFields: createEditedFieldsSchema(eventDetailsSchema),
   }).refine(
     ({recurrence, editScope}) => !(recurrence && editScope),
     'recurrence cannot be combined with editScope',

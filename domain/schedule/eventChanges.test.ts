@@ -1,7 +1,14 @@
 import {buildEvent, TEST_TIME_ZONE} from '../../tests/support/factories';
-import {pickEventDetails} from '../../tests/support/scheduleFactories';
+import {
+  buildEventDetails,
+  pickEventDetails,
+} from '../../tests/support/scheduleFactories';
 import {HOUR_MS} from '../common/time';
-import {deriveOccurrenceChanges, isEventMoved} from './eventChanges';
+import {
+  deriveOccurrenceChanges,
+  isEventMoved,
+  mergeEventEdit,
+} from './eventChanges';
 import type {EventDetails} from './eventDetails';
 
 const editedEvent = buildEvent({start: Date.parse('2027-03-09T17:00-08:00')});
@@ -47,4 +54,14 @@ test.each([
   const event = {...editedEvent, ...change};
 
   expect(isEventMoved({previousEvent: editedEvent, event})).toBe(expected);
+});
+
+test("mergeEventEdit does not combine an edited end with another edit's start", () => {
+  const details = buildEventDetails({start: 1000, end: 3000});
+  const storedEvent = buildEvent({start: 5000, end: 6000});
+
+  expect(mergeEventEdit(details, ['end'], storedEvent)).toMatchObject({
+    start: 1000,
+    end: 3000,
+  });
 });

@@ -1,9 +1,16 @@
+import {listEditedFields, mergeEditedFields} from '../common/editedFields';
 import type {EpochMs} from '../common/time';
 import type {EventDetails} from './eventDetails';
 import {getStartDate} from './eventPeriod';
 import type {TeamEvent} from './models';
 import {movePeriodToDate} from './recurrence';
 import {addCalendarDays, countDaysBetween} from './zonedTime';
+
+/** Fields that are valid only together: one edit's `start` could be after another edit's `end`. */
+const FIELD_GROUPS: (keyof EventDetails)[][] = [
+  ['start', 'end', 'timing'],
+  ['type', 'opponent', 'isHome'],
+];
 
 export interface EventChange {
   previousEvent: TeamEvent;
@@ -69,6 +76,30 @@ export function deriveOccurrenceChanges(
     dayOffset,
   );
   return {...changes, ...movePeriodToDate(details, startDate, timeZone)};
+}
+
+/** The change that `details` make to `previousEvent`, or `null` if they equal it. */
+export function createEventChange(
+  previousEvent: TeamEvent,
+  details: Partial<TeamEvent>,
+  now: EpochMs,
+): EventChange | null {
+  return listEditedFields(details, previousEvent).length > 0
+    ? {previousEvent, event: reviseEvent(previousEvent, details, now)}
+    : null;
+}
+
+/** As `mergeEditedFields`, but editing one field of a group counts as editing all of them. */
+export function mergeEventEdit(
+  details: EventDetails,
+  editedFields: readonly (keyof EventDetails)[] | null,
+  storedEvent: TeamEvent,
+): EventDetails {
+  const affectedFields = editedFields?.flatMap(
+    fieldName =>
+      FIELD_GROUPS.find(group => group.includes(fieldName)) ?? fieldName,
+  );
+  return mergeEditedFields(details, affectedFields ?? null, storedEvent);
 }
 
 /** Whether families must turn up at another time or location. */

@@ -8,6 +8,7 @@ import {
 import {EVENT_TIMINGS, EVENT_TYPES} from './models';
 
 export const MAX_EVENT_TITLE_LENGTH = 80;
+export const MAX_ARRIVAL_MINUTES = 240;
 
 /** The fields of an event that a coach enters or imports. */
 export const eventDetailsShape = {
@@ -20,7 +21,7 @@ export const eventDetailsShape = {
   location: createOptionalTextSchema(200),
   isHome: z.boolean().nullable(),
   notes: createOptionalTextSchema(2000),
-  arrivalMinutes: z.int().min(0).max(240).nullable(),
+  arrivalMinutes: z.int().min(0).max(MAX_ARRIVAL_MINUTES).nullable(),
   uniform: createOptionalTextSchema(60),
 };
 

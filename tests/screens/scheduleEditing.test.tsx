@@ -2,14 +2,14 @@ import assert from 'node:assert';
 import DateTimePicker from '@react-native-community/datetimepicker';
 import {fireEvent} from '@testing-library/react-native';
 import {NativeDateTimePicker} from '../../src/components/ui/NativeDateTimePicker';
-import {readTeamCollection} from '../support/adminDatabase';
+import {readTeamCollection, writeTeamDocuments} from '../support/adminDatabase';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {writePracticeSeries} from '../support/scheduleFixture';
 import {createTeamFixture} from '../support/teamFixture';
 
 /** Opens a schedule with tomorrow's game and three practices, as its coach. */
 async function openSchedule(deviceTimeZone = 'America/Los_Angeles') {
-  const {coach, teamId} = await createTeamFixture();
+  const {coach, teamId, game} = await createTeamFixture();
   await writePracticeSeries(teamId);
   const app = await renderApp({
     user: coach,
@@ -26,7 +26,7 @@ async function openSchedule(deviceTimeZone = 'America/Los_Angeles') {
     (await readTeamCollection(teamId, 'events')).sort(
       (first, second) => first.start - second.start,
     );
-  return {app, readEvents};
+  return {app, game, readEvents};
 }
 
 async function saveAndReturnToSchedule(app: TestApp) {
@@ -54,6 +54,24 @@ describe('the event form', () => {
     await app.enterText('Opponent', 'Lakeview FC');
 
     expect(app.getByLabelText('Title')).toHaveDisplayValue('Cup final');
+  });
+
+  test('keeps a field that someone else saved while it was open', async () => {
+    const {app, game, readEvents} = await openSchedule();
+    await app.pressControl(/^vs Oak Park United/);
+    await app.pressControl('Edit event');
+    await app.enterText('Uniform', 'Blue');
+    await writeTeamDocuments(game.teamId, {
+      events: [{id: game.id, location: 'Mill Park'}],
+    });
+    await app.findAllByText('Mill Park', {includeHiddenElements: true});
+
+    await saveAndReturnToSchedule(app);
+
+    expect((await readEvents())[0]).toMatchObject({
+      uniform: 'Blue',
+      location: 'Mill Park',
+    });
   });
 
   test('shows the limit on a title that is too long, and keeps the text', async () => {

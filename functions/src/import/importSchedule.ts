@@ -1,80 +1,100 @@
+import type {ImportedEvent} from '../../../domain/import/contract';
 import {planScheduleImport} from '../../../domain/import/planScheduleImport';
 import {
   createEventRecord,
-  isEventMoved,
   reviseEvent,
   type EventChange,
 } from '../../../domain/schedule/eventChanges';
 import type {TeamEvent} from '../../../domain/schedule/models';
+import {toWallClock} from '../../../domain/schedule/zonedTime';
+import {
+  reconcileStreaming,
+  STREAMING_SECRETS,
+} from '../broadcasts/reconcileStreaming';
+import {createUserCallable} from '../common/callable';
 import {getTeamCollection, readDocuments} from '../common/database';
 import {
-  createTeamCallable,
+  runTeamTransaction,
   type TeamTransaction,
 } from '../common/teamTransaction';
 import {assertEventCapacity} from '../schedule/eventLimit';
-import {notifyOfEvents, notifyOfMoves} from '../schedule/eventNotifications';
 import {writeEvents} from '../schedule/eventRecords';
+import {notifyOfScheduleChanges} from '../schedule/notifyOfScheduleChanges';
 
-/** An import sends one notification. Moves take precedence, because families have planned for the old times. */
-function notifyOfImport(
+async function saveImportedEvents(
   context: TeamTransaction,
-  addedEvents: TeamEvent[],
-  updates: EventChange[],
+  importedEvents: ImportedEvent[],
 ) {
-  const hasUpcomingMove = updates.some(
-    update =>
-      isEventMoved(update) &&
-      Math.max(update.event.end, update.previousEvent.end) > context.now,
+  const {
+    transaction,
+    team: {id: teamId, timeZone},
+    now,
+  } = context;
+  const collection = getTeamCollection(teamId, 'events');
+  const plan = planScheduleImport(
+    importedEvents,
+    await readDocuments(transaction, collection),
+    {timeZone, today: toWallClock(now, timeZone).date},
   );
-  if (hasUpcomingMove) {
-    notifyOfMoves(context, updates);
-  } else {
-    notifyOfEvents(context, 'eventAdded', addedEvents);
+
+  const addedEvents: TeamEvent[] = [];
+  const edits: EventChange[] = [];
+  const cancelledEvents: TeamEvent[] = [];
+  const rekeyedEvents: TeamEvent[] = [];
+  for (const {action, details, importKey, storedEvent, changes} of plan) {
+    if (action === 'add') {
+      addedEvents.push(
+        createEventRecord(
+          details,
+          {id: collection.doc().id, teamId, seriesId: null, importKey},
+          now,
+        ),
+      );
+    } else if (storedEvent && action === 'update') {
+      edits.push({
+        previousEvent: storedEvent,
+        event: reviseEvent(
+          storedEvent,
+          {...changes, importKey, status: 'scheduled'},
+          now,
+        ),
+      });
+    } else if (storedEvent && action === 'cancel') {
+      cancelledEvents.push({...storedEvent, importKey});
+    } else if (storedEvent && storedEvent.importKey !== importKey) {
+      // The key lets the next import follow this event when it moves.
+      rekeyedEvents.push({...storedEvent, importKey});
+    }
   }
+
+  await assertEventCapacity(context, addedEvents.length);
+  writeEvents(context, [
+    ...addedEvents,
+    ...edits.map(({event}) => event),
+    ...cancelledEvents.map(event =>
+      reviseEvent(event, {status: 'cancelled'}, now),
+    ),
+    ...rekeyedEvents,
+  ]);
+  notifyOfScheduleChanges(context, {addedEvents, edits, cancelledEvents});
+  return {addedEvents, edits, cancelledEvents};
 }
 
-export const importSchedule = createTeamCallable(
+export const importSchedule = createUserCallable(
   'importSchedule',
-  'manageTeam',
-  async ({teamId, events}, context) => {
-    const {transaction, team, now} = context;
-    const collection = getTeamCollection(teamId, 'events');
-    const plan = planScheduleImport(
-      events,
-      await readDocuments(transaction, collection),
-      team.timeZone,
+  async ({teamId, events}, {userId}) => {
+    const {addedEvents, edits, cancelledEvents} = await runTeamTransaction(
+      {teamId, userId, permission: 'manageTeam'},
+      context => saveImportedEvents(context, events),
     );
-
-    const addedEvents: TeamEvent[] = [];
-    const updates: EventChange[] = [];
-    const rekeyedEvents: TeamEvent[] = [];
-    for (const {action, details, importKey, storedEvent, changes} of plan) {
-      if (!storedEvent) {
-        addedEvents.push(
-          createEventRecord(
-            details,
-            {id: collection.doc().id, teamId, seriesId: null, importKey},
-            now,
-          ),
-        );
-      } else if (action === 'update') {
-        updates.push({
-          previousEvent: storedEvent,
-          event: reviseEvent(storedEvent, {...changes, importKey}, now),
-        });
-      } else if (storedEvent.importKey !== importKey) {
-        // The key lets the next import follow this event when it moves.
-        rekeyedEvents.push({...storedEvent, importKey});
-      }
+    // A game that is still scheduled can have a broadcast in preparation.
+    if (cancelledEvents.some(({type}) => type === 'game')) {
+      await reconcileStreaming(teamId);
     }
-
-    await assertEventCapacity(context, addedEvents.length);
-    writeEvents(context, [
-      ...addedEvents,
-      ...updates.map(update => update.event),
-      ...rekeyedEvents,
-    ]);
-    notifyOfImport(context, addedEvents, updates);
-    return {addedCount: addedEvents.length, updatedCount: updates.length};
+    return {
+      addedCount: addedEvents.length,
+      updatedCount: edits.length + cancelledEvents.length,
+    };
   },
+  {secrets: STREAMING_SECRETS},
 );

@@ -11,8 +11,8 @@ import {
   type TeamTransaction,
 } from '../common/teamTransaction';
 import {removeGameFromSeason} from '../scoring/seasonTotals';
-import {notifyOfEvents} from './eventNotifications';
 import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
+import {notifyOfScheduleChanges} from './notifyOfScheduleChanges';
 
 async function markCancelled(context: TeamTransaction, events: TeamEvent[]) {
   const gameStateByEventId = await readGameStates(
@@ -31,7 +31,7 @@ async function markCancelled(context: TeamTransaction, events: TeamEvent[]) {
       reviseEvent(event, {status: 'cancelled', result: null}, context.now),
     ),
   );
-  notifyOfEvents(context, 'eventCancelled', events);
+  notifyOfScheduleChanges(context, {cancelledEvents: events});
 }
 
 /** Cancels the requested events and ends their broadcasts. Returns them all, even those cancelled before. */

@@ -6,8 +6,8 @@ import {
   type TeamTransaction,
 } from '../common/teamTransaction';
 import {addGameToSeason} from '../scoring/seasonTotals';
-import {notifyOfEvents} from './eventNotifications';
 import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
+import {notifyOfScheduleChanges} from './notifyOfScheduleChanges';
 
 function restoreStatus(
   context: TeamTransaction,
@@ -37,6 +37,6 @@ export const restoreEvent = createTeamCallable(
       restoreStatus(context, event, gameStateByEventId.get(event.id)),
     );
     writeEvents(context, restoredEvents);
-    notifyOfEvents(context, 'eventAdded', restoredEvents);
+    notifyOfScheduleChanges(context, {addedEvents: restoredEvents});
   },
 );

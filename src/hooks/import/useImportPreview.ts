@@ -1,5 +1,6 @@
 import {useMemo, useState} from 'react';
 import {assignColumn} from '../../../domain/import/columns';
+import {listMissingEvents} from '../../../domain/import/matchEvents';
 import {groupByKey} from '../../../domain/import/matchRecords';
 import {
   NO_CHOICES,
@@ -49,6 +50,11 @@ export function useImportPreview(source: ImportSource, context: ImportContext) {
     preview,
     rows,
     rowsByStatus,
+    missingEvents: listMissingEvents(
+      events,
+      new Set(rows.map(({storedEvent}) => storedEvent)),
+      context,
+    ),
     storedRecordsQuery: isSchedule ? eventsQuery : playersQuery,
     hasChoices: choices !== NO_CHOICES,
     answerQuestion(kind: QuestionKind, answer: string) {

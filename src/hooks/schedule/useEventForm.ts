@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {listEditedFields} from '../../../domain/common/editedFields';
 import {
   convertToFormValues,
   createBlankFormValues,
@@ -29,6 +30,8 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
   const [newEventId] = useState(createId);
   const [editScope, setEditScope] = useState<SeriesScope>('single');
   const editedEvent = isDuplicate ? null : event;
+  // `editedEvent` follows other people's edits, whereas the form keeps the values that it opened with.
+  const [originalEvent] = useState(editedEvent);
   const eventId = editedEvent?.id ?? newEventId;
   const {confirmOperation, isRunning: isDeleting} = useEventOperation(
     eventId,
@@ -48,6 +51,7 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
         eventId,
         recurrence,
         editScope: editedEvent && editScope,
+        editedFields: originalEvent && listEditedFields(details, originalEvent),
       });
       showToast(t('schedule.form.saved'));
       returnToSchedule();

@@ -135,16 +135,17 @@ export const fileImport = {
     skipRows_other: 'Skip them',
     pastEvents_one: '1 event is in the past.',
     pastEvents_other: '{{count}} events are in the past.',
-    stillScheduled_one:
-      '1 event on your schedule is cancelled in this file. Cancel it from Schedule to tell families.',
-    stillScheduled_other:
-      '{{count}} events on your schedule are cancelled in this file. Cancel them from Schedule to tell families.',
+    missingEvents_one:
+      "{{title}} ({{start}}) isn't in this import. It stays on your schedule until you cancel it.",
+    missingEvents_other:
+      "{{count}} events that you imported before aren't in this import, starting with {{title}} ({{start}}). They stay on your schedule until you cancel them.",
     nothingToSave: 'Nothing new to import',
     save: 'Import',
   },
   statuses: {
     problem: 'To fix',
     unanswered: 'Waiting',
+    cancel: 'Cancelled',
     update: 'Changed',
     add: 'New',
     none: 'Already here',
@@ -182,7 +183,7 @@ export const fileImport = {
     problemWithValue: '{{field}} “{{value}}”: {{message}}',
     was: 'Before: {{details}}',
     kept: 'Stays as it is on your schedule: {{details}}',
-    stillScheduled: 'Still on your schedule',
+    willBeCancelled: 'Will be cancelled on your schedule',
     arrival: 'Arrive {{count}} min early',
     skipped: 'Skipped: {{reason}}',
     apply: 'Use this row',

@@ -1,40 +1,39 @@
 import {LIMITS} from '../../../domain/common/limits';
-import type {UserNotification} from '../../../domain/notifications/models';
-import {getNotificationsPath} from '../../../domain/paths';
 import {
-  readCollection,
   readTeamCollection,
   writeTeamDocuments,
 } from '../../support/adminDatabase';
 import {buildEvent} from '../../support/factories';
 import {getErrorCode} from '../../support/getErrorCode';
 import {buildSeasonFeed, previewText} from '../../support/importFixtures';
+import {readNotificationContents} from '../../support/scheduleFixture';
 import {
   createEmptyTeamFixture,
   type EmptyTeamFixture,
 } from '../../support/teamFixture';
-import {waitForNotificationDelivery} from '../../support/waitForNotificationDelivery';
 
 describe('importSchedule', () => {
   function importGames(
     {coach, teamId}: EmptyTeamFixture,
     dayOffsets: number[],
+    cancelledIndex?: number,
   ) {
     const today = new Date().toISOString().slice(0, 10);
     return coach.callFunction('importSchedule', {
       teamId,
-      events: previewText(buildSeasonFeed(dayOffsets), {today}).importedEvents,
+      events: previewText(buildSeasonFeed(dayOffsets), {
+        today,
+      }).importedEvents.map((event, index) => ({
+        ...event,
+        isCancelled: index === cancelledIndex,
+      })),
     });
   }
 
   async function readFamilyNotifications({family, teamId}: EmptyTeamFixture) {
-    await waitForNotificationDelivery(teamId);
-    const notifications = await readCollection<UserNotification>(
-      getNotificationsPath(family.id),
+    return (await readNotificationContents(teamId, family.id)).sort(
+      (first, second) => first.kind.localeCompare(second.kind),
     );
-    return notifications
-      .map(({content}) => content)
-      .sort((first, second) => first.kind.localeCompare(second.kind));
   }
 
   test('a repeated import changes nothing', async () => {
@@ -71,7 +70,7 @@ describe('importSchedule', () => {
     ]);
   });
 
-  test('an import that moves and adds events is notified once, as a move', async () => {
+  test('an import that moves and adds events sends one notification that counts both', async () => {
     const fixture = await createEmptyTeamFixture();
     await importGames(fixture, [7]);
 
@@ -79,7 +78,30 @@ describe('importSchedule', () => {
 
     expect(await readFamilyNotifications(fixture)).toMatchObject([
       {kind: 'eventAdded'},
-      {kind: 'eventMoved', eventCount: 1},
+      {kind: 'eventMoved', eventCount: 1, otherChanges: {addedCount: 1}},
+    ]);
+  });
+
+  test('a cancelled record cancels the stored event', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importGames(fixture, [7]);
+
+    await importGames(fixture, [7], 0);
+
+    expect(await readTeamCollection(fixture.teamId, 'events')).toMatchObject([
+      {status: 'cancelled', sequence: 1},
+    ]);
+  });
+
+  test('a new start restores a cancelled event', async () => {
+    const fixture = await createEmptyTeamFixture();
+    await importGames(fixture, [7]);
+    await importGames(fixture, [7], 0);
+
+    await importGames(fixture, [14]);
+
+    expect(await readTeamCollection(fixture.teamId, 'events')).toMatchObject([
+      {status: 'scheduled'},
     ]);
   });
 

@@ -2,6 +2,7 @@ import {LIMITS} from '../../../domain/common/limits';
 import {DAY_MS, HOUR_MS} from '../../../domain/common/time';
 import type {CallableRequest} from '../../../domain/contract';
 import type {EventDetails} from '../../../domain/schedule/eventDetails';
+import {getStartDate} from '../../../domain/schedule/eventPeriod';
 import type {SeriesScope, TeamEvent} from '../../../domain/schedule/models';
 import {MAX_SERIES_LENGTH} from '../../../domain/schedule/recurrence';
 import {
@@ -116,6 +117,28 @@ describe('creating', () => {
       expectedEvents,
     );
   });
+
+  test.each([
+    [
+      'other weekdays',
+      {weekdays: [1, 2], untilDate: '2090-01-15'},
+      ['01-02', '01-03', '01-09', '01-10'],
+    ],
+    ['no repeat', null, ['01-02']],
+  ])(
+    'applies a retry with %s',
+    async (_description, recurrence, expectedDays) => {
+      await saveEvent(SERIES_FIELDS);
+
+      await saveEvent({...SERIES_FIELDS, recurrence});
+
+      const events = await readTeamCollection(fixture.teamId, 'events');
+      const days = events
+        .filter(({type}) => type === 'practice')
+        .map(event => getStartDate(event, fixture.team.timeZone).slice(5));
+      expect(days.sort()).toEqual(expectedDays);
+    },
+  );
 
   test('sends no notification for a past event', async () => {
     await saveEvent({details: buildEventDetails({start: Date.now() - DAY_MS})});

@@ -26,7 +26,7 @@ export function ImportFooter({
   const isOnline = useIsOnline();
   const problemRows = rowsByStatus.get('problem');
   const changeCount = rows.filter(
-    ({action}) => action === 'add' || action === 'update',
+    ({action}) => action !== null && action !== 'none',
   ).length;
 
   function findBlocker() {

@@ -4,15 +4,14 @@ import {StyleSheet, View} from 'react-native';
 import type {PlayerDetails} from '../../../../domain/roster/playerDetails';
 import {getPlayerName} from '../../../../domain/roster/players';
 import type {EventDetails} from '../../../../domain/schedule/eventDetails';
-import {useTeam} from '../../../hooks/contexts';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {useTeamColor} from '../../../hooks/useTeamColor';
+import {formatEventType} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
-import {colors, radii, spacing} from '../../../styles/tokens';
 import {Avatar} from '../../ui/Avatar';
 import {Typography} from '../../ui/Typography';
 import {JerseyNumber} from '../roster/PlayerRow';
+import {EventAccent} from '../schedule/EventAccent';
+import {EventDate} from '../schedule/EventDate';
 
 interface SummaryProps<Details> {
   details: Details;
@@ -22,14 +21,12 @@ interface SummaryProps<Details> {
 
 export function ImportedEventSummary({
   details,
+  isCancelled = false,
   children,
-}: SummaryProps<EventDetails>) {
+}: SummaryProps<EventDetails> & {isCancelled?: boolean}) {
   const {t} = useTranslation();
-  const {timeZone} = useTeam().team;
-  const teamColor = useTeamColor();
-  const {formatDate} = useDateFormatter();
   const {formatPeriod} = useEventTimeFormatter();
-  const {type, isHome, arrivalMinutes} = details;
+  const {arrivalMinutes} = details;
   const extraDetails = joinDetails(
     details.location,
     arrivalMinutes
@@ -40,28 +37,17 @@ export function ImportedEventSummary({
   );
   return (
     <>
-      <View style={styles.date}>
-        <Typography variant="overline" color="textSecondary">
-          {formatDate(details.start, 'weekday', timeZone)}
-        </Typography>
-        <Typography variant="numeral">
-          {formatDate(details.start, 'dayOfMonth', timeZone)}
-        </Typography>
-      </View>
-      <View
-        style={[
-          styles.accent,
-          {backgroundColor: type === 'game' ? teamColor : colors.inactive},
-        ]}
-      />
+      <EventDate event={details} />
+      <EventAccent isHighlighted={details.type === 'game' && !isCancelled} />
       <View style={styles.text}>
         <Typography variant="overline" color="textSecondary">
-          {joinDetails(
-            t(`schedule.types.${type}`),
-            isHome !== null && t(`schedule.venues.${isHome ? 'home' : 'away'}`),
-          )}
+          {formatEventType(t, details)}
         </Typography>
-        <Typography variant="heading">{details.title}</Typography>
+        <Typography
+          variant="heading"
+          style={isCancelled && styles.cancelledTitle}>
+          {details.title}
+        </Typography>
         <Typography variant="secondary" color="textSecondary">
           {formatPeriod(details)}
         </Typography>
@@ -118,7 +104,6 @@ export function SourceRowSummary({
 }
 
 const styles = StyleSheet.create({
-  date: {minWidth: spacing.xxxl, alignItems: 'center'},
-  accent: {width: 3, alignSelf: 'stretch', borderRadius: radii.full},
+  cancelledTitle: {textDecorationLine: 'line-through'},
   text: {flex: 1, gap: 2},
 });

@@ -31,6 +31,7 @@ function StoredEventNote({
     return null;
   }
   const differences = joinDetails(
+    storedEvent.status === 'cancelled' && t('schedule.statuses.cancelled'),
     storedEvent.title !== details.title && storedEvent.title,
     formatPeriod(storedEvent) !== formatPeriod(details) &&
       formatPeriod(storedEvent),
@@ -86,15 +87,19 @@ function RowContent({row}: {row: PreviewRow}) {
   if (skipReason) {
     return (
       <SourceRowSummary details={row}>
-        <Typography
-          variant="secondary"
-          color={storedEvent ? 'warning' : 'textSecondary'}>
-          {joinDetails(
-            t(`fileImport.skipReasons.${skipReason}`),
-            storedEvent && t('fileImport.row.stillScheduled'),
-          )}
+        <Typography variant="secondary" color="textSecondary">
+          {t(`fileImport.skipReasons.${skipReason}`)}
         </Typography>
       </SourceRowSummary>
+    );
+  }
+  if (storedEvent && row.action === 'cancel') {
+    return (
+      <ImportedEventSummary details={storedEvent} isCancelled>
+        <Typography variant="secondary" color="error">
+          {t('fileImport.row.willBeCancelled')}
+        </Typography>
+      </ImportedEventSummary>
     );
   }
   const notes = <RowNotes row={row} />;

@@ -19,6 +19,7 @@ import {ImportRow} from './ImportRow';
 const SECTION_ORDER: RowStatus[] = [
   'problem',
   'unanswered',
+  'cancel',
   'update',
   'add',
   'none',

@@ -5,6 +5,7 @@ import type {ImportSource} from '../../../../domain/import/models';
 import {isImportable} from '../../../../domain/import/previewRows';
 import {useTeam} from '../../../hooks/contexts';
 import type {ImportPreviewState} from '../../../hooks/import/useImportPreview';
+import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
@@ -24,15 +25,14 @@ export function ImportSettings({
   const {t} = useTranslation();
   const {timeZone} = useTeam().team;
   const now = useCurrentTime();
-  const {preview, rowsByStatus} = state;
+  const {formatStart} = useEventTimeFormatter();
+  const {preview, rowsByStatus, missingEvents} = state;
   const eventRows = preview.importType === 'schedule' ? preview.rows : [];
   const pastRows = eventRows.filter(
     row =>
       isImportable(row) && row.action === 'add' && row.record.details.end < now,
   );
-  const stillScheduledCount = eventRows.filter(
-    row => row.skipReason && row.storedEvent,
-  ).length;
+  const [firstMissingEvent] = missingEvents;
 
   return (
     <View style={styles.container}>
@@ -46,10 +46,12 @@ export function ImportSettings({
           onAnswer={answer => state.answerQuestion(question.kind, answer)}
         />
       ))}
-      {stillScheduledCount > 0 && (
+      {firstMissingEvent && (
         <Banner
-          message={t('fileImport.preview.stillScheduled', {
-            count: stillScheduledCount,
+          message={t('fileImport.preview.missingEvents', {
+            count: missingEvents.length,
+            title: firstMissingEvent.title,
+            start: formatStart(firstMissingEvent),
           })}
         />
       )}

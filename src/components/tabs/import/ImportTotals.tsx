@@ -11,10 +11,14 @@ import {Typography} from '../../ui/Typography';
 const TOTAL_COLORS: [RowStatus, ColorName][] = [
   ['add', 'success'],
   ['update', 'warning'],
+  ['cancel', 'error'],
   ['problem', 'error'],
   ['none', 'textPrimary'],
   ['skipped', 'textOnGradient'],
 ];
+
+/** These totals are shown even when they are 0. */
+const PERMANENT_STATUSES: RowStatus[] = ['add', 'problem', 'skipped'];
 
 /** Accounts for every row of the source. */
 export function ImportTotals({
@@ -28,8 +32,8 @@ export function ImportTotals({
       {TOTAL_COLORS.map(([rowStatus, color]) => {
         const rowCount = rowsByStatus.get(rowStatus)?.length ?? 0;
         const label = t(`fileImport.statuses.${rowStatus}`);
-        const isOptional = rowStatus === 'update' || rowStatus === 'none';
-        return isOptional && rowCount === 0 ? null : (
+        return rowCount === 0 &&
+          !PERMANENT_STATUSES.includes(rowStatus) ? null : (
           <View
             key={rowStatus}
             accessible
@@ -58,5 +62,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  total: {flexGrow: 1, alignItems: 'center'},
+  total: {flexGrow: 1, minWidth: '21%', alignItems: 'center'},
 });

@@ -5,15 +5,15 @@ import {StyleSheet, View} from 'react-native';
 import type {PlayerAnswer} from '../../../../domain/availability/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
-import {useTeamColor} from '../../../hooks/useTeamColor';
 import {formatEventLabel, formatEventType} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
-import {colors, radii, spacing} from '../../../styles/tokens';
+import {colors, spacing} from '../../../styles/tokens';
 import {Touchable} from '../../ui/Touchable';
 import {Typography} from '../../ui/Typography';
 import {AnswerChips} from '../availability/AnswerChips';
 import type {AnswerTarget} from '../availability/AnswerSheet';
 import {GameScoreChip} from '../scoring/GameScoreChip';
+import {EventAccent} from './EventAccent';
 import {EventDate} from './EventDate';
 
 interface EventRowProps {
@@ -32,7 +32,6 @@ function EventRowView({
   onPressAnswers,
 }: EventRowProps) {
   const {t} = useTranslation();
-  const teamColor = useTeamColor();
   const {formatStart, formatStartTime, formatLastDay, hasTeamTime} =
     useEventTimeFormatter();
   const isCancelled = event.status === 'cancelled';
@@ -49,13 +48,7 @@ function EventRowView({
         onPress={() => onOpen(event.id)}
         style={styles.summary}>
         <EventDate event={event} />
-        <View
-          style={[
-            styles.accent,
-            event.type === 'game' &&
-              !isCancelled && {backgroundColor: teamColor},
-          ]}
-        />
+        <EventAccent isHighlighted={event.type === 'game' && !isCancelled} />
         <View style={styles.text}>
           <Typography
             variant="overline"
@@ -110,13 +103,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
-  },
-  accent: {
-    width: 3,
-    alignSelf: 'stretch',
-    marginVertical: spacing.xs,
-    borderRadius: radii.full,
-    backgroundColor: colors.inactive,
   },
   text: {flex: 1},
   cancelledTitle: {textDecorationLine: 'line-through'},
