@@ -38,6 +38,7 @@ const appProject = {
   setupFilesAfterEnv: [
     ...reactNativeProject.setupFilesAfterEnv,
     ...emulatorProject.setupFilesAfterEnv,
+    '<rootDir>/tests/support/retryListenerTests.ts',
   ],
 };
 
