@@ -1,3 +1,4 @@
+import {compareText} from '../common/compareText';
 import type {Player} from './models';
 
 export function getPlayerName({
@@ -13,6 +14,6 @@ export function sortPlayers(players: readonly Player[]): Player[] {
     (first, second) =>
       (first.number ?? Number.MAX_SAFE_INTEGER) -
         (second.number ?? Number.MAX_SAFE_INTEGER) ||
-      getPlayerName(first).localeCompare(getPlayerName(second)),
+      compareText(getPlayerName(first), getPlayerName(second)),
   );
 }

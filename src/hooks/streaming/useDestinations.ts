@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {compareText} from '../../../domain/common/compareText';
 import {isStaff} from '../../../domain/teams/permissions';
 import type {Destination} from '../../../domain/destinations/models';
 import type {Membership} from '../../../domain/teams/models';
@@ -21,7 +22,7 @@ function createTeamDestinationsQuery(membership: Membership) {
 
 function sortByLabel(destinations: Destination[]) {
   return [...destinations].sort((first, second) =>
-    first.label.localeCompare(second.label),
+    compareText(first.label, second.label),
   );
 }
 

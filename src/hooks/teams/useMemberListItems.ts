@@ -1,4 +1,5 @@
 import {useMemo} from 'react';
+import {compareText} from '../../../domain/common/compareText';
 import type {Player} from '../../../domain/roster/models';
 import {ROLES, type Membership} from '../../../domain/teams/models';
 import {usePlayers} from '../roster/usePlayers';
@@ -44,7 +45,7 @@ export function useMemberListItems(
           .includes(searchTerm),
       )
       .sort((first, second) =>
-        first.member.displayName.localeCompare(second.member.displayName),
+        compareText(first.member.displayName, second.member.displayName),
       );
     return ROLES.flatMap(role => {
       const group = matches.filter(({member}) => member.role === role);

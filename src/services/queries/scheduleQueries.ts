@@ -1,3 +1,4 @@
+import {compareText} from '../../../domain/common/compareText';
 import {LIMITS} from '../../../domain/common/limits';
 import type {EpochMs} from '../../../domain/common/time';
 import type {TeamEvent} from '../../../domain/schedule/models';
@@ -50,7 +51,7 @@ export function createPlayerAvailabilityQueries(
     .sort(
       (first, second) =>
         direction * (first.end - second.end) ||
-        first.id.localeCompare(second.id),
+        compareText(first.id, second.id),
     )
     .map(({id}) => id);
   const pages = Array.from(

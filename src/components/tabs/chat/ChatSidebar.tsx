@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Announcement} from '../../../../domain/chat/models';
+import {compareText} from '../../../../domain/common/compareText';
 import {ROLES, type Membership} from '../../../../domain/teams/models';
 import {isStaff} from '../../../../domain/teams/permissions';
 import {useMembers} from '../../../hooks/teams/useMembers';
@@ -21,7 +22,7 @@ const MAX_LISTED_MEMBER_COUNT = 6;
 function compareMembers(first: Membership, second: Membership) {
   return (
     ROLES.indexOf(first.role) - ROLES.indexOf(second.role) ||
-    first.displayName.localeCompare(second.displayName)
+    compareText(first.displayName, second.displayName)
   );
 }
 

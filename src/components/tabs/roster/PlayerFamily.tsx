@@ -2,6 +2,7 @@ import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {compareText} from '../../../../domain/common/compareText';
 import {canLinkOwnAccount} from '../../../../domain/roster/familyLinks';
 import type {Player} from '../../../../domain/roster/models';
 import type {Membership} from '../../../../domain/teams/models';
@@ -111,7 +112,7 @@ function LinkMemberButton({
             leading: <Avatar name={member.displayName} />,
             onPress: () => linkFamily(member),
           }))
-          .sort((first, second) => first.title.localeCompare(second.title))}
+          .sort((first, second) => compareText(first.title, second.title))}
       />
     </>
   );
