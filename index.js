@@ -3,6 +3,7 @@ import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';
 import {createProductionServices} from './src/createProductionServices';
+import {registerBackgroundEventHandler} from './src/services/native/createNotifeeNotificationCenter';
 import {parseReleaseConfiguration} from './src/services/releaseConfiguration';
 
 function readReleaseConfiguration() {
@@ -18,4 +19,5 @@ const services = createProductionServices(
   parseReleaseConfiguration(readReleaseConfiguration()),
 );
 
+registerBackgroundEventHandler();
 AppRegistry.registerComponent(appName, () => () => <App services={services} />);

@@ -80,4 +80,5 @@ export const noOpHaptics: Haptics = {playEffect() {}};
 export const noOpDisplay: Display = {
   hideSplashScreen() {},
   keepAwake: () => () => {},
+  focusScreenReader() {},
 };

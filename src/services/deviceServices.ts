@@ -1,4 +1,5 @@
 import type {AsyncStorage} from '@react-native-async-storage/async-storage';
+import type {HostInstance} from 'react-native';
 
 export type Unsubscribe = () => void;
 
@@ -58,6 +59,7 @@ export interface Display {
   hideSplashScreen(): void;
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): Unsubscribe;
+  focusScreenReader(view: HostInstance): void;
 }
 
 export interface PhotoPicker {

@@ -72,8 +72,10 @@ async function handleEvent({type, detail}: Event) {
   }
 }
 
-// notifee has one background handler per process, and needs it before any component mounts.
-notifee.onBackgroundEvent(handleEvent);
+/** Call it from the entry point: for a reminder, Android starts the app without mounting a component. */
+export function registerBackgroundEventHandler(): void {
+  notifee.onBackgroundEvent(handleEvent);
+}
 
 export function createNotifeeNotificationCenter(
   crashReporter: CrashReporter,

@@ -1,10 +1,6 @@
 import Clipboard from '@react-native-clipboard/clipboard';
 import NetInfo from '@react-native-community/netinfo';
-import {
-  activateKeepAwake,
-  deactivateKeepAwake,
-} from '@sayem314/react-native-keep-awake';
-import {Linking, Share} from 'react-native';
+import {AccessibilityInfo, Linking, Share} from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import {trigger} from 'react-native-haptic-feedback';
 import {getLocales, getTimeZone, uses24HourClock} from 'react-native-localize';
@@ -15,6 +11,7 @@ import type {
   Haptics,
   RegionSettings,
 } from '../deviceServices';
+import {keepAwake} from './keepAwake';
 
 const FEEDBACK_TYPE_BY_EFFECT = {
   selection: 'selection',
@@ -48,10 +45,9 @@ export const nativeHaptics: Haptics = {
 
 export const nativeDisplay: Display = {
   hideSplashScreen: () => BootSplash.hide({fade: true}),
-  keepAwake() {
-    activateKeepAwake();
-    return deactivateKeepAwake;
-  },
+  keepAwake,
+  focusScreenReader: view =>
+    AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
 };
 
 export function getNativeRegionSettings(): RegionSettings {

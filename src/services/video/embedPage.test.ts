@@ -61,3 +61,9 @@ test.each(['not JSON', '{"type":"unknown"}', '{"type":"progress"}'])(
     expect(parseEmbedEvent(message)).toBeNull();
   },
 );
+
+test('isNavigationAllowed treats a request without isTopFrame as the top frame', () => {
+  const request = {url: 'https://www.youtube.com/results'};
+
+  expect(isNavigationAllowed(request, YOUTUBE_EMBED_URL)).toBe(false);
+});

@@ -49,9 +49,12 @@ export function createEmbedPage({platform, embedUrl}: EmbedSource): string {
 </html>`;
 }
 
-/** The top frame stays on the embed page, and its subframes stay on the platform of `embedUrl`. */
+/**
+ * The top frame stays on the embed page, and its subframes stay on the platform of `embedUrl`.
+ * Android reports only top-frame navigations, and omits `isTopFrame`.
+ */
 export function isNavigationAllowed(
-  {url, isTopFrame}: {url: string; isTopFrame: boolean},
+  {url, isTopFrame = true}: {url: string; isTopFrame?: boolean},
   embedUrl: string,
 ): boolean {
   if (url === 'about:blank') {
