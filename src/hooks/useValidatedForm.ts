@@ -6,6 +6,7 @@ import {
   type Path,
 } from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {Keyboard} from 'react-native';
 import type * as z from 'zod';
 import {DomainError} from '../../domain/common/errors';
 import {formatValidationIssue} from '../i18n/errorText';
@@ -37,6 +38,8 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   const {errors, isSubmitting, isDirty} = form.formState;
 
   const validateAndSubmit = form.handleSubmit(async values => {
+    // The next screen's KeyboardAvoidingView would miss a keyboard that is open when it mounts.
+    Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {

@@ -4,9 +4,11 @@ import {
 } from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ReactElement, ReactNode} from 'react';
+import {StyleSheet} from 'react-native';
 import {Portal} from 'react-native-paper';
 import type {Permission} from '../../domain/teams/permissions';
 import {PermissionGate} from '../components/app/PermissionGate';
+import {SheetScope} from '../components/ui/SheetScope';
 import {useServices} from '../hooks/contexts';
 import {navigationTheme} from '../styles/themes';
 import type {
@@ -42,19 +44,27 @@ export function ScreenStack({screens, children}: ScreenStackProps) {
       onReady={display.hideSplashScreen}>
       {/* A sheet renders in this host, so that it keeps the session, team and navigation contexts. */}
       <Portal.Host>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
-          {definitions.map(([routeName, {component, permission, options}]) => (
-            <Stack.Screen
-              key={routeName}
-              name={routeName}
-              component={component}
-              options={options}
-              layout={permission && createPermissionLayout(permission)}
-            />
-          ))}
-        </Stack.Navigator>
+        <SheetScope style={styles.screens}>
+          <Stack.Navigator screenOptions={{headerShown: false}}>
+            {definitions.map(
+              ([routeName, {component, permission, options}]) => (
+                <Stack.Screen
+                  key={routeName}
+                  name={routeName}
+                  component={component}
+                  options={options}
+                  layout={permission && createPermissionLayout(permission)}
+                />
+              ),
+            )}
+          </Stack.Navigator>
+        </SheetScope>
         {children}
       </Portal.Host>
     </NavigationContainer>
   );
 }
+
+const styles = StyleSheet.create({
+  screens: {flex: 1},
+});

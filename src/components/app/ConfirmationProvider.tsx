@@ -1,6 +1,6 @@
 import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {
   ConfirmationContext,
   type ConfirmationRequest,
@@ -18,7 +18,6 @@ export function ConfirmationProvider({children}: {children: ReactNode}) {
   const resolveRequestRef = useRef<(isConfirmed: boolean) => void>(null);
 
   const requestConfirmation: RequestConfirmation = useCallback(nextRequest => {
-    Keyboard.dismiss();
     resolveRequestRef.current?.(false);
     setRequest(nextRequest);
     setIsVisible(true);
@@ -34,7 +33,8 @@ export function ConfirmationProvider({children}: {children: ReactNode}) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      <View aria-hidden={isVisible} style={styles.content}>
+      {/* Hiding a collapsable view would detach its native children, which restarts a video or the camera. */}
+      <View aria-hidden={isVisible} collapsable={false} style={styles.content}>
         {children}
       </View>
       {request && (

@@ -5,17 +5,20 @@ import type {AppServices} from '../../services/AppServices';
 import {Button} from '../ui/Button';
 import {EmptyState} from '../ui/EmptyState';
 import {Screen} from '../ui/Screen';
+import {ScrollContent} from '../ui/ScrollContent';
 
 function RecoveryScreen({onRestart}: {onRestart(): void}) {
   const {t} = useTranslation();
   return (
     <Screen>
-      <EmptyState
-        icon={TriangleAlert}
-        title={t('common.crash.title')}
-        message={t('common.crash.message')}>
-        <Button label={t('common.crash.restart')} onPress={onRestart} />
-      </EmptyState>
+      <ScrollContent>
+        <EmptyState
+          icon={TriangleAlert}
+          title={t('common.crash.title')}
+          message={t('common.crash.message')}>
+          <Button label={t('common.crash.restart')} onPress={onRestart} />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

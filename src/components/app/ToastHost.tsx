@@ -5,13 +5,14 @@ import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfigParams} from 'react-native-toast-message';
 import type {ToastTone} from '../../hooks/showToast';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {colors, radii, sizes, spacing, tones} from '../../styles/tokens';
 import {Typography} from '../ui/Typography';
 
 const ICON_BY_TONE = {success: CircleCheck, error: CircleAlert, info: Info};
 
 /** The distance from the bottom inset that clears the tab bar. */
-const BOTTOM_OFFSET = 76;
+const TAB_BAR_OFFSET = 76;
 
 function renderToast({type, text1, isVisible}: ToastConfigParams<unknown>) {
   const tone = type as ToastTone;
@@ -32,11 +33,13 @@ const TOAST_CONFIG = {
 
 export function ToastHost() {
   const {bottom} = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS, and an edge-to-edge Android window does not resize.
+  const keyboardOffset = useKeyboardHeight() + spacing.sm;
   return (
     <Toast
       config={TOAST_CONFIG}
       position="bottom"
-      bottomOffset={bottom + BOTTOM_OFFSET}
+      bottomOffset={bottom + Math.max(TAB_BAR_OFFSET, keyboardOffset)}
     />
   );
 }

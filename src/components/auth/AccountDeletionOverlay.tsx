@@ -7,7 +7,9 @@ import {Typography} from '../ui/Typography';
 export function AccountDeletionOverlay() {
   const {t} = useTranslation();
   return (
-    <View aria-modal style={[StyleSheet.absoluteFill, styles.overlay]}>
+    <View
+      accessibilityViewIsModal
+      style={[StyleSheet.absoluteFill, styles.overlay]}>
       <ActivityIndicator size="large" color={colors.textPrimary} />
       <Typography role="alert" aria-live="polite" variant="heading">
         {t('accounts.deletion.progress')}

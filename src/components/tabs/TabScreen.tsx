@@ -4,6 +4,8 @@ import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useTeam} from '../../hooks/contexts';
+import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
+import {useLayout} from '../../hooks/useLayout';
 import {joinDetails} from '../../i18n/textFormat';
 import {colors, sizes, spacing} from '../../styles/tokens';
 import {Crest} from '../ui/Crest';
@@ -60,13 +62,18 @@ interface TabScreenProps {
 
 /** The frame of each tab: the team header, then the connection and write queue banners. */
 export function TabScreen({actions, offlineMessage, children}: TabScreenProps) {
+  const {isShort} = useLayout();
+  // Above the keyboard, a phone in landscape has too little height for both the header and an input.
+  const isHeaderHidden = useKeyboardHeight() > 0 && isShort;
   return (
     <Screen isAboveTabBar>
-      <HeaderBar actions={actions}>
-        <TeamSwitcher />
-      </HeaderBar>
-      <OfflineBanner message={offlineMessage} />
-      <RejectedWritesBanner />
+      <View collapsable={false} style={isHeaderHidden && styles.hidden}>
+        <HeaderBar actions={actions}>
+          <TeamSwitcher />
+        </HeaderBar>
+        <OfflineBanner message={offlineMessage} />
+        <RejectedWritesBanner />
+      </View>
       {children}
     </Screen>
   );
@@ -82,4 +89,5 @@ const styles = StyleSheet.create({
   },
   nameRow: {flexDirection: 'row', alignItems: 'center', gap: spacing.xs},
   shrinkable: {flexShrink: 1},
+  hidden: {display: 'none'},
 });

@@ -1,6 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useErrorAnnouncement} from '../../hooks/useErrorAnnouncement';
 import {
   colors,
   radii,
@@ -31,6 +32,8 @@ export function Banner({
   style,
 }: BannerProps) {
   const {foreground, background} = tones[tone];
+  const isError = tone === 'error';
+  useErrorAnnouncement(isError ? message : undefined);
   return (
     <View
       style={[
@@ -42,7 +45,7 @@ export function Banner({
       <Icon size={16} color={colors[foreground]} />
       <Typography
         role="alert"
-        aria-live="polite"
+        aria-live={isError ? undefined : 'polite'}
         variant="secondary"
         color={foreground}
         style={styles.message}>

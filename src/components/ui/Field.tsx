@@ -1,6 +1,7 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type {ReactNode} from 'react';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {useErrorAnnouncement} from '../../hooks/useErrorAnnouncement';
 import {colors, spacing} from '../../styles/tokens';
 import {Typography} from './Typography';
 
@@ -12,7 +13,6 @@ export function FieldError({message}: {message: string}) {
       </View>
       <Typography
         role="alert"
-        aria-live="polite"
         variant="secondary"
         color="error"
         style={styles.errorText}>
@@ -40,6 +40,7 @@ export function Field({
   style,
   children,
 }: FieldProps) {
+  useErrorAnnouncement(error);
   return (
     <View testID={`field:${label}`} style={[styles.field, style]}>
       {!isLabelHidden && (

@@ -1,7 +1,8 @@
 import type {ReactNode} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../styles/tokens';
+import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
 
 interface ScrollContentProps {
   /** Centres the content in a column of at most this width. */
@@ -20,14 +21,13 @@ export function ScrollContent({
 }: ScrollContentProps) {
   const {gutter} = useLayout();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
+    <KeyboardAwareScrollView
       contentContainerStyle={[
         styles.container,
         hasGutter && {paddingHorizontal: gutter},
       ]}>
       <View style={[styles.column, {maxWidth, gap}]}>{children}</View>
-    </ScrollView>
+    </KeyboardAwareScrollView>
   );
 }
 

@@ -1,17 +1,30 @@
 import X from 'lucide-react-native/icons/x';
-import {useState, type ReactNode} from 'react';
+import {useLayoutEffect, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Pressable,
+  StyleSheet,
+  View,
+  type Text,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import {Portal} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useServices} from '../../hooks/contexts';
 import {useLayout} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import {IconButton} from './Button';
+import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
+import {SheetScope, useSheetScope} from './SheetScope';
 import {Typography} from './Typography';
 
 const TRANSITION_MS = 180;
+
+/** The header does not scroll, so it must leave space for the content. */
+const MAX_HEADER_FONT_SCALE = 1.4;
 
 export interface SheetProps {
   title: string;
@@ -27,6 +40,9 @@ export interface SheetProps {
 /**
  * A bottom sheet on a phone and a centred dialog on a tablet. It renders in a portal rather than in a
  * native modal, because iOS cannot present a picker, share sheet or second modal while one is closing.
+ *
+ * The portal renders `children` one commit late, which resets a controlled input's text and cursor at
+ * each key press. Keep an input's state in a component inside the sheet, as FormTextField does.
  */
 export function Sheet({
   title,
@@ -38,10 +54,27 @@ export function Sheet({
   children,
 }: SheetProps) {
   const {t} = useTranslation();
-  const {isCompact, width, height} = useLayout();
+  const {display} = useServices();
+  const {isCompact, isShort, width, height} = useLayout();
   const insets = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
   const [isPresented, setIsPresented] = useState(false);
+  const titleRef = useRef<Text>(null);
+  useSheetScope(isVisible);
+
+  // KeyboardAvoidingView misses a keyboard that is open when it mounts.
+  useLayoutEffect(() => {
+    if (isVisible) {
+      Keyboard.dismiss();
+    }
+  }, [isVisible]);
+
+  function focusTitle() {
+    if (titleRef.current) {
+      display.focusScreenReader(titleRef.current);
+    }
+  }
+
   if (!isVisible && !isPresented) {
     return null;
   }
@@ -60,9 +93,18 @@ export function Sheet({
         animationOutTiming={TRANSITION_MS}
         backdropTransitionInTiming={TRANSITION_MS}
         backdropTransitionOutTiming={TRANSITION_MS}
-        onBackdropPress={onClose}
+        customBackdrop={
+          <Pressable
+            aria-hidden
+            accessible={false}
+            focusable={false}
+            onPress={onClose}
+            style={styles.backdrop}
+          />
+        }
         onBackButtonPress={onClose}
         onModalWillShow={() => setIsPresented(true)}
+        onModalShow={focusTitle}
         onModalHide={() => setIsPresented(false)}
         style={styles.modal}>
         <KeyboardAvoidingView
@@ -83,38 +125,46 @@ export function Sheet({
               isCompact
                 ? [styles.bottomPanel, {paddingBottom: insets.bottom}]
                 : styles.centerPanel,
+              isShort && !isCompact && styles.shortPanel,
             ]}>
-            <View style={styles.header}>
-              <View style={styles.headerText}>
-                <Typography role="heading" variant="title" numberOfLines={3}>
-                  {title}
-                </Typography>
-                {subtitle ? (
+            <SheetScope style={styles.body}>
+              <View style={styles.header}>
+                <View style={styles.headerText}>
                   <Typography
-                    variant="secondary"
-                    color="textSecondary"
-                    numberOfLines={3}>
-                    {subtitle}
+                    ref={titleRef}
+                    role="heading"
+                    variant="title"
+                    numberOfLines={3}
+                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                    {title}
                   </Typography>
-                ) : null}
+                  {subtitle ? (
+                    <Typography
+                      variant="secondary"
+                      color="textSecondary"
+                      numberOfLines={3}
+                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
+                      {subtitle}
+                    </Typography>
+                  ) : null}
+                </View>
+                {hasCloseButton && (
+                  <IconButton
+                    label={t('common.close')}
+                    icon={X}
+                    variant="plain"
+                    onPress={onClose}
+                  />
+                )}
               </View>
-              {hasCloseButton && (
-                <IconButton
-                  label={t('common.close')}
-                  icon={X}
-                  variant="plain"
-                  onPress={onClose}
-                />
-              )}
-            </View>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={
-                isPadded ? styles.paddedContent : styles.rowContent
-              }>
-              {children}
-            </ScrollView>
+              <KeyboardAwareScrollView
+                alwaysBounceVertical={false}
+                contentContainerStyle={
+                  isPadded ? styles.paddedContent : styles.rowContent
+                }>
+                {children}
+              </KeyboardAwareScrollView>
+            </SheetScope>
           </View>
         </KeyboardAvoidingView>
       </Modal>
@@ -124,6 +174,7 @@ export function Sheet({
 
 const styles = StyleSheet.create({
   modal: {margin: 0},
+  backdrop: {flex: 1, backgroundColor: colors.background},
   frame: {flex: 1, pointerEvents: 'box-none'},
   bottomFrame: {justifyContent: 'flex-end'},
   centerFrame: {justifyContent: 'center', alignItems: 'center'},
@@ -142,6 +193,8 @@ const styles = StyleSheet.create({
     marginBottom: spacing.xxl,
     borderRadius: radii.bubble,
   },
+  shortPanel: {marginTop: spacing.xs, marginBottom: spacing.xs},
+  body: {flexShrink: 1},
   header: {
     flexDirection: 'row',
     alignItems: 'flex-start',

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {Switch} from 'react-native-paper';
 import {colors} from '../../styles/tokens';
 import {ListRow, type ListRowProps} from './ListRow';
@@ -24,7 +25,7 @@ export function SwitchRow({
       {...rowProps}
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onChange}
@@ -32,8 +33,14 @@ export function SwitchRow({
           thumbColor={colors.textPrimary}
           trackColor={TRACK_COLORS}
           ios_backgroundColor={colors.inactive}
+          style={styles.switch}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // On iOS the default is `flex-start`, which is the top of the row.
+  switch: {alignSelf: 'center'},
+});

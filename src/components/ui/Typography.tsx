@@ -1,3 +1,4 @@
+import type {Ref} from 'react';
 import {Text, type TextProps, type TextStyle} from 'react-native';
 import {textScale} from '../../styles/deviceSizing';
 import {
@@ -15,6 +16,7 @@ export interface TypographyProps extends TextProps {
   align?: TextStyle['textAlign'];
   /** Replaces the variant's font size. The line height keeps its ratio. */
   size?: number;
+  ref?: Ref<Text>;
 }
 
 export function Typography({
@@ -33,6 +35,10 @@ export function Typography({
   return (
     <Text
       maxFontSizeMultiplier={MAX_FONT_SCALE}
+      // React Native translates `aria-live` on a View, but not on a Text.
+      accessibilityLiveRegion={
+        textProps['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...textProps}
       style={[
         variantStyle,

@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Pin from 'lucide-react-native/icons/pin';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Announcement} from '../../../../domain/chat/models';
 import {useAuthors} from '../../../hooks/chat/useAuthors';
 import {useLayout} from '../../../hooks/useLayout';
@@ -23,15 +23,10 @@ export function AnnouncementBar({announcement}: {announcement: Announcement}) {
   const {displayName} = useAuthors()(announcement.authorId);
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
-  function openSheet() {
-    Keyboard.dismiss();
-    setIsSheetVisible(true);
-  }
-
   return (
     <Card style={styles.card}>
       <Gradient color={teamColor} direction="horizontal" />
-      <Touchable onPress={openSheet} style={styles.bar}>
+      <Touchable onPress={() => setIsSheetVisible(true)} style={styles.bar}>
         <Pin size={18} color={colors.textPrimary} />
         <View style={styles.text}>
           <Typography

@@ -7,7 +7,6 @@ import Flag from 'lucide-react-native/icons/flag';
 import Megaphone from 'lucide-react-native/icons/megaphone';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import {useMutedKinds} from '../../../hooks/notifications/useMutedKinds';
 import {showToast} from '../../../hooks/showToast';
 import {useLayout} from '../../../hooks/useLayout';
@@ -27,11 +26,6 @@ export function ChatHeaderActions() {
   >(null);
   const isMuted = mutedKinds.includes('chat');
 
-  function openMenu() {
-    Keyboard.dismiss();
-    setVisibleSheet('menu');
-  }
-
   function toggleMute() {
     setKindMuted('chat', !isMuted);
     showToast(t(isMuted ? 'chat.menu.unmuted' : 'chat.menu.muted'));
@@ -42,7 +36,7 @@ export function ChatHeaderActions() {
       <IconButton
         label={t('common.moreOptions')}
         icon={Ellipsis}
-        onPress={openMenu}
+        onPress={() => setVisibleSheet('menu')}
       />
       {canModerate && (
         <Button

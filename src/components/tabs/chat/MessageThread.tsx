@@ -1,7 +1,6 @@
 import MessagesSquare from 'lucide-react-native/icons/messages-square';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard} from 'react-native';
 import type {ThreadMessage} from '../../../../domain/chat/thread';
 import {useReadTracking} from '../../../hooks/chat/useReadTracking';
 import {useThread} from '../../../hooks/chat/useThread';
@@ -25,7 +24,6 @@ export function MessageThread() {
   useReadTracking();
 
   const selectMessage = useCallback(({id}: ThreadMessage) => {
-    Keyboard.dismiss();
     setSelectedMessageId(id);
     setIsSheetVisible(true);
   }, []);

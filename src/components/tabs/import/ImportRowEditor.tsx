@@ -101,7 +101,7 @@ export function ImportRowEditor({
           <TextField
             key={field}
             label={t(`fileImport.fields.${field}`)}
-            value={changes[field] ?? values[field] ?? ''}
+            defaultValue={values[field]}
             error={getProblemText(field)}
             onChangeText={text =>
               setChanges(current => ({...current, [field]: text}))

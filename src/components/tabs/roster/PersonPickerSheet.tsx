@@ -22,22 +22,19 @@ interface PersonOption {
   onPress(): void;
 }
 
-interface PersonPickerSheetProps extends Pick<
-  SheetProps,
-  'title' | 'subtitle' | 'isVisible' | 'onClose'
-> {
+interface PersonOptionsProps {
   searchLabel: string;
   emptyMessage: string;
   options: PersonOption[];
+  onClose(): void;
 }
 
-export function PersonPickerSheet({
+function PersonOptions({
   searchLabel,
   emptyMessage,
   options,
   onClose,
-  ...sheetProps
-}: PersonPickerSheetProps) {
+}: PersonOptionsProps) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
   const matches = query.trim()
@@ -46,13 +43,8 @@ export function PersonPickerSheet({
         .map(({item}) => item)
     : options;
 
-  function closeSheet() {
-    setQuery('');
-    onClose();
-  }
-
   return (
-    <Sheet {...sheetProps} isPadded={false} onClose={closeSheet}>
+    <>
       {options.length >= MIN_SEARCHABLE_COUNT && (
         <View style={styles.block}>
           <SearchField label={searchLabel} query={query} onChange={setQuery} />
@@ -64,7 +56,7 @@ export function PersonPickerSheet({
           {...rowProps}
           accessibilityLabel={t('roster.choosePerson', {name: rowProps.title})}
           onPress={() => {
-            closeSheet();
+            onClose();
             onPress();
           }}
         />
@@ -79,6 +71,24 @@ export function PersonPickerSheet({
           {t('roster.moreResults', {count: matches.length - MAX_ROW_COUNT})}
         </Typography>
       )}
+    </>
+  );
+}
+
+export function PersonPickerSheet({
+  title,
+  subtitle,
+  isVisible,
+  ...optionsProps
+}: PersonOptionsProps & Pick<SheetProps, 'title' | 'subtitle' | 'isVisible'>) {
+  return (
+    <Sheet
+      title={title}
+      subtitle={subtitle}
+      isVisible={isVisible}
+      isPadded={false}
+      onClose={optionsProps.onClose}>
+      <PersonOptions {...optionsProps} />
     </Sheet>
   );
 }

@@ -34,7 +34,8 @@ export function CalendarSettings() {
           </Typography>
           {isBusy && (
             <ActivityIndicator
-              aria-label={t('common.loading')}
+              accessible
+              accessibilityLabel={t('common.loading')}
               color={colors.textPrimary}
             />
           )}

@@ -2,7 +2,6 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
-import {AccessibilityInfo} from 'react-native';
 import {useServices} from '../../../hooks/contexts';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useErrorText} from '../../../hooks/useErrorText';
@@ -33,7 +32,6 @@ export function ScoreboardBanners({
   useEffect(() => {
     if (errorText) {
       haptics.playEffect('error');
-      AccessibilityInfo.announceForAccessibility(errorText);
     }
   }, [errorText, haptics]);
 

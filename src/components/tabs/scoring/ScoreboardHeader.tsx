@@ -33,7 +33,8 @@ export function ScoreboardHeader({scoreboard}: {scoreboard: ScoreboardModel}) {
           {isOnline && pendingCount > 0 && (
             <Animated.View style={DELAYED_FADE_IN}>
               <ActivityIndicator
-                aria-label={t('scoring.scoreboard.saving')}
+                accessible
+                accessibilityLabel={t('scoring.scoreboard.saving')}
                 color={colors.textSecondary}
               />
             </Animated.View>

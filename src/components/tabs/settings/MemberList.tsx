@@ -3,7 +3,7 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Search from 'lucide-react-native/icons/search';
 import {useCallback, useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {Keyboard, StyleSheet} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   useMemberListItems,
   type MemberListItem,
@@ -34,7 +34,6 @@ export function MemberList() {
   ).length;
 
   const selectMember = useCallback((userId: string) => {
-    Keyboard.dismiss();
     setSelection({userId, isOpen: true});
   }, []);
 

@@ -36,7 +36,8 @@ export function VideoEmbed({ref, ...options}: VideoEmbedProps) {
       {!isReady && (
         <View style={[StyleSheet.absoluteFill, styles.loading]}>
           <ActivityIndicator
-            aria-label={t('media.player.loading')}
+            accessible
+            accessibilityLabel={t('media.player.loading')}
             size="large"
             color={colors.textSecondary}
           />
