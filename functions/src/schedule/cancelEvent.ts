@@ -10,7 +10,7 @@ import {
   runTeamTransaction,
   type TeamTransaction,
 } from '../common/teamTransaction';
-import {removeGameFromSeason} from '../scoring/seasonTotals';
+import {readSeasonContext, removeGameFromSeason} from '../scoring/seasonTotals';
 import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
 import {notifyOfScheduleChanges} from './notifyOfScheduleChanges';
 
@@ -19,10 +19,11 @@ async function markCancelled(context: TeamTransaction, events: TeamEvent[]) {
     context,
     events.filter(({result}) => result),
   );
+  const seasonContext = await readSeasonContext(context);
   for (const event of events) {
     const gameState = gameStateByEventId.get(event.id);
     if (gameState) {
-      removeGameFromSeason(context, event, gameState);
+      removeGameFromSeason(seasonContext, event, gameState);
     }
   }
   writeEvents(

@@ -1,16 +1,17 @@
 import {reviseEvent} from '../../../domain/schedule/eventChanges';
 import type {TeamEvent} from '../../../domain/schedule/models';
 import type {GameState} from '../../../domain/scoring/models';
+import {createTeamCallable} from '../common/teamTransaction';
 import {
-  createTeamCallable,
-  type TeamTransaction,
-} from '../common/teamTransaction';
-import {addGameToSeason} from '../scoring/seasonTotals';
+  addGameToSeason,
+  readSeasonContext,
+  type SeasonContext,
+} from '../scoring/seasonTotals';
 import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
 import {notifyOfScheduleChanges} from './notifyOfScheduleChanges';
 
 function restoreStatus(
-  context: TeamTransaction,
+  context: SeasonContext,
   event: TeamEvent,
   gameState: GameState | undefined,
 ): TeamEvent {
@@ -33,8 +34,9 @@ export const restoreEvent = createTeamCallable(
       ({status}) => status === 'cancelled',
     );
     const gameStateByEventId = await readGameStates(context, cancelledEvents);
+    const seasonContext = await readSeasonContext(context);
     const restoredEvents = cancelledEvents.map(event =>
-      restoreStatus(context, event, gameStateByEventId.get(event.id)),
+      restoreStatus(seasonContext, event, gameStateByEventId.get(event.id)),
     );
     writeEvents(context, restoredEvents);
     notifyOfScheduleChanges(context, {addedEvents: restoredEvents});

@@ -26,7 +26,7 @@ import {
   writeEventStatus,
   writeGame,
 } from './gameDocuments';
-import {addGameToSeason} from './seasonTotals';
+import {addGameToSeason, readSeasonContext} from './seasonTotals';
 
 type ScoreChangeRequest = ParsedRequest<'applyScoreChange'>;
 
@@ -82,7 +82,8 @@ async function updateEventStatus(
   gameState: GameState,
 ) {
   if (gameState.isFinal) {
-    const result = addGameToSeason(context, event, gameState);
+    const seasonContext = await readSeasonContext(context);
+    const result = addGameToSeason(seasonContext, event, gameState);
     writeEventStatus(context, event.id, {status: 'final', result});
     enqueueNotification(context, {
       kind: 'finalScore',

@@ -19,7 +19,11 @@ import {
   writeEventStatus,
   writeGame,
 } from './gameDocuments';
-import {addGameToSeason, removeGameFromSeason} from './seasonTotals';
+import {
+  addGameToSeason,
+  readSeasonContext,
+  removeGameFromSeason,
+} from './seasonTotals';
 
 /** A result entered later than this after the game's end sends no notification. */
 const NOTIFICATION_WINDOW_MS = DAY_MS;
@@ -52,9 +56,10 @@ export const enterGameResult = createTeamCallable(
       {kind: 'final', enteredScores},
       createChangeContext(context, event),
     );
+    const seasonContext = await readSeasonContext(context);
 
-    removeGameFromSeason(context, event, gameState);
-    const result = addGameToSeason(context, event, finalGame.gameState);
+    removeGameFromSeason(seasonContext, event, gameState);
+    const result = addGameToSeason(seasonContext, event, finalGame.gameState);
     writeGame(context, mergeGameSnapshots(reopenedGame, finalGame));
     writeEventStatus(context, eventId, {status: 'final', result});
     if (context.now - event.end < NOTIFICATION_WINDOW_MS) {

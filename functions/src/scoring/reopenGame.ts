@@ -6,7 +6,7 @@ import {
   writeEventStatus,
   writeGame,
 } from './gameDocuments';
-import {removeGameFromSeason} from './seasonTotals';
+import {readSeasonContext, removeGameFromSeason} from './seasonTotals';
 
 /** Undoes "Final" or an entered result. A game that is not final is left as it is. */
 export const reopenGame = createTeamCallable(
@@ -19,8 +19,9 @@ export const reopenGame = createTeamCallable(
     }
     const reopenedGame = await readReopenedGame(context, event, gameState);
     const status = await readUnfinishedStatus(context, reopenedGame.gameState);
+    const seasonContext = await readSeasonContext(context);
 
-    removeGameFromSeason(context, event, gameState);
+    removeGameFromSeason(seasonContext, event, gameState);
     writeGame(context, reopenedGame);
     writeEventStatus(context, eventId, {status, result: null});
   },

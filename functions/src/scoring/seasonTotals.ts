@@ -13,6 +13,20 @@ const RECORD_FIELD_BY_OUTCOME = {
   draw: 'record.draws',
 } as const;
 
+/** A transaction that has read the roster, so that a removed player gets no statistics. */
+export interface SeasonContext extends TeamTransaction {
+  rosterPlayerIds: ReadonlySet<string>;
+}
+
+export async function readSeasonContext(
+  context: TeamTransaction,
+): Promise<SeasonContext> {
+  const {docs} = await context.transaction.get(
+    getTeamCollection(context.team.id, 'players').select(),
+  );
+  return {...context, rosterPlayerIds: new Set(docs.map(({id}) => id))};
+}
+
 /** Uses an increment, because one transaction can count several games. */
 function incrementRecord(
   {transaction, team}: TeamTransaction,
@@ -27,11 +41,14 @@ function incrementRecord(
 }
 
 function writePlayerTotals(
-  {transaction, team}: TeamTransaction,
+  {transaction, team, rosterPlayerIds}: SeasonContext,
   playerId: string,
   eventId: string,
   totals: ActionTotals | FieldValue,
 ) {
+  if (!rosterPlayerIds.has(playerId)) {
+    return;
+  }
   transaction.set(
     getTeamCollection(team.id, 'playerStatistics').doc(playerId),
     {id: playerId, playerId, totalsByEventId: {[eventId]: totals}},
@@ -41,7 +58,7 @@ function writePlayerTotals(
 
 /** Counts a final game in the team's record and the players' statistics. It makes no read. */
 export function addGameToSeason(
-  context: TeamTransaction,
+  context: SeasonContext,
   event: TeamEvent,
   gameState: GameState,
 ): GameResult {
@@ -55,7 +72,7 @@ export function addGameToSeason(
 
 /** Reverses `addGameToSeason` for an event that has a `result`. It makes no read. */
 export function removeGameFromSeason(
-  context: TeamTransaction,
+  context: SeasonContext,
   event: TeamEvent,
   gameState: GameState,
 ): void {

@@ -1,7 +1,11 @@
 import {DAY_MS} from '../../../domain/common/time';
 import type {UserNotification} from '../../../domain/notifications/models';
 import {getNotificationsPath} from '../../../domain/paths';
-import {readCollection, writeTeamDocuments} from '../../support/adminDatabase';
+import {
+  readCollection,
+  readTeamCollection,
+  writeTeamDocuments,
+} from '../../support/adminDatabase';
 import {getErrorCode} from '../../support/getErrorCode';
 import {
   AWAY_POINT,
@@ -147,6 +151,20 @@ describe('reopenGame', () => {
       isFinal: false,
       homeScore: 1,
     });
+  });
+
+  test('and a second Final create no statistics for a removed player', async () => {
+    const fixture = await createFinalGameFixture();
+    const {teamId, manager, linkedPlayer} = fixture;
+    await manager.callFunction('removePlayer', {
+      teamId,
+      playerId: linkedPlayer.id,
+    });
+
+    await reopenGame(fixture);
+    await fixture.sendChange(FINAL);
+
+    expect(await readTeamCollection(teamId, 'playerStatistics')).toEqual([]);
   });
 
   test('has no effect when it is retried', async () => {
