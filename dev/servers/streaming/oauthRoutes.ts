@@ -94,7 +94,8 @@ function exchangeCode({
   if (!grant || redirectUri !== REDIRECT_URI) {
     return null;
   }
-  const tokens = {
+  // Consent leaves the channel's earlier tokens valid, and revocation ends them all.
+  const tokens = grant.channel.tokens ?? {
     refreshToken: `refresh-${createRandomId(32)}`,
     accessToken: `access-${createRandomId(32)}`,
   };

@@ -8,6 +8,7 @@ import {decryptSecret, encryptSecret} from './encryption';
 interface DestinationSecret {
   teamId: string;
   userId: string;
+  externalId: string;
   streamKeyEncrypted: string | null;
   oauthRefreshEncrypted: string | null;
 }
@@ -16,17 +17,28 @@ function getEncryptionKey() {
   return Buffer.from(secretEncryptionKey.value(), 'base64');
 }
 
+function getSecretCollection() {
+  return getPrivateCollection<DestinationSecret>('destinationSecrets');
+}
+
 /** A client chooses `destinationId`, so it is unique only within its team. */
 export function getSecretReference(teamId: string, destinationId: string) {
-  return getPrivateCollection<DestinationSecret>('destinationSecrets').doc(
-    `${teamId}:${destinationId}`,
-  );
+  return getSecretCollection().doc(`${teamId}:${destinationId}`);
+}
+
+/** Whether a destination of any team holds a token of the channel. */
+export async function isChannelConnected(channelId: string): Promise<boolean> {
+  const {empty} = await getSecretCollection()
+    .where('externalId', '==', channelId)
+    .limit(1)
+    .get();
+  return !empty;
 }
 
 /** `secret` is the refresh token of a YouTube channel or the stream key of a Facebook Page. */
 export function writeDestinationSecret(
   transaction: Transaction,
-  {id, teamId, ownerUserId, platform}: Destination,
+  {id, teamId, ownerUserId, platform, externalId}: Destination,
   secret: string,
 ): void {
   const reference = getSecretReference(teamId, id);
@@ -38,6 +50,7 @@ export function writeDestinationSecret(
   transaction.set(reference, {
     teamId,
     userId: ownerUserId,
+    externalId,
     streamKeyEncrypted: platform === 'facebook_page' ? encryptedSecret : null,
     oauthRefreshEncrypted: platform === 'youtube' ? encryptedSecret : null,
   });

@@ -4,6 +4,7 @@ import {
   connectDevYouTubeChannel,
   submitDevConsent,
 } from '../../../dev/servers/streaming/connectDevYouTubeChannel';
+import {startDevBroadcast} from '../../../dev/servers/streaming/startDevBroadcast';
 import {
   readDocument,
   readTeamCollection,
@@ -11,6 +12,7 @@ import {
   writeTeamDocuments,
 } from '../../support/adminDatabase';
 import {readDevChannel, updateDevChannel} from '../../support/devYouTube';
+import {getErrorCode} from '../../support/getErrorCode';
 import {
   createStreamingFixture,
   getSecretPath,
@@ -138,6 +140,20 @@ test('disconnecting revokes the token and deletes the secret', async () => {
   expect(
     await readDocument(getSecretPath(teamId, destinationId)),
   ).toBeUndefined();
+});
+
+test('disconnecting leaves the same channel usable in another team', async () => {
+  const {teamId, manager, channelId, destinationId} =
+    await createStreamingFixture();
+  const otherTeam = await createStreamingFixture({channelId});
+
+  await manager.callFunction('disconnectDestination', {teamId, destinationId});
+
+  expect(
+    await getErrorCode(
+      startDevBroadcast(otherTeam.broadcaster, otherTeam.startFields),
+    ),
+  ).toBeNull();
 });
 
 test('a channel whose token is already revoked can be disconnected', async () => {
