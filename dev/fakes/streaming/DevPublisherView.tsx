@@ -8,6 +8,7 @@ import {
   type EncoderRequest,
   type EncoderResponse,
 } from './encoderProtocol';
+import {MissingFfmpegNotice} from './MissingFfmpegNotice';
 
 const PREVIEW_SOURCE = {uri: `${getServerUrl('encoder')}/preview.png`};
 
@@ -106,6 +107,7 @@ export function DevPublisherView(props: PublisherViewProps) {
           style={StyleSheet.absoluteFill}
         />
       ) : null}
+      <MissingFfmpegNotice />
     </View>
   );
 }

@@ -13,3 +13,8 @@ export interface EncoderRequest {
 
 /** The events since the previous request. */
 export type EncoderResponse = PublisherEvent[];
+
+/** The response to `GET /status`. */
+export interface EncoderStatus {
+  hasFfmpeg: boolean;
+}

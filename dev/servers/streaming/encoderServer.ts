@@ -1,7 +1,11 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import cors from 'cors';
 import express from 'express';
-import type {EncoderRequest} from '../../fakes/streaming/encoderProtocol';
+import {isProgramInstalled} from '../../backend/prerequisites';
+import type {
+  EncoderRequest,
+  EncoderStatus,
+} from '../../fakes/streaming/encoderProtocol';
 import {listenOnLoopback} from '../listenOnLoopback';
 import {
   BALL_PATH,
@@ -44,6 +48,10 @@ export function startEncoderServer(ingest: Ingest): Promise<void> {
     cors({origin: LOOPBACK_ORIGIN_PATTERN, maxAge: 600}),
     express.json({limit: '10mb'}),
   );
+  app.get('/status', (_request, response) => {
+    const status: EncoderStatus = {hasFfmpeg: isProgramInstalled('ffmpeg')};
+    response.json(status);
+  });
   app.get('/preview.png', (_request, response) => {
     previewPng ??= drawPitch(3);
     response.type('png').send(previewPng);
