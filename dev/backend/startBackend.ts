@@ -14,6 +14,7 @@ import {
   writeEmulatorConfiguration,
 } from './emulatorConfiguration';
 import {listMissingPrerequisites} from './prerequisites';
+import {scheduleStaleBroadcastSweep} from './staleBroadcastSweep';
 
 const STARTUP_TIMEOUT_MS = 240_000;
 const READY_LOG_LINES = ['All emulators ready', 'Dev servers ready'];
@@ -27,6 +28,8 @@ interface BackendOptions {
   hasParallelFunctions?: boolean;
   /** Rebuilds the functions and restarts the dev servers when their source changes. */
   shouldWatch?: boolean;
+  /** Runs the scheduled functions. Tests run them on request instead. */
+  hasScheduler?: boolean;
   additionalPorts?: Record<string, number>;
 }
 
@@ -52,6 +55,7 @@ async function waitUntilReady(hasExited: () => boolean): Promise<boolean> {
 export async function startBackend({
   hasParallelFunctions,
   shouldWatch,
+  hasScheduler,
   additionalPorts,
 }: BackendOptions = {}): Promise<Backend> {
   const missingPrerequisites = await listMissingPrerequisites({
@@ -105,6 +109,9 @@ export async function startBackend({
     throw new Error(
       `The backend did not start:\n${readFileSync(BACKEND_LOG_PATH, 'utf8')}`,
     );
+  }
+  if (hasScheduler) {
+    scheduleStaleBroadcastSweep();
   }
   return {exit, stop};
 }

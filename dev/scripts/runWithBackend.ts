@@ -17,6 +17,7 @@ runScript(async () => {
   const backend = await startBackend({
     hasParallelFunctions: values['parallel-functions'],
     shouldWatch: !command,
+    hasScheduler: !command,
   });
   console.log(`Backend ready. Its log is ${BACKEND_LOG_PATH}.`);
   if (!command) {

@@ -32,6 +32,7 @@ runScript(async () => {
   console.log('Starting the emulators and the dev servers…');
   const backend = await startBackend({
     shouldWatch: true,
+    hasScheduler: true,
     additionalPorts: {metro: METRO_PORT},
   });
   const metro = spawn(

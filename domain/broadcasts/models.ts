@@ -18,6 +18,9 @@ export type YouTubePrivacyStatus = (typeof YOUTUBE_PRIVACY_STATUSES)[number];
 
 export const MAX_BROADCASTS_PER_GAME = 50;
 
+/** For each team, because all teams share one daily YouTube quota. */
+export const MAX_YOUTUBE_STARTS_PER_HOUR = 20;
+
 /** An interval in which no video reached the platform, and which the replay therefore lacks. */
 export interface ConnectionGap {
   start: EpochMs;

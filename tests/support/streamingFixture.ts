@@ -1,6 +1,5 @@
 import {randomUUID} from 'node:crypto';
 import type {ApiClient} from '../../dev/apiClient';
-import {FUNCTIONS_BASE_URL} from '../../dev/config';
 import {
   connectDevYouTubeChannel,
   type DevChannelOptions,
@@ -106,9 +105,4 @@ export function expireHeartbeat(
   return writeDocuments({
     [getHeartbeatPath(teamId, broadcastId)]: {staleAt: Date.now() - 1},
   });
-}
-
-/** The emulator never fires a scheduled function, but runs it on request. */
-export async function runStaleBroadcastSweep(): Promise<void> {
-  await fetch(`${FUNCTIONS_BASE_URL}/failStaleBroadcasts-0`, {method: 'POST'});
 }

@@ -54,7 +54,12 @@ function listBroadcasts({channel, query}: ApiRequest) {
     throw new ApiError(400, 'incompatibleParameters');
   }
   return {
-    items: channel.broadcasts.filter(({id}) => !query.id || id === query.id),
+    items: channel.broadcasts
+      .filter(({id}) => !query.id || id === query.id)
+      .filter(
+        ({snippet}) =>
+          query.broadcastStatus !== 'upcoming' || !snippet.actualStartTime,
+      ),
   };
 }
 

@@ -3,8 +3,33 @@ import {listenOnLoopback} from '../listenOnLoopback';
 import {createOAuthRoutes} from './oauthRoutes';
 import type {Ingest} from './rtmpIngest';
 import {ENDPOINTS} from './youtubeOperations';
-import {channelById, findChannel, type YouTubeOperation} from './youtubeState';
+import {
+  channelById,
+  findChannel,
+  type DevChannel,
+  type YouTubeOperation,
+} from './youtubeState';
 import {ApiError} from './youtubeValidation';
+
+function throwInjectedError(
+  channel: DevChannel,
+  operation: YouTubeOperation,
+  isApplied: boolean,
+) {
+  const injectedError = channel.injectedErrors.find(
+    error =>
+      error.operation === operation &&
+      error.count > 0 &&
+      Boolean(error.isApplied) === isApplied,
+  );
+  if (injectedError) {
+    injectedError.count -= 1;
+    throw new ApiError(
+      injectedError.reason === 'backendError' ? 503 : 403,
+      injectedError.reason,
+    );
+  }
+}
 
 function authorizeOperation(
   operation: YouTubeOperation,
@@ -17,16 +42,7 @@ function authorizeOperation(
   if (!channel) {
     throw new ApiError(401, 'authError');
   }
-  const injectedError = channel.injectedErrors.find(
-    error => error.operation === operation && error.count > 0,
-  );
-  if (injectedError) {
-    injectedError.count -= 1;
-    throw new ApiError(
-      injectedError.reason === 'backendError' ? 503 : 403,
-      injectedError.reason,
-    );
-  }
+  throwInjectedError(channel, operation, false);
   if (!channel.isLiveEnabled && operation !== 'channels.list') {
     throw new ApiError(403, 'liveStreamingNotEnabled');
   }
@@ -59,6 +75,7 @@ function createApiRoutes(ingest: Ingest) {
         body,
         ingest,
       });
+      throwInjectedError(channel, operation, true);
       response.status(resource ? 200 : 204).json(resource);
     });
   }

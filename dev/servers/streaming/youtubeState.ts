@@ -2,7 +2,11 @@ import {randomBytes} from 'node:crypto';
 
 export interface DevBroadcast {
   id: string;
-  snippet: {title: string; actualStartTime?: string};
+  snippet: {
+    title: string;
+    scheduledStartTime: string;
+    actualStartTime?: string;
+  };
   status: {
     lifeCycleStatus: 'created' | 'ready' | 'live' | 'complete';
     privacyStatus: string;
@@ -32,6 +36,8 @@ export interface InjectedError {
   reason: string;
   /** How many requests fail. */
   count: number;
+  /** The operation takes effect before it fails, as it does when only its response is lost. */
+  isApplied?: boolean;
 }
 
 export interface DevChannel {

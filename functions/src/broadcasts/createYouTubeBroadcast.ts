@@ -1,12 +1,12 @@
 import type {BroadcastDetails} from '../../../domain/broadcasts/contract';
 import {DomainError} from '../../../domain/common/errors';
-import {MINUTE_MS} from '../../../domain/common/time';
+import {MINUTE_MS, SECOND_MS, type EpochMs} from '../../../domain/common/time';
 import type {YouTubeClient} from '../destinations/youtubeClient';
 import {
   hasYouTubeReason,
   sendYouTubeRequest,
 } from '../destinations/youtubeErrors';
-import type {YouTubeResourceIds} from './heartbeats';
+import type {Heartbeat} from './heartbeats';
 
 function requireField(
   fieldName: string,
@@ -24,6 +24,7 @@ function requireField(
 async function insertBroadcast(
   youtube: YouTubeClient,
   details: BroadcastDetails,
+  scheduledStartTime: EpochMs,
   isEmbeddable = true,
 ): Promise<{videoId: string; isEmbeddable: boolean}> {
   try {
@@ -33,8 +34,7 @@ async function insertBroadcast(
         requestBody: {
           snippet: {
             title: details.title,
-            // It must be in the future. Auto-start does not wait for it.
-            scheduledStartTime: new Date(Date.now() + MINUTE_MS).toISOString(),
+            scheduledStartTime: new Date(scheduledStartTime).toISOString(),
           },
           status: {
             privacyStatus: details.privacyStatus,
@@ -54,7 +54,7 @@ async function insertBroadcast(
     return {videoId: requireField('liveBroadcast.id', data.id), isEmbeddable};
   } catch (error) {
     if (isEmbeddable && hasYouTubeReason(error, 'invalidEmbedSetting')) {
-      return insertBroadcast(youtube, details, false);
+      return insertBroadcast(youtube, details, scheduledStartTime, false);
     }
     throw error;
   }
@@ -83,19 +83,29 @@ async function insertStream(youtube: YouTubeClient, title: string) {
   };
 }
 
-/** Calls `saveResourceIds` after each insert, so that a later failure can delete what exists. */
+/** Calls `saveProgress` before each request, so that a failure can delete what exists. */
 export async function createYouTubeBroadcast(
   youtube: YouTubeClient,
   details: BroadcastDetails,
-  saveResourceIds: (resourceIds: YouTubeResourceIds) => Promise<unknown>,
+  saveProgress: (progress: Partial<Heartbeat>) => Promise<unknown>,
 ) {
-  const {videoId, isEmbeddable} = await insertBroadcast(youtube, details);
-  await saveResourceIds({videoId, streamId: null});
+  // It must be in the future, and auto-start does not wait for it. Whole seconds are not rounded.
+  const scheduledStartTime =
+    Math.ceil(Date.now() / SECOND_MS) * SECOND_MS + MINUTE_MS;
+  await saveProgress({
+    unconfirmedInsert: {title: details.title, scheduledStartTime},
+  });
+  const {videoId, isEmbeddable} = await insertBroadcast(
+    youtube,
+    details,
+    scheduledStartTime,
+  );
+  await saveProgress({youtubeResourceIds: {videoId, streamId: null}});
   const {streamId, ingestUrl, streamKey} = await insertStream(
     youtube,
     details.title,
   );
-  await saveResourceIds({videoId, streamId});
+  await saveProgress({youtubeResourceIds: {videoId, streamId}});
   await sendYouTubeRequest('liveBroadcasts.bind', () =>
     youtube.liveBroadcasts.bind({part: ['id'], id: videoId, streamId}),
   );

@@ -26,6 +26,7 @@ import {
   type Heartbeat,
 } from './heartbeats';
 import {
+  deleteUnconfirmedBroadcast,
   readYouTubeStatus,
   releaseYouTubeBroadcast,
 } from './releaseYouTubeBroadcast';
@@ -144,6 +145,15 @@ async function releaseResources(heartbeat: Heartbeat) {
         await createDestinationClient(heartbeat),
         heartbeat.youtubeResourceIds,
       );
+    } else if (heartbeat.unconfirmedInsert) {
+      await deleteUnconfirmedBroadcast(
+        await createDestinationClient(heartbeat),
+        heartbeat.unconfirmedInsert,
+      );
+      // An insert that timed out can still take effect, so the sweep searches once more.
+      if (!isHeartbeatStale(heartbeat, Date.now())) {
+        return;
+      }
     }
   } catch (error) {
     logWarning(

@@ -12,6 +12,12 @@ export interface YouTubeResourceIds {
   streamId: string | null;
 }
 
+/** The fields of a `liveBroadcasts.insert` request, which identify its result if the response is lost. */
+export interface UnconfirmedInsert {
+  title: string;
+  scheduledStartTime: EpochMs;
+}
+
 /** Exists from a broadcast's start until it has finished and its YouTube resources are released. */
 export interface Heartbeat extends BroadcastKey {
   destinationId: string;
@@ -19,6 +25,7 @@ export interface Heartbeat extends BroadcastKey {
   staleAt: EpochMs;
   lastVideoAt: EpochMs;
   youtubeResourceIds: YouTubeResourceIds | null;
+  unconfirmedInsert: UnconfirmedInsert | null;
 }
 
 export function getHeartbeatCollection() {

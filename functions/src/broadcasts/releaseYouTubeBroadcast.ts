@@ -4,11 +4,13 @@ import {
   hasYouTubeReason,
   sendYouTubeRequest,
 } from '../destinations/youtubeErrors';
-import type {YouTubeResourceIds} from './heartbeats';
+import type {UnconfirmedInsert, YouTubeResourceIds} from './heartbeats';
 
 /** No video has reached a broadcast in these states. */
 const UNSTARTED_STATUSES = ['created', 'ready'];
 const FINISHED_STATUSES = ['complete', 'revoked', 'deleted'];
+
+const MAX_PAGE_SIZE = 50;
 
 interface YouTubeStatus {
   /** YouTube's `lifeCycleStatus`, or `deleted`. */
@@ -56,6 +58,12 @@ async function completeBroadcast(youtube: YouTubeClient, videoId: string) {
   }
 }
 
+function deleteBroadcast(youtube: YouTubeClient, videoId: string) {
+  return sendYouTubeRequest('liveBroadcasts.delete', () =>
+    youtube.liveBroadcasts.delete({id: videoId}),
+  );
+}
+
 async function deleteStream(youtube: YouTubeClient, streamId: string) {
   try {
     await sendYouTubeRequest('liveStreams.delete', () =>
@@ -76,14 +84,40 @@ export async function releaseYouTubeBroadcast(
   const {lifeCycleStatus} = await readYouTubeStatus(youtube, videoId);
   const isUnstarted = UNSTARTED_STATUSES.includes(lifeCycleStatus);
   if (isUnstarted) {
-    await sendYouTubeRequest('liveBroadcasts.delete', () =>
-      youtube.liveBroadcasts.delete({id: videoId}),
-    );
+    await deleteBroadcast(youtube, videoId);
   } else if (!FINISHED_STATUSES.includes(lifeCycleStatus)) {
     await completeBroadcast(youtube, videoId);
   }
   // YouTube itself deletes the non-reusable stream of a completed broadcast.
   if (streamId && (isUnstarted || lifeCycleStatus === 'deleted')) {
     await deleteStream(youtube, streamId);
+  }
+}
+
+/** Deletes the broadcast that the insert created, if it created one. It is safe to repeat. */
+export async function deleteUnconfirmedBroadcast(
+  youtube: YouTubeClient,
+  insert: UnconfirmedInsert,
+  pageToken?: string,
+): Promise<void> {
+  const {data} = await sendYouTubeRequest('liveBroadcasts.list', () =>
+    youtube.liveBroadcasts.list({
+      part: ['id', 'snippet', 'contentDetails'],
+      broadcastStatus: 'upcoming',
+      maxResults: MAX_PAGE_SIZE,
+      pageToken,
+    }),
+  );
+  const videoId = data.items?.find(
+    ({snippet, contentDetails}) =>
+      snippet?.title === insert.title &&
+      Date.parse(snippet.scheduledStartTime ?? '') ===
+        insert.scheduledStartTime &&
+      !contentDetails?.boundStreamId,
+  )?.id;
+  if (videoId) {
+    await deleteBroadcast(youtube, videoId);
+  } else if (data.nextPageToken) {
+    await deleteUnconfirmedBroadcast(youtube, insert, data.nextPageToken);
   }
 }

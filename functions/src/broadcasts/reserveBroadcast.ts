@@ -131,6 +131,7 @@ export async function reserveBroadcast(
     staleAt: now + HEARTBEAT_TIMEOUT_MS,
     lastVideoAt: now,
     youtubeResourceIds: null,
+    unconfirmedInsert: null,
   };
   transaction.set(getHeartbeatReference(heartbeat), heartbeat);
   return {destination, heartbeat};

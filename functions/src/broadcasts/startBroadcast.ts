@@ -1,5 +1,8 @@
 import type {BroadcastDetails} from '../../../domain/broadcasts/contract';
-import {isBroadcastActive} from '../../../domain/broadcasts/models';
+import {
+  isBroadcastActive,
+  MAX_YOUTUBE_STARTS_PER_HOUR,
+} from '../../../domain/broadcasts/models';
 import {HEARTBEAT_TIMEOUT_MS} from '../../../domain/broadcasts/timeline';
 import {DomainError, hasErrorCode} from '../../../domain/common/errors';
 import {HOUR_MS} from '../../../domain/common/time';
@@ -30,10 +33,9 @@ import {
 } from './heartbeats';
 import {readGameBroadcasts, reserveBroadcast} from './reserveBroadcast';
 
-/** All teams share one daily YouTube quota. */
 const YOUTUBE_START_RATE_LIMIT: RateLimit = {
   name: 'startYouTubeBroadcast',
-  maxCount: 20,
+  maxCount: MAX_YOUTUBE_STARTS_PER_HOUR,
   windowMs: HOUR_MS,
 };
 
@@ -65,10 +67,10 @@ async function prepareYouTubeBroadcast(
     await readRefreshToken(teamId, destinationId),
   );
   const {videoId, streamId, isEmbeddable, ingestUrl, streamKey} =
-    await createYouTubeBroadcast(youtube, details, youtubeResourceIds =>
+    await createYouTubeBroadcast(youtube, details, progress =>
       getHeartbeatReference(heartbeat).set({
         ...heartbeat,
-        youtubeResourceIds,
+        ...progress,
         staleAt: Date.now() + HEARTBEAT_TIMEOUT_MS,
       }),
     );

@@ -1,10 +1,6 @@
-import {
-  buildStartRequest,
-  startDevBroadcast,
-} from '../../../dev/servers/streaming/startDevBroadcast';
+import {startDevBroadcast} from '../../../dev/servers/streaming/startDevBroadcast';
 import {EMPTY_TIMELINE} from '../../../domain/broadcasts/timeline';
 import {
-  readDocument,
   readTeamCollection,
   readTeamDocument,
 } from '../../support/adminDatabase';
@@ -14,9 +10,6 @@ import {
   addFacebookPage,
   createLiveFixture,
   createStreamingFixture,
-  expireHeartbeat,
-  getHeartbeatPath,
-  runStaleBroadcastSweep,
 } from '../../support/streamingFixture';
 
 const FACEBOOK_VIDEO_URL =
@@ -93,61 +86,6 @@ test('a late heartbeat does not revive an ended broadcast', async () => {
   });
 
   expect(response).toEqual({state: 'ended'});
-});
-
-describe('the sweep', () => {
-  test('leaves a broadcast whose heartbeat is current', async () => {
-    const {teamId, broadcastId} = await createLiveFixture();
-
-    await runStaleBroadcastSweep();
-
-    expect(
-      await readTeamDocument(teamId, 'broadcasts', broadcastId),
-    ).toMatchObject({state: 'live'});
-  });
-
-  test('fails a stale broadcast as of its last video', async () => {
-    const {teamId, broadcastId} = await createLiveFixture();
-    const heartbeat = await readDocument<{lastVideoAt: number}>(
-      getHeartbeatPath(teamId, broadcastId),
-    );
-    await expireHeartbeat(teamId, broadcastId);
-
-    await runStaleBroadcastSweep();
-
-    expect(
-      await readTeamDocument(teamId, 'broadcasts', broadcastId),
-    ).toMatchObject({state: 'failed', endedAt: heartbeat?.lastVideoAt});
-  });
-
-  test('fails a broadcast that is stuck in preparing, without a replay', async () => {
-    const {teamId, broadcaster, startFields} = await createStreamingFixture();
-    const request = buildStartRequest(startFields);
-    await broadcaster.callFunction('startBroadcast', request);
-    await expireHeartbeat(teamId, request.broadcastId);
-
-    await runStaleBroadcastSweep();
-
-    expect(await readTeamCollection(teamId, 'broadcasts')).toMatchObject([
-      {state: 'failed'},
-    ]);
-    expect(await readTeamCollection(teamId, 'mediaItems')).toEqual([]);
-  });
-
-  test('keeps the footage of a device whose heartbeats never arrived', async () => {
-    const {teamId, broadcaster, channelId, startFields} =
-      await createStreamingFixture();
-    const request = buildStartRequest(startFields);
-    await broadcaster.callFunction('startBroadcast', request);
-    await simulateAutoStart(channelId);
-    await expireHeartbeat(teamId, request.broadcastId);
-
-    await runStaleBroadcastSweep();
-
-    expect(await readTeamCollection(teamId, 'mediaItems')).toMatchObject([
-      {kind: 'replay'},
-    ]);
-  });
 });
 
 describe('a Facebook broadcast', () => {

@@ -2,7 +2,10 @@ import {
   buildStartRequest,
   startDevBroadcast,
 } from '../../../dev/servers/streaming/startDevBroadcast';
-import {MAX_BROADCASTS_PER_GAME} from '../../../domain/broadcasts/models';
+import {
+  MAX_BROADCASTS_PER_GAME,
+  MAX_YOUTUBE_STARTS_PER_HOUR,
+} from '../../../domain/broadcasts/models';
 import {DEFAULT_FACEBOOK_INGEST_URL} from '../../../domain/destinations/facebookPage';
 import type {UserNotification} from '../../../domain/notifications/models';
 import {getNotificationsPath} from '../../../domain/paths';
@@ -174,4 +177,20 @@ test('a broadcast beyond the limit is refused with the limit', async () => {
       values: {limit: MAX_BROADCASTS_PER_GAME},
     },
   });
+});
+
+test("a start beyond the team's hourly YouTube limit is refused", async () => {
+  const {teamId, broadcaster, startFields} = await createStreamingFixture();
+  for (let index = 0; index < MAX_YOUTUBE_STARTS_PER_HOUR; index++) {
+    const request = buildStartRequest(startFields);
+    await broadcaster.callFunction('startBroadcast', request);
+    await broadcaster.callFunction('endBroadcast', {
+      teamId,
+      broadcastId: request.broadcastId,
+    });
+  }
+
+  const request = startDevBroadcast(broadcaster, startFields);
+
+  expect(await getErrorCode(request)).toBe('rateLimited');
 });
