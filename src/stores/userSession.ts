@@ -10,7 +10,7 @@ import {getTeamStorage, type UserContext} from '../services/UserContext';
 import type {AppRuntime} from './appRuntime';
 import {loadQueryCache, type CacheEntry, type QueryCache} from './queryCache';
 import {
-  createScoreChangeQueue,
+  loadScoreChangeQueue,
   type ScoreChangeQueue,
 } from './scoring/scoreChangeQueue';
 import {
@@ -113,10 +113,7 @@ export async function loadUserSession(
     }),
   ]);
 
-  const scoreChangeQueue = createScoreChangeQueue(
-    callFunction,
-    connectionStore,
-  );
+  const scoreChangeQueue = await loadScoreChangeQueue(context, connectionStore);
   const unsubscribeFromReconnect = connectionStore.onReconnect(() => {
     database.resetConnection().catch(crashReporter.recordError);
     writeQueue.flushQueue();

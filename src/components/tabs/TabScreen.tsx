@@ -15,6 +15,7 @@ import {RejectedWritesBanner} from '../ui/RejectedWritesBanner';
 import {Screen} from '../ui/Screen';
 import {Touchable} from '../ui/Touchable';
 import {Typography} from '../ui/Typography';
+import {DiscardedScoresBanner} from './scoring/DiscardedScoresBanner';
 
 function TeamSwitcher() {
   const {t} = useTranslation();
@@ -73,6 +74,7 @@ export function TabScreen({actions, offlineMessage, children}: TabScreenProps) {
         </HeaderBar>
         <OfflineBanner message={offlineMessage} />
         <RejectedWritesBanner />
+      <DiscardedScoresBanner />
       </View>
       {children}
     </Screen>

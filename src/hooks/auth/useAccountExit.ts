@@ -20,11 +20,14 @@ export function useAccountExit() {
   }
 
   const [confirmSignOut] = useAction(async () => {
-    const unsentCount = session.writeQueue
+    const unsentWrites = session.writeQueue
       .getState()
       .items.filter(
         item => item.status !== 'delivered' && item.kind !== 'preferences',
-      ).length;
+      );
+    const unsentCount =
+      unsentWrites.length +
+      session.scoreChangeQueue.getState().pendingChanges.length;
     const hasUnsentItems = unsentCount > 0;
     const isConfirmed = await requestConfirmation({
       title: t('accounts.signOut.title'),

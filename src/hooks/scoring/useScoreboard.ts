@@ -112,7 +112,7 @@ export function useScoreboard(event: TeamEvent) {
     isEditable: isOnline && !isLoading && !gameState.isFinal,
     pendingCount,
     error,
-    dismissError: () => scoreChangeQueue.setError(event.id, null),
+    dismissError: scoreChangeQueue.dismissErrors,
     submitChange,
     deductPoint,
     undoLastChange,

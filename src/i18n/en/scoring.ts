@@ -52,6 +52,9 @@ export const scoring = {
     offline: 'Offline – changes paused.',
     saving: 'Saving',
     unsent: '{{count}} not sent yet',
+    discarded_one: "1 score change wasn't saved. Check the game's score.",
+    discarded_other:
+      "{{count}} score changes weren't saved. Check the game's score.",
     dismiss: 'OK',
     previousPeriod: 'Previous period',
     nextPeriod: 'Next period',

@@ -1,8 +1,10 @@
+import {createMemoryStorage} from '../../../dev/fakes/deviceFakes';
 import {HOME_POINT} from '../../../tests/support/localGame';
 import {buildGameState} from '../../../tests/support/scoringFactories';
 import {DomainError} from '../../../domain/common/errors';
+import {createRecordStorage} from '../../services/recordStorage';
 import {
-  createScoreChangeQueue,
+  loadScoreChangeQueue,
   listLocalUpdates,
   RESEND_INTERVAL_MS,
 } from './scoreChangeQueue';
@@ -17,19 +19,27 @@ const CONFLICT_ERROR = new DomainError(
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
-function createTestQueue() {
+const crashReporter = {recordError: jest.fn()};
+
+async function loadTestQueue(
+  storage = createRecordStorage(createMemoryStorage(), crashReporter),
+) {
   const callFunction = jest.fn().mockResolvedValue(undefined);
   const connection = {isOnline: true};
   let notifyOfReconnect = () => {};
-  const queue = createScoreChangeQueue(callFunction, {
-    getState: () => connection,
-    onReconnect(listener) {
-      notifyOfReconnect = listener;
-      return () => {};
+  const queue = await loadScoreChangeQueue(
+    {callFunction, storage, crashReporter},
+    {
+      getState: () => connection,
+      onReconnect(listener) {
+        notifyOfReconnect = listener;
+        return () => {};
+      },
     },
-  });
+  );
   return {
     queue,
+    storage,
     callFunction,
     setOnline(isOnline: boolean) {
       connection.isOnline = isOnline;
@@ -65,7 +75,7 @@ function createTestQueue() {
 
 test('a change waits for the response to the previous one', async () => {
   const {callFunction, enqueueAtVersions, listSentChangeIds} =
-    createTestQueue();
+    await loadTestQueue();
   callFunction.mockReturnValueOnce(new Promise(() => {}));
 
   enqueueAtVersions(0, 1);
@@ -76,7 +86,7 @@ test('a change waits for the response to the previous one', async () => {
 
 test('a request without a response is sent again under the same changeId', async () => {
   const {callFunction, enqueueAtVersions, listSentChangeIds} =
-    createTestQueue();
+    await loadTestQueue();
   callFunction.mockRejectedValueOnce(OFFLINE_ERROR);
 
   enqueueAtVersions(0, 1);
@@ -86,7 +96,7 @@ test('a request without a response is sent again under the same changeId', async
 });
 
 test('a late response to a resent request does not confirm the next change', async () => {
-  const {queue, callFunction, enqueueAtVersions} = createTestQueue();
+  const {queue, callFunction, enqueueAtVersions} = await loadTestQueue();
   callFunction
     .mockReturnValueOnce(
       new Promise<void>(resolve => setTimeout(resolve, RESEND_INTERVAL_MS + 1)),
@@ -103,7 +113,8 @@ test('a late response to a resent request does not confirm the next change', asy
 });
 
 test('pending changes are sent at once on reconnect', async () => {
-  const {setOnline, enqueueAtVersions, listSentChangeIds} = createTestQueue();
+  const {setOnline, enqueueAtVersions, listSentChangeIds} =
+    await loadTestQueue();
   setOnline(false);
   enqueueAtVersions(0, 1);
 
@@ -115,7 +126,7 @@ test('pending changes are sent at once on reconnect', async () => {
 
 test('a conflict discards the changes that were computed from the refused one', async () => {
   const {queue, callFunction, enqueueAtVersions, listSentChangeIds} =
-    createTestQueue();
+    await loadTestQueue();
   callFunction.mockRejectedValueOnce(CONFLICT_ERROR);
 
   enqueueAtVersions(0, 1);
@@ -126,7 +137,7 @@ test('a conflict discards the changes that were computed from the refused one', 
 });
 
 test('a confirmed change remains a local update', async () => {
-  const {queue, enqueueAtVersions} = createTestQueue();
+  const {queue, enqueueAtVersions} = await loadTestQueue();
 
   enqueueAtVersions(0, 1);
   await jest.advanceTimersByTimeAsync(0);
@@ -137,11 +148,50 @@ test('a confirmed change remains a local update', async () => {
 });
 
 test('a disposed queue sends nothing more', async () => {
-  const {queue, enqueueAtVersions, listSentChangeIds} = createTestQueue();
+  const {queue, enqueueAtVersions, listSentChangeIds} = await loadTestQueue();
   enqueueAtVersions(0, 1);
 
   queue.dispose();
   await jest.advanceTimersByTimeAsync(RESEND_INTERVAL_MS);
 
   expect(listSentChangeIds()).toEqual(['change-0']);
+});
+
+test('pending changes are sent after a restart', async () => {
+  const {queue, storage, setOnline, enqueueAtVersions} = await loadTestQueue();
+  setOnline(false);
+  enqueueAtVersions(0, 1);
+  queue.dispose();
+
+  const {listSentChangeIds} = await loadTestQueue(storage);
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect(listSentChangeIds()).toEqual(['change-0', 'change-1']);
+});
+
+describe('after a conflict', () => {
+  async function loadRefusedQueue() {
+    const testQueue = await loadTestQueue();
+    testQueue.callFunction.mockRejectedValueOnce(CONFLICT_ERROR);
+    testQueue.enqueueAtVersions(0, 1);
+    await jest.advanceTimersByTimeAsync(0);
+    return testQueue;
+  }
+
+  test('the next change leaves the error in the state', async () => {
+    const {queue, enqueueAtVersions} = await loadRefusedQueue();
+
+    enqueueAtVersions(5);
+
+    expect(queue.getState().errorByEventId[EVENT_ID]).toBe(CONFLICT_ERROR);
+  });
+
+  test('a restart keeps the count of discarded changes', async () => {
+    const {queue, storage} = await loadRefusedQueue();
+    queue.dispose();
+
+    const {queue: restartedQueue} = await loadTestQueue(storage);
+
+    expect(restartedQueue.getState().discardedChangeCount).toBe(2);
+  });
 });

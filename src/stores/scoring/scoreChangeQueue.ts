@@ -1,13 +1,21 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
 import {hasErrorCode} from '../../../domain/common/errors';
 import {SECOND_MS} from '../../../domain/common/time';
-import type {CallableRequest, CallFunction} from '../../../domain/contract';
+import type {CallableRequest, ErrorCode} from '../../../domain/contract';
 import type {GameSnapshot} from '../../../domain/scoring/models';
 import {mergeGameSnapshots} from '../../../domain/scoring/scoreChanges';
+import type {UserContext} from '../../services/UserContext';
 import type {ConnectionStore} from '../connectionStore';
 
 /** A request without a response after this time is sent again. The server applies it only once. */
 export const RESEND_INTERVAL_MS = 4 * SECOND_MS;
+
+const RETRYABLE_ERROR_CODES: ErrorCode[] = [
+  'offline',
+  'unauthenticated',
+  'rateLimited',
+];
+const STORAGE_KEY = 'scoreChanges';
 
 export interface PendingScoreChange {
   request: CallableRequest<'applyScoreChange'>;
@@ -15,9 +23,15 @@ export interface PendingScoreChange {
   update: GameSnapshot;
 }
 
-interface ScoreChangeQueueState {
+/** The part of the state that is stored on the device. */
+interface StoredState {
   /** Oldest first. */
   pendingChanges: PendingScoreChange[];
+  /** The changes that were shown and then refused, until the user dismisses the notice. */
+  discardedChangeCount: number;
+}
+
+interface ScoreChangeQueueState extends StoredState {
   /** The accepted changes, which a listener can deliver later than the response. */
   confirmedUpdateByEventId: Record<string, GameSnapshot>;
   /** Why the game's last change was refused. */
@@ -26,12 +40,12 @@ interface ScoreChangeQueueState {
 
 /**
  * Sends score changes one at a time, so that each arrives at the version that the previous one produced.
- * It belongs to the session, so leaving the scoreboard loses no tap.
+ * It is stored on the device, so neither leaving the scoreboard nor a restart loses a tap.
  */
 export interface ScoreChangeQueue extends StoreApi<ScoreChangeQueueState> {
   enqueueChange(change: PendingScoreChange): void;
-  /** `null` clears the game's error. */
   setError(eventId: string, error: unknown): void;
+  dismissErrors(): void;
   dispose(): void;
 }
 
@@ -56,15 +70,28 @@ export function listLocalUpdates(
     : pendingUpdates;
 }
 
-export function createScoreChangeQueue(
-  callFunction: CallFunction,
+export async function loadScoreChangeQueue(
+  {
+    callFunction,
+    storage,
+    crashReporter,
+  }: Pick<UserContext, 'callFunction' | 'storage' | 'crashReporter'>,
   connectionStore: Pick<ConnectionStore, 'getState' | 'onReconnect'>,
-): ScoreChangeQueue {
+): Promise<ScoreChangeQueue> {
+  const storedState = await storage.readRecord<StoredState>(STORAGE_KEY);
   const store = createStore<ScoreChangeQueueState>(() => ({
     pendingChanges: [],
+    discardedChangeCount: 0,
     confirmedUpdateByEventId: {},
     errorByEventId: {},
+    ...storedState,
   }));
+  const stopStoringState = store.subscribe(
+    ({pendingChanges, discardedChangeCount}) =>
+      storage
+        .writeRecord(STORAGE_KEY, {pendingChanges, discardedChangeCount})
+        .catch(crashReporter.recordError),
+  );
   let resendTimer: ReturnType<typeof setTimeout> | undefined;
 
   function setError(eventId: string, error: unknown) {
@@ -91,10 +118,12 @@ export function createScoreChangeQueue(
     {request: {eventId}}: PendingScoreChange,
     error: unknown,
   ) {
-    store.setState(({pendingChanges}) => ({
-      pendingChanges: pendingChanges.filter(
+    store.setState(state => ({
+      pendingChanges: state.pendingChanges.filter(
         ({request}) => request.eventId !== eventId,
       ),
+      discardedChangeCount:
+        state.discardedChangeCount + listPendingChanges(state, eventId).length,
     }));
     setError(eventId, error);
   }
@@ -108,7 +137,10 @@ export function createScoreChangeQueue(
       callError => callError,
     );
     const isAlreadySettled = store.getState().pendingChanges[0] !== change;
-    if (isAlreadySettled || hasErrorCode(error, 'offline')) {
+    if (
+      isAlreadySettled ||
+      RETRYABLE_ERROR_CODES.some(code => hasErrorCode(error, code))
+    ) {
       return;
     }
     if (error) {
@@ -133,20 +165,23 @@ export function createScoreChangeQueue(
 
   const unsubscribeFromReconnect =
     connectionStore.onReconnect(sendOldestChange);
+  sendOldestChange();
 
   return {
     ...store,
     setError,
+    dismissErrors: () =>
+      store.setState({errorByEventId: {}, discardedChangeCount: 0}),
     enqueueChange(change) {
       const {pendingChanges} = store.getState();
       store.setState({pendingChanges: [...pendingChanges, change]});
-      setError(change.request.eventId, null);
       if (pendingChanges.length === 0) {
         sendOldestChange();
       }
     },
     dispose() {
       unsubscribeFromReconnect();
+      stopStoringState();
       clearTimeout(resendTimer);
       store.setState({pendingChanges: []});
     },

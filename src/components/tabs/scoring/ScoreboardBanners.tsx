@@ -30,10 +30,10 @@ export function ScoreboardBanners({
     [error, getErrorText],
   );
   useEffect(() => {
-    if (errorText) {
+    if (error && errorText) {
       haptics.playEffect('error');
     }
-  }, [errorText, haptics]);
+  }, [error, errorText, haptics]);
 
   return (
     <>
