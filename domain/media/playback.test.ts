@@ -4,6 +4,7 @@ import {
   UNLINKED_FACEBOOK_FIELDS,
 } from '../../tests/support/mediaFactories';
 import {buildBroadcast} from '../../tests/support/streamingFactories';
+import {HOUR_MS} from '../common/time';
 import {
   findPlaybackProblem,
   getLiveVideo,
@@ -42,6 +43,18 @@ test('a broadcast that refuses the embed is notEmbeddable before any load', () =
     ),
   ).toBe('notEmbeddable');
 });
+
+test.each([
+  [0, 'starting'],
+  [HOUR_MS, 'removed'],
+])(
+  'a live video that is missing after %i ms is %s',
+  (elapsedMs, expectedProblem) => {
+    const video = getLiveVideo(buildBroadcast({startedAt: NOW - elapsedMs}));
+
+    expect(findPlaybackProblem(video, 'removed', NOW)).toBe(expectedProblem);
+  },
+);
 
 test('the platform URL of a highlight starts at the highlight', () => {
   expect(getPlatformUrl(getPlayableVideo(buildHighlight(buildReplay())))).toBe(

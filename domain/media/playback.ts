@@ -1,16 +1,19 @@
 import type {Broadcast} from '../broadcasts/models';
-import {HOUR_MS, type EpochMs} from '../common/time';
+import {HOUR_MS, MINUTE_MS, type EpochMs} from '../common/time';
 import type {MediaItem, TimeRange} from './models';
 import {getWatchUrl} from './videoLink';
 
 /** Neither embed API reports processing, so a missing video counts as processing for this long. */
 const PROCESSING_PERIOD_MS = 2 * HOUR_MS;
 
+/** A platform serves a stream later than it receives it, so a missing one counts as starting for this long. */
+const STARTING_PERIOD_MS = MINUTE_MS;
+
 export const EMBED_ERRORS = ['removed', 'notEmbeddable', 'loadFailed'] as const;
 export type EmbedError = (typeof EMBED_ERRORS)[number];
 
 export type PlaybackProblem =
-  EmbedError | 'processing' | 'expired' | 'linkMissing';
+  EmbedError | 'starting' | 'processing' | 'expired' | 'linkMissing';
 
 /** What the player needs from a broadcast or a media item. */
 export interface PlayableVideo extends Pick<
@@ -19,7 +22,9 @@ export interface PlayableVideo extends Pick<
 > {
   /** `null` plays the whole video. */
   range: TimeRange | null;
-  processingUntil: EpochMs | null;
+  isLive: boolean;
+  /** Until this instant, a video that the platform cannot find does not count as removed. */
+  processingUntil: EpochMs;
   /** Whether the platform is already known to refuse the embed. */
   isEmbedRefused: boolean;
 }
@@ -33,6 +38,7 @@ export function getPlayableVideo(item: MediaItem): PlayableVideo {
     availableUntil,
     range:
       item.kind === 'highlight' ? {startSec: item.startSec, durationSec} : null,
+    isLive: false,
     processingUntil: item.createdAt + PROCESSING_PERIOD_MS,
     isEmbedRefused: false,
   };
@@ -43,6 +49,8 @@ export function getLiveVideo({
   playbackId,
   pageUrl,
   isEmbeddable,
+  createdAt,
+  startedAt,
 }: Broadcast): PlayableVideo {
   return {
     platform,
@@ -50,7 +58,8 @@ export function getLiveVideo({
     pageUrl,
     availableUntil: null,
     range: null,
-    processingUntil: null,
+    isLive: true,
+    processingUntil: (startedAt ?? createdAt) + STARTING_PERIOD_MS,
     isEmbedRefused: !isEmbeddable,
   };
 }
@@ -88,7 +97,8 @@ export function findPlaybackProblem(
   if (video.isEmbedRefused) {
     return 'notEmbeddable';
   }
-  const isProcessing =
-    embedError === 'removed' && now < (video.processingUntil ?? 0);
-  return isProcessing ? 'processing' : embedError;
+  if (embedError === 'removed' && now < video.processingUntil) {
+    return video.isLive ? 'starting' : 'processing';
+  }
+  return embedError;
 }

@@ -37,8 +37,6 @@ export const media = {
       'Live video runs a little behind the game, so the score, plays and score alerts are hidden while you watch.',
     showScore: 'Show score and plays',
     hideScore: 'Hide score',
-    startingTitle: 'The stream is about to start.',
-    startingMessage: 'It plays here as soon as it is live.',
     ending: 'Ending',
   },
   player: {
@@ -79,6 +77,10 @@ export const media = {
     offline: {
       title: "You're offline.",
       message: "The video plays when you're back online.",
+    },
+    starting: {
+      title: 'The stream is about to start.',
+      message: 'It plays here as soon as it is live.',
     },
     processing: {
       title: 'This video is still processing.',

@@ -69,8 +69,8 @@ export function LivePlayer({broadcastId}: {broadcastId: string}) {
         ) : (
           <VideoNotice
             icon={Radio}
-            title={t('media.live.startingTitle')}
-            message={t('media.live.startingMessage')}
+            title={t('media.problems.starting.title')}
+            message={t('media.problems.starting.message')}
           />
         )
       }

@@ -4,10 +4,12 @@ import ExternalLink from 'lucide-react-native/icons/external-link';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link';
 import Lock from 'lucide-react-native/icons/lock';
+import Radio from 'lucide-react-native/icons/radio';
 import VideoOff from 'lucide-react-native/icons/video-off';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {SECOND_MS} from '../../../../../domain/common/time';
 import {
   findPlaybackProblem,
   getPlatformUrl,
@@ -21,8 +23,11 @@ import {Button} from '../../../ui/Button';
 import {VideoEmbed, type VideoEmbedProps} from './VideoEmbed';
 import {VideoNotice} from './VideoNotice';
 
+const STARTING_RETRY_DELAY_MS = 4 * SECOND_MS;
+
 const PROBLEM_PRESENTATIONS = {
   offline: {icon: WifiOff, canRetry: false, canOpenPlatform: false},
+  starting: {icon: Radio, canRetry: false, canOpenPlatform: false},
   processing: {icon: Hourglass, canRetry: true, canOpenPlatform: true},
   removed: {icon: VideoOff, canRetry: true, canOpenPlatform: true},
   expired: {icon: CalendarX, canRetry: false, canOpenPlatform: false},
@@ -60,6 +65,17 @@ export function VideoSurface(
     embedError && !isOnline
       ? 'offline'
       : findPlaybackProblem(video, embedError, now);
+  useEffect(() => {
+    if (problem !== 'starting') {
+      return;
+    }
+    const timer = setTimeout(
+      () => setEmbedError(null),
+      STARTING_RETRY_DELAY_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [problem]);
+
   if (!problem) {
     return (
       <VideoEmbed
