@@ -39,12 +39,13 @@ export function GameReport({event}: {event: TeamEvent}) {
   const isVisible = useIsScoreVisible(event);
   const canManageResults = usePermission('manageResults');
   const hasStarted = event.status !== 'scheduled';
-  const {data: gameState, isLoading} = useGameState(
-    isVisible && hasStarted ? event.id : null,
-  );
-  const isScored = gameState !== null && hasRecordedPlays(gameState);
   const canEnterResult =
     canManageResults && (hasStarted || countDaysFromToday(event.start) <= 0);
+  // It loads before a result is entered, because loading afterwards would unmount the open form.
+  const {data: gameState, isLoading} = useGameState(
+    isVisible && (hasStarted || canEnterResult) ? event.id : null,
+  );
+  const isScored = gameState !== null && hasRecordedPlays(gameState);
   if (!isVisible || isLoading || !(isScored || canEnterResult)) {
     return null;
   }

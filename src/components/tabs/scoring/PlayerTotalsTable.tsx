@@ -8,7 +8,7 @@ import {formatPlayerLabel, formatTotalName} from '../../../i18n/scoringText';
 import {PlayerAvatar} from '../roster/PlayerAvatar';
 import {StatisticsTable} from './StatisticsTable';
 
-/** One game's totals, for each player with a recorded action, top scorer first. */
+/** One game's totals for each player with a recorded action, in descending order of score. */
 export function PlayerTotalsTable({
   gameState: {playerTotals},
 }: {
