@@ -24,8 +24,6 @@ import {ScoreButtons} from './ScoreButtons';
 import {ScoreNumber} from './ScoreNumber';
 import {ScoringSheet} from './ScoringSheet';
 
-const TABLET_BUTTON_SIZE = 60;
-
 function SideControls({
   scoreboard,
   side,
@@ -35,16 +33,15 @@ function SideControls({
 }) {
   const {t} = useTranslation();
   const {team} = useTeam();
-  const {isCompact, isShort} = useLayout();
+  const {isCompact} = useLayout();
   const {name, color} = scoreboard.matchup[side];
   const score = getSideScores(scoreboard.gameState)[side];
   // Several "+" buttons leave no room for the crest beside the score.
-  const isStacked =
-    SPORT_RULES[team.sport].pointValues.length > 1 && !isCompact;
+  const isStacked = SPORT_RULES[team.sport].pointValues.length > 1;
   return (
     <Card style={[styles.side, !isCompact && styles.fill]}>
-      <View style={[styles.competitor, !isStacked && styles.horizontal]}>
-        <Crest name={name} color={color} size={isStacked ? 22 : 36} />
+      <View style={[styles.competitor, !isStacked && styles.wideCompetitor]}>
+        <Crest name={name} color={color} size={isStacked ? 28 : 36} />
         <View style={styles.score}>
           <ScoreNumber
             score={score}
@@ -59,7 +56,6 @@ function SideControls({
       <ScoreButtons
         scoreboard={scoreboard}
         side={side}
-        buttonSize={isCompact || isShort ? sizes.control : TABLET_BUTTON_SIZE}
         style={styles.buttons}
       />
     </Card>
@@ -85,9 +81,15 @@ function ScoreControls({event}: {event: TeamEvent}) {
         <Touchable
           aria-label={t('scoring.scoreboard.moreControls', {status})}
           onPress={() => setIsSheetVisible(true)}
-          style={styles.periodButton}>
+          style={[
+            styles.periodButton,
+            !isCompact && styles.narrowPeriodButton,
+          ]}>
           <ChevronUp size={18} color={colors.textSecondary} />
-          <Typography variant="secondaryStrong" maxFontSizeMultiplier={1.3}>
+          <Typography
+            variant="secondaryStrong"
+            align="center"
+            maxFontSizeMultiplier={1.3}>
             {status}
           </Typography>
         </Touchable>
@@ -118,18 +120,24 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
-    padding: spacing.sm,
+    padding: spacing.xs,
   },
-  competitor: {alignItems: 'center', columnGap: spacing.xs},
+  competitor: {alignItems: 'center'},
+  wideCompetitor: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.sm,
+  },
   score: {minWidth: 36, alignItems: 'center'},
   buttons: {flex: 1, flexWrap: 'nowrap', gap: spacing.xs},
   periodButton: {
-    minWidth: 64,
+    minWidth: sizes.scoringTouchTarget,
     minHeight: sizes.control,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.surface,
   },
+  narrowPeriodButton: {width: sizes.scoringTouchTarget},
 });

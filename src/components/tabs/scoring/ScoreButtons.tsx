@@ -12,31 +12,23 @@ import {Typography} from '../../ui/Typography';
 interface ScoreButtonsProps {
   scoreboard: ScoreboardModel;
   side: Side;
-  /** Each button's height and minimum width. */
-  buttonSize?: number;
   style?: StyleProp<ViewStyle>;
 }
 
 /** One side's "−" and the "+" buttons of the sport. */
-export function ScoreButtons({
-  scoreboard,
-  side,
-  buttonSize = sizes.scoringTouchTarget,
-  style,
-}: ScoreButtonsProps) {
+export function ScoreButtons({scoreboard, side, style}: ScoreButtonsProps) {
   const {t} = useTranslation();
   const {pointValues} = SPORT_RULES[useTeam().team.sport];
   const {isEditable, playsQuery, submitChange, deductPoint} = scoreboard;
   const sideName = t(`scoring.sides.${side}`);
-  const buttonStyle = [styles.button, {width: buttonSize, height: buttonSize}];
   return (
     <View style={[styles.buttons, !isEditable && styles.disabled, style]}>
       <Touchable
         aria-label={t('scoring.scoreboard.deductPoint', {side: sideName})}
         disabled={!isEditable || playsQuery.isLoading}
         onPress={() => deductPoint(side)}
-        style={[buttonStyle, pointValues.length > 1 && styles.stretched]}>
-        <Minus size={buttonSize * 0.36} color={colors.textPrimary} />
+        style={[styles.button, pointValues.length > 1 && styles.stretched]}>
+        <Minus size={26} color={colors.textPrimary} />
       </Touchable>
       {pointValues.map(points => (
         <Touchable
@@ -47,10 +39,10 @@ export function ScoreButtons({
           })}
           disabled={!isEditable}
           onPress={() => submitChange({type: 'score', side, points})}
-          style={[buttonStyle, styles.stretched, styles.addButton]}>
+          style={[styles.button, styles.stretched, styles.addButton]}>
           <Typography
             variant="numeral"
-            size={buttonSize * 0.47}
+            size={34}
             color="textInverse"
             allowFontScaling={false}>
             {`+${points}`}
@@ -65,6 +57,8 @@ const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   disabled: {opacity: opacities.disabled},
   button: {
+    width: sizes.scoringTouchTarget,
+    height: sizes.scoringTouchTarget,
     flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',

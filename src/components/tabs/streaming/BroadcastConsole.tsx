@@ -23,6 +23,7 @@ import {GoLiveLayout} from './GoLiveLayout';
 import {LiveControls} from './LiveControls';
 import {OnAirFooter} from './OnAirFooter';
 import {OnAirHeader} from './OnAirHeader';
+import {OnAirPortraitContent} from './OnAirPortraitContent';
 import {OutcomePanel} from './OutcomePanel';
 import {PreviewControls} from './PreviewControls';
 import {SetupPanel} from './SetupPanel';
@@ -58,7 +59,6 @@ export function BroadcastConsole({
   useEffect(() => display.keepAwake(), [display]);
 
   const isTabletLandscape = width > height && !isShort;
-  const isPhone = isCompact || isShort;
   const statusIndicator = (
     <BroadcastStatus store={store} resolution={camera.resolution} />
   );
@@ -77,7 +77,7 @@ export function BroadcastConsole({
       camera={camera}
       direction={isShort ? 'column' : 'row'}
       onStop={confirmStop}>
-      {isPhone && videoLinkButton}
+      {isCompact && videoLinkButton}
     </LiveControls>
   );
   const panel = recovery.result ? (
@@ -107,7 +107,12 @@ export function BroadcastConsole({
       )}
       <GoLiveLayout
         panel={!broadcast && panel}
-        sideControls={broadcast && isShort && liveControls}>
+        sideControls={broadcast && isShort && liveControls}
+        footer={
+          broadcast && (
+            <OnAirFooter event={event} controls={!isShort && liveControls} />
+          )
+        }>
         {broadcast && isCompact && statusIndicator}
         <CameraPreview
           store={store}
@@ -124,7 +129,7 @@ export function BroadcastConsole({
           ) : (
             <PreviewControls camera={camera}>
               {!broadcast && <CameraButtons camera={camera} />}
-              {broadcast && !isPhone && videoLinkButton}
+              {broadcast && !isCompact && videoLinkButton}
             </PreviewControls>
           )}
         </CameraPreview>
@@ -133,9 +138,7 @@ export function BroadcastConsole({
         {!broadcast && !recovery.result && isShort && (
           <StartControls form={form} />
         )}
-        {broadcast && (
-          <OnAirFooter event={event} controls={!isShort && liveControls} />
-        )}
+        {broadcast && width <= height && <OnAirPortraitContent event={event} />}
       </GoLiveLayout>
     </Screen>
   );

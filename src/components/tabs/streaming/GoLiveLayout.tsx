@@ -9,13 +9,16 @@ interface GoLiveLayoutProps {
   /** A form or a message: beside the preview in landscape, and under it in portrait. */
   panel: ReactNode;
   /** A column of buttons beside the preview. */
-  sideControls: ReactNode;
+  sideControls?: ReactNode;
+  /** Spans the width under the rest. It also keeps its position in the tree. */
+  footer?: ReactNode;
 }
 
 export function GoLiveLayout({
   children,
   panel,
   sideControls,
+  footer,
 }: GoLiveLayoutProps) {
   const {width, height, gutter, isShort} = useLayout();
   const isLandscape = width > height;
@@ -24,32 +27,35 @@ export function GoLiveLayout({
     <View
       style={[
         styles.growing,
-        isLandscape && styles.row,
         {
-          gap: spacing.lg,
+          gap,
           paddingHorizontal: gutter,
-          paddingBottom: isShort ? spacing.md : gutter,
+          paddingBottom: isShort ? spacing.sm : gutter,
         },
       ]}>
-      <View style={[(isLandscape || !panel) && styles.growing, {gap}]}>
-        {children}
-      </View>
-      {panel ? (
-        <View
-          style={[
-            styles.panel,
-            isLandscape ? styles.sidePanel : styles.bottomPanel,
-          ]}>
-          {panel}
+      <View style={[styles.body, isLandscape && styles.row]}>
+        <View style={[(isLandscape || !panel) && styles.growing, {gap}]}>
+          {children}
         </View>
-      ) : null}
-      {sideControls}
+        {panel ? (
+          <View
+            style={[
+              styles.panel,
+              isLandscape ? styles.sidePanel : styles.bottomPanel,
+            ]}>
+            {panel}
+          </View>
+        ) : null}
+        {sideControls}
+      </View>
+      {footer}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   growing: {flex: 1},
+  body: {flex: 1, gap: spacing.lg},
   row: {flexDirection: 'row'},
   panel: {gap: spacing.sm},
   sidePanel: {width: '46%', maxWidth: 380},

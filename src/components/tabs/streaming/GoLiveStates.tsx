@@ -40,7 +40,7 @@ export function GoLiveSkeleton({event}: {event: TeamEvent}) {
   return (
     <Screen>
       <ScreenHeader title={t('broadcasts.title')} subtitle={event.title} />
-      <GoLiveLayout panel={<ListSkeleton rowCount={3} />} sideControls={null}>
+      <GoLiveLayout panel={<ListSkeleton rowCount={3} />}>
         <Skeleton style={styles.preview}>
           <SkeletonBlock height="100%" />
         </Skeleton>

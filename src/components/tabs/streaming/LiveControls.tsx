@@ -9,11 +9,11 @@ import {useServices} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
 import type {CameraSettings} from '../../../hooks/streaming/useCameraSettings';
 import type {BroadcastStore} from '../../../stores/streaming/broadcastStore';
-import {spacing} from '../../../styles/tokens';
+import {sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {CameraButtons} from './CameraButtons';
 
-const BUTTON_SIZE = 60;
+const MIN_BUTTON_WIDTH = 56;
 
 interface LiveControlsProps {
   store: BroadcastStore;
@@ -83,5 +83,5 @@ const styles = StyleSheet.create({
   column: {minWidth: 148, gap: spacing.sm},
   cameraButtons: {flexDirection: 'row', gap: spacing.sm},
   growing: {flexGrow: 1},
-  rowButton: {minWidth: BUTTON_SIZE, minHeight: BUTTON_SIZE},
+  rowButton: {minWidth: MIN_BUTTON_WIDTH, minHeight: sizes.scoringTouchTarget},
 });

@@ -1,31 +1,12 @@
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactNode} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
-import {useTeam} from '../../../hooks/contexts';
-import {usePlays} from '../../../hooks/scoring/usePlays';
 import {useLayout} from '../../../hooks/useLayout';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
-import {Banner} from '../../ui/Banner';
-import {ScrollContent} from '../../ui/ScrollContent';
 import {CompactScoreControls} from '../scoring/CompactScoreControls';
-import {PlayByPlay} from '../scoring/PlayByPlay';
 
-function GamePlays({event}: {event: TeamEvent}) {
-  const {plays, ...query} = usePlays(event.id);
-  return (
-    <PlayByPlay
-      event={event}
-      plays={plays}
-      query={query}
-      style={styles.plays}
-    />
-  );
-}
-
-/** What stands under the preview during a broadcast: scorekeeping, and `controls`. */
+/** Scorekeeping and `controls`. Rotation changes only its styles, so an open scoring sheet stays open. */
 export function OnAirFooter({
   event,
   controls,
@@ -33,37 +14,22 @@ export function OnAirFooter({
   event: TeamEvent;
   controls: ReactNode;
 }) {
-  const {t} = useTranslation();
-  const {team} = useTeam();
   const {width, height} = useLayout();
   const canKeepScore = usePermission('keepScore');
-  if (width <= height) {
-    return (
-      <>
-        <ScrollContent hasGutter={false}>
-          <Banner
-            message={t('broadcasts.setup.rotateDevice')}
-            tone="info"
-            icon={RotateCw}
-          />
-          {team.features.scorekeeping && <GamePlays event={event} />}
-        </ScrollContent>
-        {canKeepScore && <CompactScoreControls event={event} />}
-        {controls}
-      </>
-    );
-  }
   if (!canKeepScore && !controls) {
     return null;
   }
+  const isLandscape = width > height;
   return (
-    <View style={styles.row}>
+    <View style={isLandscape ? styles.row : styles.column}>
       {canKeepScore && (
-        <View style={styles.scoreControls}>
+        <View style={isLandscape && styles.fill}>
           <CompactScoreControls event={event} />
         </View>
       )}
-      {controls ? <View style={styles.controls}>{controls}</View> : null}
+      {controls ? (
+        <View style={isLandscape && styles.rowControls}>{controls}</View>
+      ) : null}
     </View>
   );
 }
@@ -73,9 +39,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'flex-end',
     justifyContent: 'center',
-    gap: spacing.lg,
+    gap: spacing.sm,
   },
-  scoreControls: {flex: 1},
-  controls: {paddingVertical: spacing.sm},
-  plays: {flexGrow: 1},
+  column: {gap: spacing.lg},
+  fill: {flex: 1},
+  rowControls: {paddingVertical: spacing.xs},
 });
