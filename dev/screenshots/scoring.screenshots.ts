@@ -5,7 +5,11 @@ import {
   writeTeamDocuments,
 } from '../../tests/support/adminDatabase';
 import {test, type OpenApp} from '../../tests/support/browserTest';
-import {pressButton} from '../../tests/support/pageActions';
+import {
+  pressButton,
+  selectOption,
+  waitForText,
+} from '../../tests/support/pageActions';
 import {buildPlayer} from '../../tests/support/factories';
 import {FINAL, HOME_POINT} from '../../tests/support/localGame';
 import {
@@ -14,7 +18,12 @@ import {
 } from '../../tests/support/seasonFixture';
 import {addTeamChannel} from '../../tests/support/streamingFixture';
 import {WINDOW_SIZES} from '../../tests/support/windowSizes';
-import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 import {createLiveGameFixture} from './scoredGames';
 
 async function openScoreboard(
@@ -94,6 +103,9 @@ test('Scoreboard on a bad connection', async ({openApp}) => {
   await page.context().setOffline(true);
   await page.getByText('Offline – changes paused.').waitFor();
   await captureScoreboard(page, 'offline');
+  await pressButton(page, 'Back');
+  await waitForText(page, "1 score change wasn't saved.");
+  await captureScreen(page, 'schedule', 'score-not-saved');
 });
 
 test('Scoreboard without a game to score', async ({openApp}) => {
@@ -123,6 +135,15 @@ test('Scoreboard while loading', async ({openApp}) => {
   await suspendRequests(page, 'firestore');
   await pressButton(page, 'Keep score');
   await captureScoreboard(page, 'loading');
+});
+
+test('Scoreboard that cannot load', async ({openApp}) => {
+  const {coach, teamId} = await createSeasonFixture();
+  const page = await openApp({user: coach, teamId});
+  await failQueries(page, 'gameStates');
+  await pressButton(page, 'Keep score');
+  await waitForText(page, 'Try again');
+  await captureScoreboard(page, 'error');
 });
 
 test('Scoreboard with the longest names and a large team', async ({
@@ -203,13 +224,8 @@ test('scoring a basketball game on Go live', async ({openApp}) => {
   await pressButton(page, 'Start');
   await page.getByText(/^ON AIR/).waitFor();
   await captureScreen(page, 'go-live', 'basketball', ALL_SIZE_NAMES);
-  for (const sizeName of ALL_SIZE_NAMES) {
-    await page.setViewportSize(WINDOW_SIZES[sizeName]);
-    await pressButton(page, /more scoring controls/);
-    await captureScreen(page, 'go-live', 'scoring-sheet', [sizeName]);
-    await page.getByRole('radio', {name: '#9 Maya Chen'}).click();
-    await captureScreen(page, 'go-live', 'player-action', [sizeName]);
-    await pressButton(page, 'Assist');
-    await pressButton(page, 'Close');
-  }
+  await pressButton(page, /more scoring controls/);
+  await captureScreen(page, 'go-live', 'scoring-sheet', ALL_SIZE_NAMES);
+  await selectOption(page, '#9 Maya Chen');
+  await captureScreen(page, 'go-live', 'player-action', ALL_SIZE_NAMES);
 });

@@ -6,7 +6,11 @@ import {
   writeTeamDocuments,
 } from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
-import {pressButton} from '../../tests/support/pageActions';
+import {
+  openTab,
+  pressButton,
+  waitForText,
+} from '../../tests/support/pageActions';
 import {buildGameState} from '../../tests/support/scoringFactories';
 import {buildDestination} from '../../tests/support/streamingFactories';
 import {
@@ -16,7 +20,12 @@ import {
   createStreamingFixture,
 } from '../../tests/support/streamingFixture';
 import {createTeamFixture} from '../../tests/support/teamFixture';
-import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 
 const LONG_NAME = 'Northwestern Metropolitan Thunderbirds Development Academy';
 
@@ -116,6 +125,36 @@ test('Go live refusals', async ({openApp}) => {
   await captureGoLive(page, 'starting', 'Who can watch');
   await deleteDocument(getTeamDocumentPath(teamId, 'events', game.id));
   await captureGoLive(page, 'deleted', 'This game has been deleted.');
+});
+
+test('Go live with an encoder that fails', async ({openApp}) => {
+  const {broadcaster, teamId} = await createStreamingFixture();
+  const page = await openApp({user: broadcaster, teamId});
+  await page.route('**/sessions/*', route =>
+    route.fulfill({json: [{type: 'encoderFailed'}]}),
+  );
+  await pressButton(page, 'Go live');
+  await pressButton(page, 'Start');
+  await captureGoLive(page, 'encoder-failed', "The camera couldn't start.");
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: broadcaster.id, isBroadcaster: false}],
+  });
+  await captureGoLive(page, 'not-permitted', "This isn't available to you.");
+});
+
+test('Destinations that have not loaded', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId, windowSize: 'phone'});
+  await failQueries(page, 'destinations');
+  await openTab(page, 'Team settings');
+  await pressButton(page, 'Destinations');
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'destinations', 'error');
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'destinations', 'loading');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'destinations', 'offline');
 });
 
 test('Go live while another device is live', async ({openApp}) => {

@@ -1,10 +1,14 @@
-import type {Page} from '@playwright/test';
 import {DAY_MS} from '../../domain/common/time';
 import type {Replay} from '../../domain/media/models';
 import {writeTeamDocuments} from '../../tests/support/adminDatabase';
-import {expect, test} from '../../tests/support/browserTest';
-import {readVideoState} from '../../tests/support/embeddedVideo';
+import {test} from '../../tests/support/browserTest';
+import {waitForPlayback} from '../../tests/support/embeddedVideo';
 import {UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
+import {
+  openTab,
+  pressButton,
+  waitForText,
+} from '../../tests/support/pageActions';
 import {
   addReplay,
   createReplayFixture,
@@ -12,26 +16,20 @@ import {
 import {buildBroadcast} from '../../tests/support/streamingFactories';
 import {createTeamFixture} from '../../tests/support/teamFixture';
 import {writeSampleRecording} from '../servers/video/writeSampleRecording';
-import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 import {
   createMediaSeasonFixture,
   SAMPLE_DURATION_SEC,
   SAMPLE_VIDEO_ID,
 } from './mediaSeasonFixture';
-import {pressButton} from '../../tests/support/pageActions';
 
 const LONGEST_TITLE =
   'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';
-
-function openWatchTab(page: Page) {
-  return page.getByRole('tab', {name: 'Watch'}).click();
-}
-
-function waitForPlayback(page: Page) {
-  return expect(async () =>
-    expect((await readVideoState(page)).playedFromSec).not.toBeNull(),
-  ).toPass();
-}
 
 test.beforeAll(() =>
   writeSampleRecording(SAMPLE_VIDEO_ID, SAMPLE_DURATION_SEC),
@@ -40,7 +38,7 @@ test.beforeAll(() =>
 test('Watch and the video player', async ({openApp}) => {
   const {family, teamId} = await createMediaSeasonFixture();
   const page = await openApp({user: family, teamId});
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await page.getByText(/^Started 5/).waitFor();
   await captureScreen(page, 'watch', 'family');
 
@@ -51,11 +49,11 @@ test('Watch and the video player', async ({openApp}) => {
   await captureScreen(page, 'video-player', 'live-with-score');
   await pressButton(page, 'Back');
 
-  await page.getByRole('tab', {name: 'Roster'}).click();
+  await openTab(page, 'Roster');
   await pressButton(page, /^Maya Chen/);
   await page.getByText('Play all').scrollIntoViewIfNeeded();
   await captureScreen(page, 'roster', 'player-highlights', ['tablet']);
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
 
   await pressButton(page, 'See all highlights');
   await captureScreen(page, 'media-list', 'highlights');
@@ -81,7 +79,7 @@ test('Watch and the video player', async ({openApp}) => {
 test('Review and publish', async ({openApp}) => {
   const {coach, teamId} = await createMediaSeasonFixture();
   const page = await openApp({user: coach, teamId});
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await page.getByText(/^Started 5/).waitFor();
   await captureScreen(page, 'watch', 'coach');
   await pressButton(page, /^Review and publish/);
@@ -118,7 +116,7 @@ test('Review and publish', async ({openApp}) => {
 test('Watch without videos', async ({openApp}) => {
   const {coach, teamId, game} = await createTeamFixture();
   const page = await openApp({user: coach, teamId});
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await page.getByText('Nothing to watch yet.').waitFor();
   await captureScreen(page, 'watch', 'empty');
   await pressButton(page, 'Review and publish');
@@ -139,8 +137,20 @@ test('Watch while loading', async ({openApp}) => {
   const page = await openApp({user: family, teamId});
   await page.getByRole('tab', {name: 'Watch'}).waitFor();
   await suspendRequests(page, 'firestore');
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await captureScreen(page, 'watch', 'loading');
+});
+
+test('Watch that cannot load', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await failQueries(page, 'mediaItems');
+  await openTab(page, 'Watch');
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'watch', 'error');
+  await pressButton(page, /^Review and publish/);
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'review-and-publish', 'error');
 });
 
 test('Watch with the longest text', async ({openApp}) => {
@@ -163,7 +173,7 @@ test('Watch with the longest text', async ({openApp}) => {
     ],
   });
   const page = await openApp({user: broadcaster, teamId});
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await page.getByText('Add link').waitFor();
   await captureScreen(page, 'watch', 'longest-text');
   await page.context().setOffline(true);
@@ -178,7 +188,7 @@ test('videos that cannot play', async ({openApp}) => {
     playbackId: 'missing0001',
   });
   const page = await openApp({user: family, teamId});
-  await openWatchTab(page);
+  await openTab(page, 'Watch');
   await pressButton(page, /^Hawks vs/);
   const states: [string, Partial<Replay>, string][] = [
     ['removed', {}, 'has been removed'],

@@ -1,29 +1,22 @@
 import assert from 'node:assert';
 import type {Page} from '@playwright/test';
-import {pressButton} from '../support/pageActions';
 import {writeSampleRecording} from '../../dev/servers/video/writeSampleRecording';
 import {SECOND_MS} from '../../domain/common/time';
 import {isReplay} from '../../domain/media/mediaItems';
 import {readTeamCollection, writeTeamDocuments} from '../support/adminDatabase';
 import {expect, test} from '../support/browserTest';
 import {readVideoState} from '../support/embeddedVideo';
+import {openTab, pressButton, selectOption} from '../support/pageActions';
 import {createReplayFixture} from '../support/replayFixture';
 import {createStreamingFixture} from '../support/streamingFixture';
+import {
+  readElapsedSec,
+  stopStream,
+  waitForElapsedSec,
+} from '../support/streamingPageActions';
 
 /** Covers the rounding of an offset, and the interval between the player's progress reports. */
 const TOLERANCE_SEC = 1.5;
-
-async function readElapsedSec(goLivePage: Page) {
-  const text = await goLivePage.getByText(/^ON AIR/).innerText();
-  const [, minutes, seconds] = /(\d+):(\d+)$/.exec(text) ?? [];
-  return Number(minutes) * 60 + Number(seconds);
-}
-
-function waitForElapsedSec(goLivePage: Page, elapsedSec: number) {
-  return expect
-    .poll(() => readElapsedSec(goLivePage), {timeout: 60 * SECOND_MS})
-    .toBeGreaterThanOrEqual(elapsedSec);
-}
 
 async function expectPlayedRange(
   page: Page,
@@ -49,19 +42,18 @@ test("a family plays a streamed goal's highlight from the player's profile", asy
   await pressButton(coachPage, 'Start');
   const scorekeeperPage = await openApp({user: scorekeeper, teamId});
   await pressButton(scorekeeperPage, 'Keep score');
-  await scorekeeperPage.getByRole('radio', {name: '#9 Maya Chen'}).click();
+  await selectOption(scorekeeperPage, '#9 Maya Chen');
 
   // The stream is longer than the highlight on both sides, so that neither offset is clamped.
   await waitForElapsedSec(coachPage, 24);
   await pressButton(scorekeeperPage, 'Goal');
   await waitForElapsedSec(coachPage, (await readElapsedSec(coachPage)) + 10);
-  await pressButton(coachPage, 'Stop');
-  await pressButton(coachPage, 'Stop stream');
+  await stopStream(coachPage);
   await pressButton(coachPage, 'Review and publish');
   await pressButton(coachPage, 'Publish all');
 
   const familyPage = await openApp({user: family, teamId, windowSize: 'phone'});
-  await familyPage.getByRole('tab', {name: 'Roster'}).click();
+  await openTab(familyPage, 'Roster');
   await pressButton(familyPage, /Maya Chen/);
   await pressButton(familyPage, /^Goal · Maya Chen/);
 
@@ -89,7 +81,7 @@ test('the app starts and stops a Facebook highlight', async ({openApp}) => {
   });
   const page = await openApp({user: family, teamId});
 
-  await page.getByRole('tab', {name: 'Watch'}).click();
+  await openTab(page, 'Watch');
   await pressButton(page, /^Goal · Maya Chen/);
 
   await expectPlayedRange(page, 50, 53);

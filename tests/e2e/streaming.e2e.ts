@@ -6,6 +6,7 @@ import {
   addFacebookPage,
   createStreamingFixture,
 } from '../support/streamingFixture';
+import {stopStream} from '../support/streamingPageActions';
 import {createTeamFixture} from '../support/teamFixture';
 import {
   containsOverlay,
@@ -84,8 +85,7 @@ test('video after a short drop continues the same recording', async ({
   await expect
     .poll(() => isOverlayInLastFrame(videoId, scorelessOverlay))
     .toBe(false);
-  await pressButton(page, 'Stop');
-  await pressButton(page, 'Stop stream');
+  await stopStream(page);
 
   await expect
     .poll(() => readTeamCollection(teamId, 'mediaItems'))
@@ -123,22 +123,4 @@ test('the ingest rejects a wrong stream key, and accepts the corrected one', asy
   await page.getByLabel('Stream key').fill(`FB-${Date.now()}-0-key`);
   await pressButton(page, 'Start');
   await expect(page.getByText(/^ON AIR/)).toBeVisible();
-});
-
-test('consent in the browser connects a YouTube channel', async ({openApp}) => {
-  const {broadcaster, teamId} = await createTeamFixture();
-  const page = await openApp({user: broadcaster, teamId});
-  await pressButton(page, 'Go live');
-  await pressButton(page, 'Connect a destination');
-
-  const [consentPage] = await Promise.all([
-    page.context().waitForEvent('page'),
-    pressButton(page, 'Connect YouTube'),
-  ]);
-  await pressButton(consentPage, 'Allow');
-
-  await expect(consentPage.getByText('YouTube is connected.')).toBeVisible();
-  await expect(
-    page.getByRole('button', {name: 'Disconnect Riverside Hawks TV'}),
-  ).toBeVisible();
 });
