@@ -74,7 +74,7 @@ export function TabScreen({actions, offlineMessage, children}: TabScreenProps) {
         </HeaderBar>
         <OfflineBanner message={offlineMessage} />
         <RejectedWritesBanner />
-      <DiscardedScoresBanner />
+        <DiscardedScoresBanner />
       </View>
       {children}
     </Screen>
