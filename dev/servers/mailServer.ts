@@ -15,13 +15,23 @@ function formatMail({recipients, subject, text}: ReceivedMail) {
   return `To: ${recipients.join(', ')}\nSubject: ${subject}\n\n${text}`;
 }
 
-/** Accepts all mail over SMTP. The inbox shows it as text at `/` and as JSON at `/mail?to=ADDRESS`. */
+/**
+ * Accepts mail over SMTP for any address outside the reserved domain `.invalid`. The inbox shows it as
+ * text at `/` and as JSON at `/mail?to=ADDRESS`.
+ */
 export async function startMailServer(): Promise<void> {
   const receivedMail: ReceivedMail[] = [];
 
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onRcptTo({address}, _session, callback) {
+      callback(
+        address.endsWith('.invalid')
+          ? new Error(`mailbox ${address} does not exist`)
+          : null,
+      );
+    },
     onData(stream, {envelope}, callback) {
       const recipients = envelope.rcptTo.map(({address}) => address);
       simpleParser(stream).then(({subject = '', text = ''}) => {

@@ -28,4 +28,6 @@ export type AccountErrorCode =
   | 'credentialsIncorrect'
   | 'displayNameRequired'
   | 'emailTaken'
+  | 'mailAddressRejected'
+  | 'mailUnavailable'
   | 'passwordWeak';

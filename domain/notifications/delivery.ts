@@ -2,17 +2,21 @@ import {DAY_MS, HOUR_MS} from '../common/time';
 import type {Membership} from '../teams/models';
 import type {EventSummary, NotificationJob, NotificationKind} from './models';
 
-const EMAIL_KINDS: readonly NotificationKind[] = [
-  'eventMoved',
-  'eventCancelled',
-  'replyNeeded',
-  'announcement',
-  'liveNow',
-];
+type EmailPolicy = 'always' | 'unlessMuted' | 'never';
 
-/** Whether `kind` also goes by e-mail, which reaches a member whose app is closed. */
-export function isSentByEmail(kind: NotificationKind): boolean {
-  return EMAIL_KINDS.includes(kind);
+/** A missed schedule change sends a family to the wrong place, so a mute does not stop its e-mail. */
+const EMAIL_POLICY_BY_KIND: Partial<Record<NotificationKind, EmailPolicy>> = {
+  eventMoved: 'always',
+  eventCancelled: 'always',
+  eventRestored: 'always',
+  replyNeeded: 'unlessMuted',
+  announcement: 'unlessMuted',
+  liveNow: 'unlessMuted',
+};
+
+/** When `kind` also goes by e-mail, which reaches a member whose app is closed. */
+export function getEmailPolicy(kind: NotificationKind): EmailPolicy {
+  return EMAIL_POLICY_BY_KIND[kind] ?? 'never';
 }
 
 /** How long a notification is still shown by a device that was not running when it was sent. */

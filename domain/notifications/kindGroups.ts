@@ -13,6 +13,7 @@ const KIND_GROUPS: KindGroup[] = [
       'eventAdded',
       'eventMoved',
       'eventCancelled',
+      'eventRestored',
       'eventReminder',
       'replyNeeded',
     ],

@@ -29,6 +29,7 @@ export type NotificationContent =
       eventCount: number;
       otherChanges?: OtherScheduleChanges;
     }
+  | {kind: 'eventRestored'; event: EventSummary; eventCount: number}
   | {kind: 'replyNeeded'; event: EventSummary}
   | {kind: 'announcement'; body: string}
   | {kind: 'memberJoined'; displayName: string}
@@ -60,6 +61,8 @@ export interface UserNotification {
   teamTimeZone: string;
   content: NotificationContent;
   actorUserId: string | null;
+  /** A muted notification exists only for its e-mail, and no device displays it. */
+  isMuted: boolean;
   isEmailPending: boolean;
   createdAt: EpochMs;
   /** Stored as a Timestamp for the TTL policy. The app's Firestore reader converts it. */

@@ -16,6 +16,7 @@ export function getNotificationTarget({
     case 'eventAdded':
     case 'eventMoved':
     case 'eventCancelled':
+    case 'eventRestored':
       return content.eventCount > 1 || 'otherChanges' in content
         ? {teamId, screen: 'schedule'}
         : {teamId, screen: 'event', eventId: content.event.id};

@@ -72,3 +72,19 @@ export function summarizeScheduleChanges(
   }
   return null;
 }
+
+/** The one notification for the restored events that are not over, or `null` if there are none. */
+export function summarizeRestoredEvents(
+  restoredEvents: readonly TeamEvent[],
+  now: EpochMs,
+): NotificationContent | null {
+  const events = listUpcomingEvents(restoredEvents, now);
+  if (!events[0]) {
+    return null;
+  }
+  return {
+    kind: 'eventRestored',
+    event: summarizeEvent(events[0]),
+    eventCount: events.length,
+  };
+}

@@ -44,6 +44,7 @@ export function formatNotificationBody(
   switch (content.kind) {
     case 'eventAdded':
     case 'eventCancelled':
+    case 'eventRestored':
       return appendOtherChanges(
         t(`notifications.alerts.${content.kind}`, {
           count: content.eventCount,

@@ -5,9 +5,9 @@ import {
 } from 'firebase-admin/firestore';
 import type {TeamPreferences} from '../../../domain/accounts/models';
 import {
+  getEmailPolicy,
   getTimeToLiveMs,
   isAddressedTo,
-  isSentByEmail,
 } from '../../../domain/notifications/delivery';
 import type {NotificationJob} from '../../../domain/notifications/models';
 import {getTeamPreferencesPath} from '../../../domain/paths';
@@ -32,11 +32,8 @@ async function readSnapshots(
   return references.length > 0 ? transaction.getAll(...references) : [];
 }
 
-/** The current members whom `job` addresses and who have not muted its kind. */
-async function readRecipientIds(
-  transaction: Transaction,
-  job: NotificationJob,
-) {
+/** The current members whom `job` addresses, and whether each has muted its kind. */
+async function readAddressees(transaction: Transaction, job: NotificationJob) {
   const members = await readDocuments(
     transaction,
     getTeamCollection(job.teamId, 'memberships'),
@@ -50,19 +47,22 @@ async function readRecipientIds(
       database.doc(getTeamPreferencesPath(userId, job.teamId)),
     ),
   );
-  return userIds.filter((_, index) => {
+  return userIds.map((userId, index) => {
     const preferences: Partial<TeamPreferences> =
       snapshots[index]?.data() ?? {};
-    return !preferences.mutedKinds?.includes(job.content.kind);
+    return {
+      userId,
+      isMuted: preferences.mutedKinds?.includes(job.content.kind) ?? false,
+    };
   });
 }
 
 function buildNotification(
-  {id, content, actorUserId}: NotificationJob,
+  job: NotificationJob,
   team: Team,
+  isMuted: boolean,
 ): StoredNotification {
-  // Devices keep a cursor on `createdAt`, so it is the time of delivery and not the time of the job.
-  const createdAt = Date.now();
+  const {id, content, actorUserId} = job;
   return {
     id,
     teamId: team.id,
@@ -70,9 +70,13 @@ function buildNotification(
     teamTimeZone: team.timeZone,
     content,
     actorUserId,
-    isEmailPending: isSentByEmail(content.kind),
-    createdAt,
-    expiresAt: Timestamp.fromMillis(createdAt + getTimeToLiveMs(content.kind)),
+    isMuted,
+    isEmailPending: getEmailPolicy(content.kind) !== 'never',
+    // Devices keep a cursor on `createdAt`, so it is the time of delivery and not the time of the job.
+    createdAt: Date.now(),
+    expiresAt: Timestamp.fromMillis(
+      job.createdAt + getTimeToLiveMs(content.kind),
+    ),
   };
 }
 
@@ -91,15 +95,22 @@ export function createUserNotifications(
     if (!job || !team) {
       return [];
     }
-    const recipientIds = await readRecipientIds(transaction, job);
+    const emailPolicy = getEmailPolicy(job.content.kind);
+    const recipients = (await readAddressees(transaction, job)).filter(
+      ({isMuted}) => !isMuted || emailPolicy === 'always',
+    );
     const snapshots = await readSnapshots(
       transaction,
-      recipientIds.map(userId => getNotificationReference(userId, job.id)),
+      recipients.map(({userId}) => getNotificationReference(userId, job.id)),
     );
-    const notification = buildNotification(job, team);
-    snapshots
-      .filter(snapshot => !snapshot.exists)
-      .forEach(snapshot => transaction.create(snapshot.ref, notification));
-    return notification.isEmailPending ? recipientIds : [];
+    recipients
+      .filter((_, index) => !snapshots[index]?.exists)
+      .forEach(({userId, isMuted}) =>
+        transaction.create(
+          getNotificationReference(userId, job.id),
+          buildNotification(job, team, isMuted),
+        ),
+      );
+    return emailPolicy === 'never' ? [] : recipients.map(({userId}) => userId);
   });
 }

@@ -2,7 +2,8 @@ import {onDocumentCreated} from 'firebase-functions/firestore';
 import {getTeamCollection} from '../common/database';
 import {smtpUrl} from '../common/parameters';
 import {createUserNotifications} from './createUserNotifications';
-import {sendNotificationMail} from './sendNotificationMail';
+import {listPendingMail} from './listPendingMail';
+import {sendPendingMail} from './sendPendingMail';
 
 /** Each step skips the work of an earlier run, because a trigger is retried and can also run twice. */
 export const deliverNotificationJob = onDocumentCreated(
@@ -17,7 +18,7 @@ export const deliverNotificationJob = onDocumentCreated(
       jobId,
     );
     const mailRecipientIds = await createUserNotifications(jobReference);
-    await sendNotificationMail(jobId, mailRecipientIds);
+    await sendPendingMail(await listPendingMail(jobId, mailRecipientIds));
     await jobReference.delete();
   },
 );

@@ -31,6 +31,10 @@ test.each<[NotificationContent, string]>([
     {kind: 'eventCancelled', event, eventCount: 1},
     'Hawks: vs Oak Park is cancelled',
   ],
+  [
+    {kind: 'eventRestored', event, eventCount: 1},
+    'Hawks: vs Oak Park is back on',
+  ],
   [{kind: 'replyNeeded', event}, 'Hawks: Reply needed for vs Oak Park'],
   [{kind: 'announcement', body: 'Bring water.'}, 'Hawks: New announcement'],
   [

@@ -1,4 +1,7 @@
-import {hasTimeChanged} from '../../../domain/notifications/delivery';
+import {
+  getEmailPolicy,
+  hasTimeChanged,
+} from '../../../domain/notifications/delivery';
 import type {
   EventSummary,
   NotificationContent,
@@ -88,6 +91,16 @@ function getMailContent(
           'Open Fieldlight to see the schedule.',
         ],
       };
+    case 'eventRestored':
+      return {
+        topic: `${content.event.title} is back on`,
+        paragraphs: [
+          `"${content.event.title}" is no longer cancelled.`,
+          formatTimeAndLocation(content.event, timeZone),
+          describeOtherEvents(content.eventCount, 'restored'),
+          'Open Fieldlight to see the schedule or change your answer.',
+        ],
+      };
     case 'replyNeeded':
       return {
         topic: `Reply needed for ${content.event.title}`,
@@ -121,7 +134,11 @@ export function formatNotificationMail({
   'to'
 > {
   const {topic, paragraphs} = getMailContent(content, teamTimeZone);
-  const footer = `You get this e-mail as a member of ${teamName} on Fieldlight. To turn it off, open Team settings, then Notifications.`;
+  const settingsHint =
+    getEmailPolicy(content.kind) === 'always'
+      ? 'Moves and cancellations are e-mailed to the whole team.'
+      : 'To turn it off, open Team settings, then Notifications.';
+  const footer = `You get this e-mail as a member of ${teamName} on Fieldlight. ${settingsHint}`;
   return {
     subject: `${teamName}: ${topic}`,
     text: [...paragraphs.filter(Boolean), footer].join('\n\n'),

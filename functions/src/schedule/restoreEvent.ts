@@ -1,5 +1,6 @@
 import {reviseEvent} from '../../../domain/schedule/eventChanges';
 import type {TeamEvent} from '../../../domain/schedule/models';
+import {summarizeRestoredEvents} from '../../../domain/schedule/scheduleChanges';
 import type {GameState} from '../../../domain/scoring/models';
 import {createTeamCallable} from '../common/teamTransaction';
 import {
@@ -7,8 +8,8 @@ import {
   readSeasonContext,
   type SeasonContext,
 } from '../scoring/seasonTotals';
+import {enqueueNotification} from '../notifications/enqueueNotification';
 import {readGameStates, readScopedEvents, writeEvents} from './eventRecords';
-import {notifyOfScheduleChanges} from './notifyOfScheduleChanges';
 
 function restoreStatus(
   context: SeasonContext,
@@ -39,6 +40,9 @@ export const restoreEvent = createTeamCallable(
       restoreStatus(seasonContext, event, gameStateByEventId.get(event.id)),
     );
     writeEvents(context, restoredEvents);
-    notifyOfScheduleChanges(context, {addedEvents: restoredEvents});
+    const content = summarizeRestoredEvents(restoredEvents, context.now);
+    if (content) {
+      enqueueNotification(context, content);
+    }
   },
 );

@@ -3,8 +3,9 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {isSentByEmail} from '../../../domain/notifications/delivery';
+import {getEmailPolicy} from '../../../domain/notifications/delivery';
 import {listKindGroups} from '../../../domain/notifications/kindGroups';
+import type {NotificationKind} from '../../../domain/notifications/models';
 import {
   useServices,
   useSession,
@@ -56,6 +57,16 @@ export function NotificationSettings() {
   const access = useTeam();
   const {isEmailVerified} = useSignedInUser();
   const {mutedKinds, isLoading, setKindMuted} = useMutedKinds();
+
+  function describeKind(kind: NotificationKind) {
+    const emailPolicy = getEmailPolicy(kind);
+    return joinDetails(
+      t(`notifications.descriptions.${kind}`),
+      emailPolicy !== 'never' &&
+        t(`notifications.settings.emailPolicies.${emailPolicy}`),
+    );
+  }
+
   return (
     <View>
       <PermissionBanner />
@@ -83,11 +94,7 @@ export function NotificationSettings() {
               <SwitchRow
                 key={kind}
                 title={t(`notifications.kinds.${kind}`)}
-                subtitle={joinDetails(
-                  t(`notifications.descriptions.${kind}`),
-                  isSentByEmail(kind) &&
-                    t('notifications.settings.alsoByEmail'),
-                )}
+                subtitle={describeKind(kind)}
                 value={!mutedKinds.includes(kind)}
                 isDisabled={isLoading}
                 onChange={isEnabled => setKindMuted(kind, !isEnabled)}

@@ -180,5 +180,8 @@ export const accountErrors: Record<AccountErrorCode, string> = {
   displayNameRequired: 'Add your name on the Account screen first.',
   emailTaken:
     'This address already has an account. Sign in, or ask for a code by e-mail.',
+  mailAddressRejected:
+    "We can't send e-mail to this address. Check its spelling.",
+  mailUnavailable: "We couldn't send the e-mail. Try again in a few minutes.",
   passwordWeak: 'Choose a password that is harder to guess.',
 };

@@ -11,6 +11,9 @@ export const notifications = {
     eventCancelled_one: 'Cancelled: {{title}}, {{details}}',
     eventCancelled_other:
       '{{count}} events cancelled, starting with {{title}}, {{details}}',
+    eventRestored_one: 'Back on: {{title}}, {{details}}',
+    eventRestored_other:
+      '{{count}} events are back on, starting with {{title}}, {{details}}',
     alsoMoved_one: '1 other event moved',
     alsoMoved_other: '{{count}} other events moved',
     alsoAdded_one: '1 event added',
@@ -33,6 +36,7 @@ export const notifications = {
     eventAdded: 'New events',
     eventMoved: 'Moved events',
     eventCancelled: 'Cancellations',
+    eventRestored: 'Back on',
     eventReminder: 'Event reminders',
     replyNeeded: 'Reply needed',
     chat: 'Chat messages',
@@ -46,6 +50,7 @@ export const notifications = {
     eventAdded: 'One for a whole series or import',
     eventMoved: 'A new time or location',
     eventCancelled: 'An event is called off',
+    eventRestored: 'A cancellation is undone',
     eventReminder: 'Two hours before you need to be there',
     replyNeeded: "You haven't answered yet",
     chat: 'Someone writes to the team',
@@ -57,8 +62,9 @@ export const notifications = {
   },
   settings: {
     groups: {schedule: 'Schedule', team: 'Team', gameDay: 'Game day'},
-    alsoByEmail: 'Also by e-mail',
-    scope: 'These choices are for {{teamName}}, on all your devices.',
+    emailPolicies: {always: 'Always e-mailed', unlessMuted: 'Also by e-mail'},
+    scope:
+      'These choices are for {{teamName}}, on all your devices. Moves and cancellations are e-mailed even when their switch is off, so nobody turns up at an empty field.',
     delivery:
       'Reminders and e-mails reach you while Fieldlight is closed. Other notifications arrive while it is running, or the next time you open it.',
     unverified:

@@ -71,6 +71,14 @@ describe('onMessage', () => {
     expect(receivedIds).toEqual([]);
   });
 
+  test('skips a muted notification', async () => {
+    const {receivedIds, emitDocuments} = await createFixture().startListening();
+
+    emitDocuments([{...buildDocument('muted'), isMuted: true}]);
+
+    expect(receivedIds).toEqual([]);
+  });
+
   test('resumes after the newest handled notification', async () => {
     const {startListening} = createFixture();
     const createdAt = Date.now() + HOUR_MS;

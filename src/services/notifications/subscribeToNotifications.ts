@@ -37,7 +37,8 @@ export function subscribeToNotifications(
     for (const notification of newNotifications) {
       handledIds.add(notification.id);
       // The TTL policy deletes a document some time after its expiry.
-      if (notification.expiresAt > Date.now()) {
+      const isExpired = notification.expiresAt <= Date.now();
+      if (!isExpired && !notification.isMuted) {
         listener(notification);
       }
     }

@@ -1,9 +1,12 @@
+import {randomUUID} from 'node:crypto';
 import {Timestamp} from 'firebase/firestore';
 import {createApiUser, type ApiUser} from '../../../dev/apiClient';
+import {HOUR_MS} from '../../../domain/common/time';
 import {
   summarizeEvent,
   type NotificationContent,
   type NotificationJob,
+  type NotificationKind,
 } from '../../../domain/notifications/models';
 import {
   getNotificationsPath,
@@ -31,6 +34,11 @@ const CANCELLATION: NotificationContent = {
   event,
   eventCount: 1,
 };
+const LIVE_NOW: NotificationContent = {
+  kind: 'liveNow',
+  event,
+  broadcastId: 'broadcast',
+};
 const NO_DELIVERY = {notificationCount: 0, mailCount: 0};
 const ONE_DELIVERY = {notificationCount: 1, mailCount: 1};
 
@@ -47,6 +55,21 @@ function deliverJob(overrides: Partial<NotificationJob> = {}) {
     actorUserId: fixture.coach.id,
     ...overrides,
   });
+}
+
+function muteKind(user: ApiUser, kind: NotificationKind) {
+  return writeDocuments({
+    [getTeamPreferencesPath(user.id, fixture.teamId)]: {mutedKinds: [kind]},
+  });
+}
+
+async function addMember(account: Parameters<typeof createApiUser>[0]) {
+  const {teamId} = fixture;
+  const user = await createApiUser(account);
+  await writeTeamDocuments(teamId, {
+    memberships: [buildMembership({teamId, userId: user.id, joinedAt: 0})],
+  });
+  return user;
 }
 
 function readNotifications(user: ApiUser) {
@@ -87,19 +110,24 @@ test('recipientUserIds limits the delivery to the listed members', async () => {
   expect(await countDeliveries(fixture.manager)).toEqual(NO_DELIVERY);
 });
 
-test('a mute stops only its own kind', async () => {
-  const {family, manager, teamId} = fixture;
-  await writeDocuments({
-    [getTeamPreferencesPath(family.id, teamId)]: {
-      mutedKinds: ['eventCancelled'],
-    },
-    [getTeamPreferencesPath(manager.id, teamId)]: {mutedKinds: ['chat']},
-  });
+test('a mute stops the notification and the e-mail of its own kind only', async () => {
+  await muteKind(fixture.family, 'liveNow');
+  await muteKind(fixture.manager, 'chat');
+
+  await deliverJob({content: LIVE_NOW});
+
+  expect(await countDeliveries(fixture.family)).toEqual(NO_DELIVERY);
+  expect(await countDeliveries(fixture.manager)).toEqual(ONE_DELIVERY);
+});
+
+test('a muted cancellation goes by e-mail only', async () => {
+  const {family} = fixture;
+  await muteKind(family, 'eventCancelled');
 
   await deliverJob();
 
-  expect(await countDeliveries(family)).toEqual(NO_DELIVERY);
-  expect(await countDeliveries(manager)).toEqual(ONE_DELIVERY);
+  expect(await readInbox(family.email)).toHaveLength(1);
+  expect(await readNotifications(family)).toMatchObject([{isMuted: true}]);
 });
 
 test('a listed recipient who is no longer a member receives nothing', async () => {
@@ -126,13 +154,31 @@ test('a job of a deleted team is discarded', async () => {
 });
 
 test('an unverified address receives no e-mail', async () => {
-  const {teamId} = fixture;
-  const user = await createApiUser({isEmailVerified: false});
-  await writeTeamDocuments(teamId, {
-    memberships: [buildMembership({teamId, userId: user.id})],
-  });
+  const user = await addMember({isEmailVerified: false});
 
   await deliverJob();
+
+  expect(await countDeliveries(user)).toEqual({
+    notificationCount: 1,
+    mailCount: 0,
+  });
+});
+
+test('an address that the SMTP server rejects is not retried', async () => {
+  const user = await addMember({email: `${randomUUID()}@fieldlight.invalid`});
+
+  await deliverJob();
+
+  expect(await readInbox(user.email)).toEqual([]);
+  expect(await readNotifications(user)).toMatchObject([
+    {isEmailPending: false},
+  ]);
+});
+
+test('a job that is retried after its expiry sends no e-mail', async () => {
+  const user = await addMember({});
+
+  await deliverJob({content: LIVE_NOW, createdAt: Date.now() - 3 * HOUR_MS});
 
   expect(await countDeliveries(user)).toEqual({
     notificationCount: 1,

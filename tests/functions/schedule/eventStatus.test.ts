@@ -138,6 +138,18 @@ describe('restoreEvent', () => {
     },
   );
 
+  test('notifies the team that the event is back on', async () => {
+    await writeTeamDocuments(fixture.teamId, {
+      events: [{id: fixture.game.id, status: 'cancelled'}],
+    });
+
+    await callAsCoach('restoreEvent');
+
+    expect(
+      await readNotificationContents(fixture.teamId, fixture.family.id),
+    ).toMatchObject([{kind: 'eventRestored'}]);
+  });
+
   test('gives a final game its result back, and counts it once', async () => {
     await arrangeWonGame();
     await callAsCoach('cancelEvent');
