@@ -13,9 +13,16 @@ import {consumeOneTimeCode, sendOneTimeCode} from './oneTimeCodes';
 import {revokeTokens} from './revokeTokens';
 
 /** Allows for a whole team that signs up on one Wi-Fi network. */
-const CALLER_RATE_LIMIT: RateLimit = {
+const SEND_RATE_LIMIT: RateLimit = {
   name: 'signInCodesPerCaller',
   maxCount: 60,
+  windowMs: HOUR_MS,
+};
+
+/** Bounds the attempts that one caller spreads over many addresses. */
+const REDEEM_RATE_LIMIT: RateLimit = {
+  name: 'signInAttemptsPerCaller',
+  maxCount: 2 * SEND_RATE_LIMIT.maxCount,
   windowMs: HOUR_MS,
 };
 
@@ -42,7 +49,7 @@ async function revokeEarlierAccess(userId: string): Promise<void> {
 export const sendSignInCode = createPublicCallable(
   'sendSignInCode',
   async ({email}, {rawRequest}) => {
-    await consumeRateLimit(CALLER_RATE_LIMIT, {
+    await consumeRateLimit(SEND_RATE_LIMIT, {
       key: getCallerIpAddress(rawRequest),
     });
     await sendOneTimeCode(email, 'signIn');
@@ -52,7 +59,10 @@ export const sendSignInCode = createPublicCallable(
 
 export const redeemSignInCode = createPublicCallable(
   'redeemSignInCode',
-  async ({email, code}) => {
+  async ({email, code}, {rawRequest}) => {
+    await consumeRateLimit(REDEEM_RATE_LIMIT, {
+      key: getCallerIpAddress(rawRequest),
+    });
     await consumeOneTimeCode(email, 'signIn', code);
     const auth = await loadAdminAuth();
     const {users} = await auth.getUsers([{email}]);

@@ -1,17 +1,13 @@
-import {createApiClient} from '../../../dev/apiClient';
-import {getErrorCode} from '../../support/getErrorCode';
 import {
   createEmailAddress,
   createIncorrectCode,
   receiveSignInCode,
+  submitSignInCode,
 } from '../../support/oneTimeCodes';
 
 function redeemInParallel(email: string, code: string, requestCount: number) {
-  const {callFunction} = createApiClient();
   return Promise.all(
-    Array.from({length: requestCount}, () =>
-      getErrorCode(callFunction('redeemSignInCode', {email, code})),
-    ),
+    Array.from({length: requestCount}, () => submitSignInCode(email, code)),
   );
 }
 

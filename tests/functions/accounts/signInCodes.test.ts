@@ -1,16 +1,15 @@
-import {createHmac, randomUUID} from 'node:crypto';
-import {readFileSync} from 'node:fs';
-import {parseEnv} from 'node:util';
+import {randomUUID} from 'node:crypto';
 import {signInWithCustomToken} from 'firebase/auth';
 import {createApiClient, createApiUser} from '../../../dev/apiClient';
 import {MINUTE_MS} from '../../../domain/common/time';
 import {readDocument, writeDocuments} from '../../support/adminDatabase';
-import {getErrorCode} from '../../support/getErrorCode';
 import {
   createEmailAddress,
   createIncorrectCode,
+  getCodeRecordPath,
   receiveSignInCode,
   requestSignInCode,
+  submitSignInCode,
 } from '../../support/oneTimeCodes';
 import {scanDatabase} from '../../support/scanDatabase';
 
@@ -26,18 +25,8 @@ async function sendIncorrectAttempts(
   attemptCount: number,
 ) {
   for (let index = 0; index < attemptCount; index++) {
-    await getErrorCode(redeemCode(email, createIncorrectCode(code)));
+    await submitSignInCode(email, createIncorrectCode(code));
   }
-}
-
-/** The record's ID is the address's hash under the emulator's key. */
-function getCodeRecordPath(email: string) {
-  const {SIGN_IN_CODE_KEY: key} = parseEnv(
-    readFileSync('functions/.secret.local', 'utf8'),
-  ) as {SIGN_IN_CODE_KEY: string};
-  return `signInCodes/${createHmac('sha256', key)
-    .update(JSON.stringify([email]))
-    .digest('hex')}`;
 }
 
 describe('sendSignInCode', () => {
@@ -74,6 +63,12 @@ describe('sendSignInCode', () => {
     );
     expect(record?.codeExpiresAt).toBeLessThanOrEqual(
       Date.now() + 10 * MINUTE_MS,
+    );
+  });
+
+  test('reports an address that the SMTP server rejects', async () => {
+    expect(await requestSignInCode(`${randomUUID()}@fieldlight.invalid`)).toBe(
+      'mailAddressRejected',
     );
   });
 
@@ -134,9 +129,9 @@ describe('redeemSignInCode', () => {
     const email = createEmailAddress();
     const code = await receiveSignInCode(email);
 
-    expect(
-      await getErrorCode(redeemCode(email, createIncorrectCode(code))),
-    ).toBe('codeIncorrect');
+    expect(await submitSignInCode(email, createIncorrectCode(code))).toBe(
+      'codeIncorrect',
+    );
   });
 
   test('refuses a code that was used', async () => {
@@ -144,7 +139,7 @@ describe('redeemSignInCode', () => {
     const code = await receiveSignInCode(email);
     await redeemCode(email, code);
 
-    expect(await getErrorCode(redeemCode(email, code))).toBe('codeExpired');
+    expect(await submitSignInCode(email, code)).toBe('codeExpired');
   });
 
   test('refuses a code after codeExpiresAt', async () => {
@@ -154,7 +149,7 @@ describe('redeemSignInCode', () => {
       [getCodeRecordPath(email)]: {codeExpiresAt: Date.now() - 1},
     });
 
-    expect(await getErrorCode(redeemCode(email, code))).toBe('codeExpired');
+    expect(await submitSignInCode(email, code)).toBe('codeExpired');
   });
 
   test.each([
@@ -167,9 +162,20 @@ describe('redeemSignInCode', () => {
       const code = await receiveSignInCode(email);
       await sendIncorrectAttempts(email, code, attemptCount);
 
-      expect(await getErrorCode(redeemCode(email, code))).toBe(expected);
+      expect(await submitSignInCode(email, code)).toBe(expected);
     },
   );
+
+  test('refuses the 121st attempt of one caller across addresses', async () => {
+    const caller = randomUUID();
+    const email = createEmailAddress();
+    const code = await receiveSignInCode(email);
+    for (let index = 0; index < 120; index++) {
+      await submitSignInCode(createEmailAddress(), code, caller);
+    }
+
+    expect(await submitSignInCode(email, code, caller)).toBe('rateLimited');
+  });
 
   test('locks the address after 15 incorrect attempts across resends', async () => {
     const email = createEmailAddress();
@@ -179,6 +185,6 @@ describe('redeemSignInCode', () => {
     const code = await receiveSignInCode(email);
     await sendIncorrectAttempts(email, code, 3);
 
-    expect(await getErrorCode(redeemCode(email, code))).toBe('codesLocked');
+    expect(await submitSignInCode(email, code)).toBe('codesLocked');
   });
 });
