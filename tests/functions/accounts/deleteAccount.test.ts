@@ -1,56 +1,55 @@
-import {randomUUID} from 'node:crypto';
 import {signInWithEmailAndPassword} from 'firebase/auth';
 import {createApiClient} from '../../../dev/apiClient';
-import {connectDevYouTubeChannel} from '../../../dev/servers/streaming/connectDevYouTubeChannel';
 import {TEST_PASSWORD} from '../../../dev/testLogins';
-import {getTeamPath, getUserPath} from '../../../domain/paths';
 import {
+  readDocument,
   readTeamCollection,
   readTeamDocument,
-  writeDocuments,
 } from '../../support/adminDatabase';
-import {buildCreateTeamRequest} from '../../support/createJoinableTeam';
+import {
+  buildCreateTeamRequest,
+  createJoinableTeam,
+} from '../../support/createJoinableTeam';
 import {getErrorCode} from '../../support/getErrorCode';
+import {getCodeRecordPath} from '../../support/oneTimeCodes';
+import {
+  createCoaches,
+  createPopulatedTeam,
+  type PopulatedTeam,
+} from '../../support/populatedTeam';
 import {scanDatabase} from '../../support/scanDatabase';
-import {createTeamFixture, type TeamFixture} from '../../support/teamFixture';
-import {writeMemberRecords} from '../../support/writeMemberRecords';
+import {createTeamFixture} from '../../support/teamFixture';
+import {waitForNotificationDelivery} from '../../support/waitForNotificationDelivery';
 
-describe("deleting an active member's account", () => {
-  const displayName = randomUUID();
-  let fixture: TeamFixture;
+describe('deleting an account with records in current and former teams', () => {
+  let fixture: PopulatedTeam;
 
   beforeAll(async () => {
-    fixture = await createTeamFixture();
-    const {manager, broadcaster, teamId} = fixture;
-    await writeMemberRecords(fixture, manager.id);
-    await writeDocuments({
-      [getUserPath(manager.id)]: {email: manager.email, displayName},
-      [getTeamPath(teamId)]: {createdBy: manager.id},
-    });
-    await manager.callFunction('updateDisplayName', {displayName});
-    await manager.callFunction('sendVerificationCode', {});
-    await connectDevYouTubeChannel(manager, teamId);
-    const destinationId = await connectDevYouTubeChannel(broadcaster, teamId);
-    await broadcaster.callFunction('setDestinationSharing', {
-      teamId,
-      destinationId,
-      teamShared: true,
-    });
-    await manager.callFunction('setDestinationApproval', {
-      teamId,
-      destinationId,
-      isApproved: true,
-    });
+    fixture = await createPopulatedTeam(await createCoaches());
+    const {founder} = fixture;
+    const formerTeam = await createPopulatedTeam(fixture);
+    await founder.callFunction('leaveTeam', {teamId: formerTeam.teamId});
+    // Joining puts the founder's name in a notification to that team's coach.
+    const joinedTeam = await createJoinableTeam();
+    await founder.callFunction('joinTeam', {inviteCode: joinedTeam.inviteCode});
+    await waitForNotificationDelivery(joinedTeam.teamId);
+    await founder.callFunction('sendVerificationCode', {});
 
-    await manager.callFunction('deleteAccount', {});
+    await founder.callFunction('deleteAccount', {});
   });
 
   test('leaves only the expiring token revocation in the database', async () => {
-    const {id, email} = fixture.manager;
+    const {id, email, displayName} = fixture.founder;
 
     expect(await scanDatabase(id, email, displayName)).toEqual([
       `tokenRevocations/${id}`,
     ]);
+  });
+
+  test('deletes the code record, which a scan for the address cannot find', async () => {
+    expect(
+      await readDocument(getCodeRecordPath(fixture.founder.email)),
+    ).toBeUndefined();
   });
 
   test("keeps the team's availability without the user ID", async () => {
@@ -63,7 +62,7 @@ describe("deleting an active member's account", () => {
     await expect(
       signInWithEmailAndPassword(
         createApiClient().auth,
-        fixture.manager.email,
+        fixture.founder.email,
         TEST_PASSWORD,
       ),
     ).rejects.toMatchObject({code: 'auth/user-not-found'});
@@ -72,23 +71,10 @@ describe("deleting an active member's account", () => {
   test('makes callables refuse the remaining ID token', async () => {
     expect(
       await getErrorCode(
-        fixture.manager.callFunction('createTeam', buildCreateTeamRequest()),
+        fixture.founder.callFunction('createTeam', buildCreateTeamRequest()),
       ),
     ).toBe('unauthenticated');
   });
-});
-
-test('deleteAccount erases records in a team that the user left earlier', async () => {
-  const fixture = await createTeamFixture();
-  const {family, teamId} = fixture;
-  await writeMemberRecords(fixture, family.id);
-  await family.callFunction('leaveTeam', {teamId});
-
-  await family.callFunction('deleteAccount', {});
-
-  expect(await scanDatabase(family.id)).toEqual([
-    `tokenRevocations/${family.id}`,
-  ]);
 });
 
 test('deleteAccount refuses a last coach and keeps their other memberships', async () => {

@@ -1,6 +1,8 @@
-import {connectDevYouTubeChannel} from '../../../dev/servers/streaming/connectDevYouTubeChannel';
-import {startDevBroadcast} from '../../../dev/servers/streaming/startDevBroadcast';
 import {LIMITS} from '../../../domain/common/limits';
+import type {
+  PrivateCollectionName,
+  TeamCollectionName,
+} from '../../../domain/paths';
 import {
   deleteDocument,
   writeDocuments,
@@ -10,44 +12,84 @@ import {buildMessage} from '../../support/chatFactories';
 import {createJoinableTeam} from '../../support/createJoinableTeam';
 import {buildMembership} from '../../support/factories';
 import {getErrorCode} from '../../support/getErrorCode';
+import {
+  createCoaches,
+  createPopulatedTeam,
+  type PopulatedTeam,
+} from '../../support/populatedTeam';
 import {scanDatabase} from '../../support/scanDatabase';
-import {createTeamFixture} from '../../support/teamFixture';
-import {waitForNotificationDelivery} from '../../support/waitForNotificationDelivery';
-import {writeMemberRecords} from '../../support/writeMemberRecords';
 import {writeMessages} from '../../support/writeMessages';
 
-test('deleteTeam leaves no document of a team with a live broadcast', async () => {
-  const fixture = await createTeamFixture();
-  const {coach, family, teamId, game} = fixture;
-  await writeMemberRecords(fixture, coach.id);
-  await writeMemberRecords(fixture, family.id);
-  const {inviteCode} = await coach.callFunction('regenerateInviteCode', {
-    teamId,
+/** A delivered job is deleted, and codes and revocations belong to no team. */
+type StoredCollectionName = Exclude<
+  | TeamCollectionName
+  | PrivateCollectionName
+  | 'teams'
+  | 'teamPreferences'
+  | 'notifications',
+  'notificationJobs' | 'signInCodes' | 'tokenRevocations'
+>;
+
+/** Its type makes a new collection a compile error, until the populated team has a record in it. */
+const STORED_COLLECTIONS: Record<StoredCollectionName, true> = {
+  announcements: true,
+  availability: true,
+  broadcastHeartbeats: true,
+  broadcasts: true,
+  calendarTokens: true,
+  destinationSecrets: true,
+  destinations: true,
+  events: true,
+  gameStates: true,
+  inviteCodes: true,
+  mediaItems: true,
+  memberships: true,
+  messageReports: true,
+  messages: true,
+  notifications: true,
+  oauthStates: true,
+  playerLinkRequests: true,
+  playerPhotos: true,
+  playerStatistics: true,
+  players: true,
+  rateLimits: true,
+  scoreEvents: true,
+  teamPreferences: true,
+  teams: true,
+};
+
+describe('deleting one of two populated teams', () => {
+  let team: PopulatedTeam;
+  let otherTeam: PopulatedTeam;
+  let initialPaths: string[];
+  let otherTeamPaths: string[];
+
+  beforeAll(async () => {
+    team = await createPopulatedTeam(await createCoaches());
+    otherTeam = await createPopulatedTeam(team);
+    initialPaths = await scanDatabase(team.teamId);
+    otherTeamPaths = await scanDatabase(otherTeam.teamId);
+
+    await team.coach.callFunction('deleteTeam', {teamId: team.teamId});
   });
-  const destinationId = await connectDevYouTubeChannel(coach, teamId);
-  const broadcastId = await startDevBroadcast(coach, {
-    teamId,
-    eventId: game.id,
-    destinationId,
+
+  test('starts from a record in every collection', () => {
+    expect(new Set(initialPaths.map(path => path.split('/').at(-2)))).toEqual(
+      new Set(Object.keys(STORED_COLLECTIONS)),
+    );
   });
-  await waitForNotificationDelivery(teamId);
 
-  await coach.callFunction('deleteTeam', {teamId});
+  test('leaves no document of that team in the database', async () => {
+    const {teamId, inviteCode, playerId, eventId} = team;
 
-  expect(
-    await scanDatabase(teamId, inviteCode, destinationId, broadcastId),
-  ).toEqual([]);
-});
+    expect(await scanDatabase(teamId, inviteCode, playerId, eventId)).toEqual(
+      [],
+    );
+  });
 
-test("deleteTeam keeps the records of the members' other team", async () => {
-  const fixture = await createTeamFixture();
-  const otherFixture = await createTeamFixture({}, fixture);
-  await writeMemberRecords(otherFixture, fixture.family.id);
-  const expectedPaths = await scanDatabase(otherFixture.teamId);
-
-  await fixture.coach.callFunction('deleteTeam', {teamId: fixture.teamId});
-
-  expect(await scanDatabase(otherFixture.teamId)).toEqual(expectedPaths);
+  test('keeps every document of the other team', async () => {
+    expect(await scanDatabase(otherTeam.teamId)).toEqual(otherTeamPaths);
+  });
 });
 
 test('deleteTeam handles a full team with more messages than one batch', async () => {
@@ -65,9 +107,7 @@ test('deleteTeam handles a full team with more messages than one batch', async (
 });
 
 test('deleteTeam completes when it is run again after a failure', async () => {
-  const fixture = await createTeamFixture();
-  const {coach, teamId} = fixture;
-  await writeMemberRecords(fixture, fixture.family.id);
+  const {coach, teamId} = await createPopulatedTeam(await createCoaches());
   // A heartbeat without a broadcastId makes the run fail after it has removed the other members.
   const heartbeatPath = `broadcastHeartbeats/${teamId}`;
   await writeDocuments({[heartbeatPath]: {teamId, broadcastId: ''}});
