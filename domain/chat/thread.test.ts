@@ -4,6 +4,7 @@ import {DEFAULT_TEAM_PREFERENCES} from '../accounts/models';
 import {DAY_MS, HOUR_MS, MINUTE_MS} from '../common/time';
 import type {Message} from './models';
 import {
+  appendHistory,
   buildThreadRows,
   listUnreadMessages,
   mergeThread,
@@ -13,6 +14,33 @@ import {
 function buildThreadMessage(overrides: Partial<ThreadMessage>): ThreadMessage {
   return {status: 'sent', rejection: null, ...buildMessage(overrides)};
 }
+
+describe('appendHistory', () => {
+  const first = buildMessage();
+  const second = buildMessage();
+  const third = buildMessage();
+
+  test('continues the latest messages with the earlier ones', () => {
+    expect(appendHistory([third, second], [second, first])).toEqual([
+      third,
+      second,
+      first,
+    ]);
+  });
+
+  test('prefers the latest copy of a message', () => {
+    const erasedSecond = {...second, body: '', deleted: true};
+
+    expect(appendHistory([erasedSecond], [second, first])).toEqual([
+      erasedSecond,
+      first,
+    ]);
+  });
+
+  test('leaves out a history that does not overlap', () => {
+    expect(appendHistory([third], [first])).toEqual([third]);
+  });
+});
 
 describe('mergeThread', () => {
   test('lists stored messages oldest first, then the unsent ones', () => {

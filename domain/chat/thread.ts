@@ -22,6 +22,22 @@ export interface ThreadRow {
 }
 
 /**
+ * Continues `latestMessages` with the earlier part of `history`, which can be out of date. Both are newest
+ * first. A history that does not overlap is left out, because the thread would have an invisible gap.
+ */
+export function appendHistory(
+  latestMessages: readonly Message[],
+  history: readonly Message[],
+): readonly Message[] {
+  const overlapIndex = history.findIndex(
+    ({id}) => id === latestMessages.at(-1)?.id,
+  );
+  return overlapIndex === -1
+    ? latestMessages
+    : [...latestMessages, ...history.slice(overlapIndex + 1)];
+}
+
+/**
  * Returns the thread oldest first, with unsent messages last. `storedMessages` are newest first. The queue
  * decides whether a message is sent, because Firestore lists a local write before the server accepts it.
  */

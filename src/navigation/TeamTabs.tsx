@@ -10,6 +10,7 @@ import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {TabButton} from '../components/tabs/TabButton';
+import {useLatestAuthorsPrefetch} from '../hooks/chat/useLatestAuthors';
 import {useUnreadMessageCount} from '../hooks/chat/useUnreadMessageCount';
 import {usePermission} from '../hooks/usePermission';
 import {ChatScreen} from '../screens/tabs/chat/ChatScreen';
@@ -33,6 +34,7 @@ const TAB_ICONS = {
 function TeamTabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
   const unreadMessageCount = useUnreadMessageCount();
+  useLatestAuthorsPrefetch();
   return (
     <View
       style={[

@@ -2,6 +2,7 @@ import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {isStaff} from '../../../domain/teams/permissions';
 import {useMembers} from '../teams/useMembers';
+import {usePrefetchedAuthors} from './useLatestAuthors';
 
 export interface Author {
   displayName: string;
@@ -13,9 +14,12 @@ export interface Author {
 export function useAuthors(): (userId: string) => Author {
   const {t} = useTranslation();
   const {memberByUserId, isSynced} = useMembers();
+  const prefetchedAuthors = usePrefetchedAuthors();
   return useCallback(
     userId => {
-      const member = memberByUserId.get(userId);
+      const member =
+        memberByUserId.get(userId) ??
+        prefetchedAuthors?.find(author => author.userId === userId);
       if (!member) {
         return {
           displayName: t(
@@ -29,6 +33,6 @@ export function useAuthors(): (userId: string) => Author {
         roleLabel: isStaff(member) ? t(`common.roles.${member.role}`) : null,
       };
     },
-    [memberByUserId, isSynced, t],
+    [memberByUserId, prefetchedAuthors, isSynced, t],
   );
 }

@@ -2,7 +2,7 @@ import {createLatestMessagesQuery} from '../../services/queries/chatQueries';
 import {useTeam} from '../contexts';
 import {useQuery} from '../useQuery';
 
-/** The loaded pages of messages, newest first. There are none while chat is turned off. */
+/** The latest few messages, newest first. There are none while chat is turned off. */
 export function useLatestMessages() {
   const {team} = useTeam();
   return useQuery(

@@ -9,7 +9,7 @@ import {useSession} from '../contexts';
 import {useDateFormatter} from '../useDateFormatter';
 import {useQueueItems} from '../useQueueItems';
 import {useTeamPreferences} from '../useTeamPreferences';
-import {useLatestMessages} from './useLatestMessages';
+import {useMessageHistory} from './useMessageHistory';
 
 function convertQueueItem(
   item: QueueItem<'message'>,
@@ -31,7 +31,7 @@ function convertQueueItem(
 export function useThread() {
   const {userId} = useSession();
   const {formatDate} = useDateFormatter();
-  const {documents, ...query} = useLatestMessages();
+  const {documents, ...query} = useMessageHistory();
   const queueItems = useQueueItems('message');
   const {blockedUserIds} = useTeamPreferences().preferences;
 

@@ -4,7 +4,7 @@ import {useTeam} from '../contexts';
 import {useTeamPreferences} from '../useTeamPreferences';
 import {useLatestMessages} from './useLatestMessages';
 
-/** The unread messages among the loaded ones, newest first. */
+/** The unread messages among the latest ones, newest first. */
 export function useUnreadMessages(): Message[] {
   const {membership} = useTeam();
   const {documents} = useLatestMessages();

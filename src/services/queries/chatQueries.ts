@@ -3,14 +3,31 @@ import {
   createTeamQuery,
 } from '../firebase/queryDescriptor';
 
-const MESSAGE_PAGE_SIZE = 20;
+/** It is at most 30, the size limit of the `in` filter that reads these messages' authors. */
+const LATEST_MESSAGE_COUNT = 15;
+const HISTORY_PAGE_SIZE = 50;
 const REPORT_PAGE_SIZE = 50;
 
-/** Newest first. The thread, the unread badge and the chat alerts share its listener. */
+/** Newest first. It runs from app start, for the unread badge and the chat alerts. */
 export function createLatestMessagesQuery(teamId: string) {
   return createTeamQuery(teamId, 'messages', 'latest', {
     order: ['sentAt', 'desc'],
-    limit: MESSAGE_PAGE_SIZE,
+    limit: LATEST_MESSAGE_COUNT,
+  });
+}
+
+/** Newest first. It runs once Chat is opened, so an app start leaves its stored result unchanged. */
+export function createMessageHistoryQuery(teamId: string) {
+  return createTeamQuery(teamId, 'messages', 'history', {
+    order: ['sentAt', 'desc'],
+    limit: HISTORY_PAGE_SIZE,
+  });
+}
+
+export function createLatestAuthorsQuery(teamId: string, authorIds: string[]) {
+  return createTeamQuery(teamId, 'memberships', 'latestAuthors', {
+    filters: [['userId', 'in', authorIds]],
+    limit: LATEST_MESSAGE_COUNT,
   });
 }
 
