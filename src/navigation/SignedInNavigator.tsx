@@ -2,6 +2,7 @@ import {useStore} from 'zustand';
 import {NotificationRouter} from '../components/notifications/NotificationRouter';
 import {NotificationSync} from '../components/notifications/NotificationSync';
 import {InviteLinkRouter} from '../components/setup/InviteLinkRouter';
+import {useSignInExpiry} from '../hooks/auth/useSignInExpiry';
 import {TeamContext, useRuntime, useSignedInUser} from '../hooks/contexts';
 import {useSelectedTeamAccess} from '../hooks/teams/useSelectedTeamAccess';
 import {
@@ -56,6 +57,7 @@ export function SignedInNavigator() {
     useRuntime().authStore,
     state => state.passwordPromptReason,
   );
+  useSignInExpiry();
   if (passwordPromptReason) {
     return <ScreenStack screens={passwordPromptScreens} />;
   }

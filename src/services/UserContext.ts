@@ -18,5 +18,9 @@ export function getTeamStorage(
   userStorage: RecordStorage,
   teamId: string,
 ): RecordStorage {
-  return userStorage.getNamespace(`teams/${teamId}`);
+  return getAllTeamsStorage(userStorage).getNamespace(teamId);
+}
+
+export function getAllTeamsStorage(userStorage: RecordStorage): RecordStorage {
+  return userStorage.getNamespace('teams');
 }

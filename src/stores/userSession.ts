@@ -6,7 +6,11 @@ import type {PushService} from '../services/notifications/PushService';
 import {createOwnMembershipsQuery} from '../services/queries/teamQueries';
 import {createWriteSender} from '../services/queuedWrites';
 import {getUserStorage} from '../services/recordStorage';
-import {getTeamStorage, type UserContext} from '../services/UserContext';
+import {
+  getAllTeamsStorage,
+  getTeamStorage,
+  type UserContext,
+} from '../services/UserContext';
 import type {AppRuntime} from './appRuntime';
 import {loadQueryCache, type CacheEntry, type QueryCache} from './queryCache';
 import {
@@ -35,6 +39,8 @@ export interface UserSession extends UserContext {
   pushService: PushService;
   /** Stops all network activity and frees Firestore's memory. The stored cache and queue remain. */
   dispose(): Promise<void>;
+  /** Disposes the session and removes the user's team data from the device. The write queue remains. */
+  clearCachedData(): Promise<void>;
   /** Disposes the session and removes everything that the device holds for this user. */
   clearDeviceData(): Promise<void>;
 }
@@ -130,6 +136,16 @@ export async function loadUserSession(
     return disposal;
   }
 
+  async function clearCachedData() {
+    await dispose();
+    queryCache.removeEntries(() => true);
+    await Promise.all([
+      getAllTeamsStorage(storage).clearRecords(),
+      services.secretStorage.clearSecrets(userId),
+      pushService.clearAll(),
+    ]);
+  }
+
   const session: UserSession = {
     ...context,
     queryCache,
@@ -140,13 +156,10 @@ export async function loadUserSession(
     mediaStore,
     pushService,
     dispose,
+    clearCachedData,
     async clearDeviceData() {
       await dispose();
-      await Promise.all([
-        storage.clearRecords(),
-        services.secretStorage.clearSecrets(userId),
-        pushService.clearAll(),
-      ]);
+      await Promise.all([storage.clearRecords(), clearCachedData()]);
     },
   };
   watchMemberships(session);

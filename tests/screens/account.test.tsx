@@ -1,10 +1,21 @@
 import {waitFor} from '@testing-library/react-native';
 import {signInWithEmailAndPassword, signOut} from 'firebase/auth';
-import {createApiClient, createApiUser} from '../../dev/apiClient';
+import {
+  createApiClient,
+  createApiUser,
+  updateAccount,
+} from '../../dev/apiClient';
 import {createFakePushService} from '../../dev/fakes/createFakePushService';
 import {TEST_PASSWORD} from '../../dev/testLogins';
-import {readTeamCollection, readTeamDocument} from '../support/adminDatabase';
+import {MINUTE_MS, SECOND_MS} from '../../domain/common/time';
+import {
+  readTeamCollection,
+  readTeamDocument,
+  writeDocuments,
+  writeTeamDocuments,
+} from '../support/adminDatabase';
 import {createJoinableTeam} from '../support/createJoinableTeam';
+import {readDeviceStorage} from '../support/readDeviceStorage';
 import {renderApp, type TestApp} from '../support/renderApp';
 import {enterMailedCode, signInByPassword} from '../support/signInActions';
 import {createTeamFixture} from '../support/teamFixture';
@@ -12,10 +23,6 @@ import {createTeamFixture} from '../support/teamFixture';
 async function openAccount(app: TestApp) {
   await app.pressControl(/switch team$/);
   await app.pressControl('Account');
-}
-
-async function readDeviceStorage({device: {storage}}: TestApp) {
-  return JSON.stringify(await storage.getMany(await storage.getAllKeys()));
 }
 
 async function queueAnswerOffline(app: TestApp) {
@@ -48,7 +55,7 @@ test("the next user of a device finds none of the previous user's data", async (
   await signInByPassword(app, nextUser.email);
 
   await app.findByText('Create or join a team.');
-  expect(await readDeviceStorage(app)).not.toMatch(
+  expect(await readDeviceStorage(app.device)).not.toMatch(
     new RegExp([family.id, family.email, teamId, 'Maya'].join('|')),
   );
   expect(
@@ -83,6 +90,25 @@ test('a change that was queued before the sign-in expired is sent after the next
     expect(await readTeamCollection(teamId, 'availability')).toMatchObject([
       {status: 'going'},
     ]),
+  );
+});
+
+test('a sign-in that is revoked elsewhere ends and leaves no team data on the device', async () => {
+  const {family, teamId} = await createTeamFixture();
+  const app = await renderApp({user: family, teamId});
+  await app.findByLabelText('Maya Chen: Going');
+  const validAfterSec = Math.round((Date.now() + MINUTE_MS) / SECOND_MS);
+
+  await updateAccount(family.id, {validSince: String(validAfterSec)});
+  await writeDocuments({[`tokenRevocations/${family.id}`]: {validAfterSec}});
+  // Firestore checks a listener against the rules again when it has a change to deliver.
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: family.id, displayName: 'Robin Ames'}],
+  });
+
+  await app.findByLabelText('E-mail address');
+  await waitFor(async () =>
+    expect(await readDeviceStorage(app.device)).not.toMatch(/Maya|Hawks/),
   );
 });
 
@@ -134,6 +160,24 @@ test('the current password authorizes a new one', async () => {
   ).resolves.toBeDefined();
 });
 
+test('a code authorizes a new password', async () => {
+  const user = await createApiUser();
+  const newPassword = `${TEST_PASSWORD}-2`;
+  const app = await renderApp({user});
+  await app.pressControl('Account');
+
+  await app.pressControl(/^Password/);
+  await app.pressControl('E-mail me a code instead');
+  await enterMailedCode(app, user.email);
+  await app.enterText('New password', newPassword);
+  await app.pressControl('Save password');
+
+  await app.waitForTextRemoval('Choose a new password');
+  await expect(
+    signInWithEmailAndPassword(createApiClient().auth, user.email, newPassword),
+  ).resolves.toBeDefined();
+});
+
 test('deleting the account returns to Sign in and clears the device', async () => {
   const {family, teamId} = await createTeamFixture();
   const app = await renderApp({user: family, teamId});
@@ -143,7 +187,7 @@ test('deleting the account returns to Sign in and clears the device', async () =
   await app.pressControl('Delete my account');
 
   await app.findByLabelText('E-mail address');
-  expect(await readDeviceStorage(app)).not.toContain(family.id);
+  expect(await readDeviceStorage(app.device)).not.toContain(family.id);
 });
 
 test('a last coach is asked to hand over or delete the team before deleting the account', async () => {

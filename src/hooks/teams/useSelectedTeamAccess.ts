@@ -46,7 +46,8 @@ export function useSelectedTeamAccess(): TeamAccess | null {
   );
   useMembershipEndNotice(team, ownMemberships);
 
-  // A denial arrives at once, while the membership's removal waits for the stream's next snapshot.
+  // A denied team means that the membership ended or the sign-in was revoked. A new read of the
+  // memberships shows which, without waiting for their listener's next snapshot.
   const isTeamDenied = hasErrorCode(error, 'notPermitted');
   const refreshMemberships = ownMemberships.retryQuery;
   useEffect(() => {

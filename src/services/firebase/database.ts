@@ -94,10 +94,15 @@ function buildQuery(firestore: Firestore, descriptor: QueryDescriptor) {
 }
 
 export function createDatabase(firestore: Firestore): Database {
+  let isClosed = false;
   return {
     subscribeToQuery(descriptor, onDocuments, onError) {
-      const handleError = (error: FirestoreError) =>
-        onError(convertFirestoreError(error));
+      const handleError = (error: FirestoreError) => {
+        // Closing aborts every listener that is still attached, which is not a failure.
+        if (!isClosed) {
+          onError(convertFirestoreError(error));
+        }
+      };
       // An offline SDK emits empty or partial results from its memory. They must not replace stored data.
       const handleSnapshots = (
         snapshots: DocumentSnapshot[],
@@ -138,6 +143,9 @@ export function createDatabase(firestore: Firestore): Database {
       await disableNetwork(firestore);
       await enableNetwork(firestore);
     },
-    close: () => terminate(firestore),
+    close() {
+      isClosed = true;
+      return terminate(firestore);
+    },
   };
 }
