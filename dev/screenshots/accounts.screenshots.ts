@@ -4,10 +4,11 @@ import {
   createIncorrectCode,
   readLatestCode,
 } from '../../tests/support/oneTimeCodes';
+import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createApiUser} from '../apiClient';
 import {TEST_PASSWORD} from '../testLogins';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from '../../tests/support/pageActions';
+import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 test('introduction and sign-in', async ({openApp}) => {
   const page = await openApp();
@@ -78,6 +79,16 @@ test('account', async ({openApp}) => {
   await pressButton(page, /^Verify your e-mail/);
   await captureScreen(page, 'verify-email', 'default');
   await pressButton(page, 'Back');
+  await pressButton(page, /^Name/);
+  await enterText(
+    page,
+    'Your name',
+    'Alexandria Montgomery-Featherstonehaugh de la Cruz-Whitfield',
+  );
+  await captureScreen(page, 'change-name', 'longest-text');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Name saved')).toBeVisible();
+  await captureScreen(page, 'account', 'longest-text');
   await pressButton(page, /^Password/);
   await pressButton(page, 'Save password');
   await captureScreen(page, 'change-password', 'error');
@@ -88,4 +99,36 @@ test('account', async ({openApp}) => {
   await suspendRequests(page, 'functions');
   await pressButton(page, 'Delete my account');
   await captureScreen(page, 'account', 'deleting');
+});
+
+test('an invited parent on a shared device', async ({openApp}) => {
+  const {coach, teamId} = await createSeasonFixture();
+  const {inviteCode} = await coach.callFunction('regenerateInviteCode', {
+    teamId,
+  });
+  const email = createEmailAddress();
+  const page = await openApp({windowSize: 'phone'});
+  await pressButton(page, 'Skip');
+  await enterText(page, 'E-mail address', email);
+  await pressButton(page, 'E-mail me a code instead');
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
+  await enterText(page, 'Six-digit code', await readLatestCode(email));
+  await enterText(page, 'Your name', 'Robin Ames');
+  await pressButton(page, 'Continue');
+  await pressButton(page, 'Join a team');
+  await enterText(page, 'Invite code', inviteCode);
+  await pressButton(page, 'Join team');
+  await expect(page.getByRole('tab', {name: 'Schedule'})).toBeVisible();
+  await captureScreen(page, 'schedule', 'new-member');
+
+  await page.context().setOffline(true);
+  await openTab(page, 'Chat');
+  await enterText(page, 'Message', 'Hello from the Ames family!');
+  await pressButton(page, 'Send');
+  await captureScreen(page, 'chat', 'first-opened-offline');
+
+  await pressButton(page, /switch team$/);
+  await pressButton(page, 'Account');
+  await pressButton(page, /^Sign out/);
+  await captureScreen(page, 'account', 'sign-out-unsent');
 });

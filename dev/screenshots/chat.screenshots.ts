@@ -15,12 +15,8 @@ import {buildMembership} from '../../tests/support/factories';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {createMessage, writeMessages} from '../../tests/support/writeMessages';
-import {captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from '../../tests/support/pageActions';
-
-function openChat(page: Page) {
-  return page.getByRole('tab', {name: /^Chat/}).click();
-}
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
+import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 async function closeSheet(page: Page, buttonName = 'Close') {
   await pressButton(page, buttonName);
@@ -38,7 +34,7 @@ test('chat thread', async ({openApp}) => {
     body: 'The snack rota is at example.com/hawks-snacks',
   });
   const page = await openApp({user: family, teamId});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await expect(page.getByText('6 members')).toBeVisible();
   await captureScreen(page, 'chat', 'thread');
 
@@ -52,7 +48,7 @@ test('chat thread', async ({openApp}) => {
   await expect(page.getByRole('tab', {name: /^Chat/})).toBeHidden();
   await expect(page.getByRole('button', {name: 'Review'})).toBeVisible();
   await writeDocuments({[getTeamPath(teamId)]: {features: {chat: true}}});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await expect(page.getByText(/^Not sent\./)).toBeVisible();
   await captureScreen(page, 'chat', 'refused');
 });
@@ -63,7 +59,7 @@ test('chat sheets', async ({openApp}) => {
     announcements: [buildAnnouncement({teamId, authorId: coach.id})],
   });
   const page = await openApp({user: coach, teamId, windowSize: 'phone'});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await pressButton(page, /Pinned by/);
   await captureScreen(page, 'chat', 'announcement', [
     'phone',
@@ -88,7 +84,7 @@ test('chat sheets', async ({openApp}) => {
 test('empty chat and announcement form', async ({openApp}) => {
   const {coach, teamId} = await createEmptyTeamFixture({color: 'green'});
   const page = await openApp({user: coach, teamId});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await expect(page.getByText('No messages yet.')).toBeVisible();
   await captureScreen(page, 'chat', 'empty');
 
@@ -117,7 +113,7 @@ test('loading chat', async ({openApp}) => {
     }
   });
   await writeDocuments({[getTeamPath(teamId)]: {features: {chat: true}}});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await captureScreen(page, 'chat', 'loading');
 });
 
@@ -171,7 +167,7 @@ test('chat of a large team with the longest text', async ({openApp}) => {
     }),
   ]);
   const page = await openApp({user: family, teamId});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await expect(page.getByText('400 members')).toBeVisible();
   await enterText(page, 'Message', `${longText} Thank you all very much!`);
   await captureScreen(page, 'chat', 'longest-text');
@@ -191,7 +187,7 @@ test('message reports', async ({openApp}) => {
   const {coach, family, manager, unlinkedFamily, teamId} =
     await createSeasonFixture();
   const page = await openApp({user: manager, teamId});
-  await openChat(page);
+  await openTab(page, 'Chat');
   await pressButton(page, 'More options');
   await pressButton(page, 'Reported messages');
   await expect(page.getByText('Nothing to review.')).toBeVisible();
@@ -221,4 +217,24 @@ test('message reports', async ({openApp}) => {
 
   await pressButton(page, 'Back');
   await captureScreen(page, 'chat', 'with-reports');
+
+  await pressButton(page, 'Review');
+  await writeTeamDocuments(teamId, {
+    memberships: [{id: manager.id, role: 'family'}],
+  });
+  await expect(page.getByRole('button', {name: 'Dismiss'})).toBeHidden();
+  await captureScreen(page, 'message-reports', 'not-permitted');
+});
+
+test('chat and reports that fail to load', async ({openApp}) => {
+  const {coach, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await failQueries(page, '(messages|messageReports)');
+  await openTab(page, 'Chat');
+  await expect(page.getByRole('button', {name: 'Try again'})).toBeVisible();
+  await captureScreen(page, 'chat', 'error');
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Reported messages');
+  await captureScreen(page, 'message-reports', 'error');
 });

@@ -1,7 +1,7 @@
 import {expect, test} from '../../tests/support/browserTest';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {captureScreen} from './captureScreen';
-import {pressButton} from '../../tests/support/pageActions';
+import {openTab, pressButton} from '../../tests/support/pageActions';
 
 test('notification permission and settings', async ({openApp}) => {
   const {family, teamId} = await createSeasonFixture();
@@ -14,11 +14,11 @@ test('notification permission and settings', async ({openApp}) => {
   await expect(page.getByText("Don't miss a change")).toBeVisible();
   await captureScreen(page, 'schedule', 'notification-offer');
 
-  await page.getByRole('tab', {name: /^Chat/}).click();
+  await openTab(page, 'Chat');
   await captureScreen(page, 'chat', 'notification-offer');
 
   await pressButton(page, 'Turn on');
-  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await openTab(page, 'Team settings');
   await pressButton(page, /^Notifications/);
   await page.getByRole('switch').first().click();
   await expect(page.getByText('Open settings')).toBeVisible();

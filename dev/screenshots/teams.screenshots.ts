@@ -7,8 +7,8 @@ import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {createApiUser} from '../apiClient';
-import {captureScreen, suspendRequests} from './captureScreen';
-import {enterText, pressButton} from '../../tests/support/pageActions';
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
+import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 const LONGEST_TEAM_TEXT = {
   name: 'North Riverside and Eastern Lakeview United Athletic Academy',
@@ -86,6 +86,11 @@ test('team picker', async ({openApp}) => {
   await loadingPage.goto(`/?${new URLSearchParams({email: family.email})}`);
   await expect(loadingPage.getByText('Your teams')).toBeVisible();
   await captureScreen(loadingPage, 'team-picker', 'loading');
+
+  const errorPage = await openApp({user: family});
+  await failQueries(errorPage, 'memberships');
+  await expect(errorPage.getByText('Try again')).toBeVisible();
+  await captureScreen(errorPage, 'team-picker', 'error');
 });
 
 test('team settings of a coach', async ({openApp}) => {
@@ -94,7 +99,7 @@ test('team settings of a coach', async ({openApp}) => {
     memberships: [{id: family.id, isEmailVerified: false}],
   });
   const page = await openApp({user: coach, teamId});
-  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await openTab(page, 'Team settings');
   await captureScreen(page, 'team-settings', 'coach');
   await captureSection(page, 'Team details', 'details');
   await captureSection(page, 'Invite families', 'invite');
@@ -127,9 +132,40 @@ test('team settings of a family in a large team', async ({openApp}) => {
     ),
   });
   const page = await openApp({user: family, teamId});
-  await page.getByRole('tab', {name: 'Team settings'}).click();
+  await openTab(page, 'Team settings');
   await captureScreen(page, 'team-settings', 'family');
   await captureSection(page, 'Members and roles', 'large-team');
   await page.context().setOffline(true);
   await captureSection(page, 'Team details', 'offline');
+});
+
+test('a manager who is demoted and then removed', async ({openApp}) => {
+  const {coach, manager, teamId} = await createEmptyTeamFixture();
+  const member = {teamId, userId: manager.id};
+  const page = await openApp({user: manager, teamId});
+  await openTab(page, 'Team settings');
+  await pressButton(page, 'Edit team');
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'team-form', 'saving');
+
+  await coach.callFunction('updateMembership', {...member, role: 'family'});
+  await expect(page.getByRole('textbox')).toHaveCount(0);
+  await captureScreen(page, 'team-form', 'not-permitted');
+
+  await coach.callFunction('removeMember', member);
+  await expect(page.getByText('Create or join a team.')).toBeVisible();
+  await captureScreen(page, 'team-picker', 'removed');
+});
+
+test('a member list that is not loaded', async ({openApp}) => {
+  const {family, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: family, teamId, windowSize: 'phone'});
+  await openTab(page, 'Team settings');
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'Members and roles');
+  await captureScreen(page, 'team-settings', 'members-loading');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'team-settings', 'members-offline');
 });

@@ -2,6 +2,7 @@ import {signInWithEmailAndPassword} from 'firebase/auth';
 import {Linking} from 'react-native';
 import {createApiClient, createApiUser} from '../../dev/apiClient';
 import {TEST_PASSWORD} from '../../dev/testLogins';
+import {SECOND_MS} from '../../domain/common/time';
 import {getUserPath} from '../../domain/paths';
 import {createInviteLink} from '../../domain/teams/inviteCode';
 import {readDocument} from '../support/adminDatabase';
@@ -94,6 +95,21 @@ test('a code that is pasted after an incorrect one replaces it', async () => {
   await app.findByText(/^That code isn't right/);
 
   await app.enterText('Six-digit code', `${createIncorrectCode(code)} ${code}`);
+
+  expect(await app.findByText('Create or join a team.')).toBeOnTheScreen();
+});
+
+test('a new code can be sent after the countdown', async () => {
+  const {email} = await createApiUser();
+  const app = await openSignIn();
+  await requestCode(app, email);
+  await app.findByText(/^Send a new code in/);
+  const countdownEnd = Date.now() + 30 * SECOND_MS;
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(countdownEnd);
+
+  await app.pressControl('Send a new code').finally(() => clock.mockRestore());
+  await app.findByText('We sent a new code.');
+  await enterMailedCode(app, email);
 
   expect(await app.findByText('Create or join a team.')).toBeOnTheScreen();
 });

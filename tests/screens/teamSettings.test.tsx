@@ -113,6 +113,20 @@ test("removing a member closes the team on that member's device and clears it", 
   );
 });
 
+test("a demotion closes the member's open staff screen", async () => {
+  const {app, coach, manager, teamId} = await openSettings('manager');
+  await app.pressControl('Features');
+  await app.findByRole('switch', {name: 'Team chat'});
+
+  await coach.callFunction('updateMembership', {
+    teamId,
+    userId: manager.id,
+    role: 'family',
+  });
+
+  await app.waitForTextRemoval('Team chat');
+});
+
 test('leaving the team returns to the Team picker', async () => {
   const {app} = await openSettings('family');
 
@@ -132,3 +146,24 @@ test('a coach deletes the team after typing the confirmation word', async () => 
   await app.findByText('Create or join a team.');
   expect(await readDocument(getTeamPath(teamId))).toBeUndefined();
 });
+
+test.each([
+  {buttonNames: ['Add your players'], expectedText: 'No players yet.'},
+  {
+    buttonNames: ['Add the schedule', 'Add a game or practice'],
+    expectedText: 'Opponent',
+  },
+  {buttonNames: ['Invite the families'], expectedText: 'HAWK-7M3X'},
+])(
+  "the new team's checklist leads through $buttonNames to $expectedText",
+  async ({buttonNames, expectedText}) => {
+    const {coach, teamId} = await createEmptyTeamFixture();
+    const app = await renderApp({user: coach, teamId});
+
+    for (const buttonName of buttonNames) {
+      await app.pressControl(buttonName);
+    }
+
+    expect(await app.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

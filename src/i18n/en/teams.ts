@@ -203,7 +203,7 @@ export const teams = {
     title: 'Get your team ready',
     progress: '{{doneCount}} of {{stepCount}} done',
     dismiss: 'Hide the checklist',
-    addEvent: 'Add an event',
+    addEvent: 'Add a game or practice',
     importSchedule: 'Import a schedule',
     doneLabel: '{{title}}, done',
     steps: {
