@@ -1,6 +1,11 @@
 import {DAY_MS, HOUR_MS} from '../common/time';
 import type {Membership} from '../teams/models';
-import type {EventSummary, NotificationJob, NotificationKind} from './models';
+import type {
+  EventSummary,
+  NotificationContent,
+  NotificationJob,
+  NotificationKind,
+} from './models';
 
 type EmailPolicy = 'always' | 'unlessMuted' | 'never';
 
@@ -32,6 +37,19 @@ export function isAddressedTo(
     userId !== actorUserId &&
     joinedAt <= createdAt &&
     (recipientUserIds === null || recipientUserIds.includes(userId))
+  );
+}
+
+/** A notification that reports several kinds of change is muted only if each of those kinds is. */
+export function isMuted(
+  content: NotificationContent,
+  mutedKinds: readonly NotificationKind[],
+): boolean {
+  const otherChanges = 'otherChanges' in content ? content.otherChanges : null;
+  return (
+    mutedKinds.includes(content.kind) &&
+    (!otherChanges?.movedCount || mutedKinds.includes('eventMoved')) &&
+    (!otherChanges?.addedCount || mutedKinds.includes('eventAdded'))
   );
 }
 

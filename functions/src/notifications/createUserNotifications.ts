@@ -8,6 +8,7 @@ import {
   getEmailPolicy,
   getTimeToLiveMs,
   isAddressedTo,
+  isMuted,
 } from '../../../domain/notifications/delivery';
 import type {NotificationJob} from '../../../domain/notifications/models';
 import {getTeamPreferencesPath} from '../../../domain/paths';
@@ -52,7 +53,7 @@ async function readAddressees(transaction: Transaction, job: NotificationJob) {
       snapshots[index]?.data() ?? {};
     return {
       userId,
-      isMuted: preferences.mutedKinds?.includes(job.content.kind) ?? false,
+      isMuted: isMuted(job.content, preferences.mutedKinds ?? []),
     };
   });
 }

@@ -1,9 +1,14 @@
 import {DomainError} from '../../../domain/common/errors';
 import {LIMITS} from '../../../domain/common/limits';
+import type {MediaItem} from '../../../domain/media/models';
 import type {Player} from '../../../domain/roster/models';
 import type {PlayerDetails} from '../../../domain/roster/playerDetails';
 import {assertCanActForPlayer} from '../../../domain/teams/permissions';
-import {getTeamCollection, readDocument} from '../common/database';
+import {
+  getTeamCollection,
+  readDocument,
+  readDocuments,
+} from '../common/database';
 import type {TeamTransaction} from '../common/teamTransaction';
 
 export function readPlayer(
@@ -24,6 +29,20 @@ export async function readEditablePlayer(
   const player = await readPlayer(context, playerId);
   assertCanActForPlayer(context.membership, player);
   return player;
+}
+
+export function readPlayerHighlights(
+  {transaction, team}: TeamTransaction,
+  playerId: string,
+): Promise<MediaItem[]> {
+  return readDocuments(
+    transaction,
+    getTeamCollection(team.id, 'mediaItems').where(
+      'playerIds',
+      'array-contains',
+      playerId,
+    ),
+  );
 }
 
 export function createPlayer(

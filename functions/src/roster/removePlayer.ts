@@ -1,5 +1,6 @@
 import {getTeamCollection} from '../common/database';
 import {createTeamCallable} from '../common/teamTransaction';
+import {readPlayerHighlights} from './playerRecords';
 
 /** The collections whose documents belong to one player, through their `playerId`. */
 const PLAYER_COLLECTION_NAMES = [
@@ -12,7 +13,9 @@ const PLAYER_COLLECTION_NAMES = [
 export const removePlayer = createTeamCallable(
   'removePlayer',
   'manageTeam',
-  async ({teamId, playerId}, {transaction}) => {
+  async ({teamId, playerId}, context) => {
+    const {transaction} = context;
+    const highlights = await readPlayerHighlights(context, playerId);
     const snapshots = await Promise.all(
       PLAYER_COLLECTION_NAMES.map(collectionName =>
         transaction.get(
@@ -24,6 +27,9 @@ export const removePlayer = createTeamCallable(
     );
     for (const {ref} of snapshots.flatMap(({docs}) => docs)) {
       transaction.delete(ref);
+    }
+    for (const {id} of highlights) {
+      transaction.delete(getTeamCollection(teamId, 'mediaItems').doc(id));
     }
     transaction.delete(getTeamCollection(teamId, 'players').doc(playerId));
   },

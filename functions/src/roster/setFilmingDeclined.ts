@@ -1,10 +1,14 @@
 import type {MediaItem} from '../../../domain/media/models';
-import {getTeamCollection, readDocuments} from '../common/database';
+import {getTeamCollection} from '../common/database';
 import {
   createTeamCallable,
   type TeamTransaction,
 } from '../common/teamTransaction';
-import {readEditablePlayer, updatePlayer} from './playerRecords';
+import {
+  readEditablePlayer,
+  readPlayerHighlights,
+  updatePlayer,
+} from './playerRecords';
 
 function isGeneratedDraft(item: MediaItem): boolean {
   return (
@@ -12,17 +16,18 @@ function isGeneratedDraft(item: MediaItem): boolean {
   );
 }
 
-async function deleteDraftHighlights(
-  {transaction, team}: TeamTransaction,
-  playerId: string,
-) {
-  const mediaItems = getTeamCollection(team.id, 'mediaItems');
-  const highlights = await readDocuments(
-    transaction,
-    mediaItems.where('playerIds', 'array-contains', playerId),
-  );
-  for (const {id} of highlights.filter(isGeneratedDraft)) {
-    transaction.delete(mediaItems.doc(id));
+/** Deletes the player's generated drafts and unpublishes their published highlights. */
+async function withdrawHighlights(context: TeamTransaction, playerId: string) {
+  const {transaction, team} = context;
+  for (const highlight of await readPlayerHighlights(context, playerId)) {
+    const reference = getTeamCollection(team.id, 'mediaItems').doc(
+      highlight.id,
+    );
+    if (isGeneratedDraft(highlight)) {
+      transaction.delete(reference);
+    } else if (highlight.published) {
+      transaction.update(reference, {published: false});
+    }
   }
 }
 
@@ -30,9 +35,9 @@ export const setFilmingDeclined = createTeamCallable(
   'setFilmingDeclined',
   'viewTeam',
   async ({playerId, isFilmingDeclined}, context) => {
-    await readEditablePlayer(context, playerId);
-    if (isFilmingDeclined) {
-      await deleteDraftHighlights(context, playerId);
+    const player = await readEditablePlayer(context, playerId);
+    if (isFilmingDeclined && !player.isFilmingDeclined) {
+      await withdrawHighlights(context, playerId);
     }
     updatePlayer(context, playerId, {isFilmingDeclined});
   },

@@ -45,7 +45,7 @@ export const roster = {
     action: 'Remove player',
     title: 'Remove {{name}}?',
     message:
-      "Their photo, availability and season totals are deleted too. This can't be undone.",
+      "Their photo, availability, season totals and highlights are deleted too. This can't be undone.",
     done: '{{name}} has been removed.',
   },
   photo: {
@@ -67,7 +67,7 @@ export const roster = {
       'Broadcasters are told before they go live, and no highlights are made of {{name}}.',
     confirmTitle: "Don't film {{name}}?",
     confirmMessage:
-      'Unpublished highlights of {{name}} are deleted. Videos that are already published stay until a coach or manager unpublishes them.',
+      'Highlights of {{name}} are taken off Watch. Whole-game replays stay until a coach or manager unpublishes them.',
   },
   family: {
     section: 'Family',

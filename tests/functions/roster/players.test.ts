@@ -118,6 +118,9 @@ test("removePlayer deletes that player's records and no others", async () => {
     playerLinkRequests: records,
     playerPhotos: records,
     playerStatistics: records,
+    mediaItems: records.map(({id}) =>
+      buildHighlight(buildReplay({teamId}), {id, playerIds: [id]}),
+    ),
   });
 
   await coach.callFunction('removePlayer', {teamId, playerId: linkedPlayer.id});
@@ -128,6 +131,7 @@ test("removePlayer deletes that player's records and no others", async () => {
     'playerLinkRequests',
     'playerPhotos',
     'playerStatistics',
+    'mediaItems',
   ] as const) {
     expect(await readTeamCollection(teamId, collectionName)).toMatchObject([
       {id: otherPlayer.id},
@@ -136,10 +140,18 @@ test("removePlayer deletes that player's records and no others", async () => {
 });
 
 test.each([
-  ['deletes a generated draft', {published: false, playIds: ['goal']}, false],
-  ['keeps a published highlight', {published: true, playIds: ['goal']}, true],
-  ['keeps a draft that a coach cut', {published: false, playIds: []}, true],
-])('setFilmingDeclined %s', async (_, fields, shouldExist) => {
+  ['deletes a generated draft', {published: false, playIds: ['goal']}, []],
+  [
+    'unpublishes a highlight',
+    {published: true, playIds: ['goal']},
+    [{published: false}],
+  ],
+  [
+    'keeps a draft that a coach cut',
+    {published: false, playIds: []},
+    [{published: false}],
+  ],
+])('setFilmingDeclined %s', async (_, fields, expectedItems) => {
   const {family, teamId, linkedPlayer} = await createTeamFixture();
   const highlight = buildHighlight(buildReplay({teamId}), {
     ...fields,
@@ -153,7 +165,7 @@ test.each([
     isFilmingDeclined: true,
   });
 
-  expect(
-    Boolean(await readTeamDocument(teamId, 'mediaItems', highlight.id)),
-  ).toBe(shouldExist);
+  expect(await readTeamCollection(teamId, 'mediaItems')).toMatchObject(
+    expectedItems,
+  );
 });
