@@ -5,11 +5,13 @@ import {
   writeTeamDocuments,
 } from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
-import {buildAvailability, buildPlayer} from '../../tests/support/factories';
+import {buildAvailability} from '../../tests/support/factories';
+import {pressButton} from '../../tests/support/pageActions';
 import {writePracticeSeries} from '../../tests/support/scheduleFixture';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createTeamFixture} from '../../tests/support/teamFixture';
-import {captureScreen, suspendRequests} from './captureScreen';
+import {buildLargeRoster} from './buildLargeRoster';
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
 
 function repeatToLength(text: string, length: number): string {
   return ''.padEnd(length, `${text} `);
@@ -71,9 +73,7 @@ test('the longest text in a large team', async ({openApp}) => {
     ],
     players: [
       {id: otherPlayer.id, lastName: repeatToLength('Featherstonehaugh', 40)},
-      ...Array.from({length: 198}, (_, index) =>
-        buildPlayer({teamId, lastName: `Chen ${index}`}),
-      ),
+      ...buildLargeRoster(teamId, 198),
     ],
     availability: [
       buildAvailability({
@@ -89,6 +89,33 @@ test('the longest text in a large team', async ({openApp}) => {
 
   await page.getByRole('button', {name: /^Northern California/}).click();
   await captureScreen(page, 'event-detail', 'longest-text');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Availability grid/);
+  await page.getByText('Player', {exact: true}).waitFor();
+  await captureScreen(page, 'availability-grid', 'large-team');
+});
+
+test('event detail without its answers', async ({openApp}) => {
+  const {coach, teamId} = await createSeasonFixture();
+  const page = await openApp({user: coach, teamId, windowSize: 'phone'});
+  await page.getByText('Next up').waitFor();
+  await failQueries(page, 'availability');
+  await pressButton(page, /^Passing and shape/);
+  await page.getByText('Try again', {exact: true}).waitFor();
+  await captureScreen(page, 'event-detail', 'error');
+
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'event-detail', 'loading');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'event-detail', 'offline');
+
+  await pressButton(page, 'Edit event');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'event-form', 'offline');
 });
 
 test('event form', async ({openApp}) => {

@@ -1,4 +1,6 @@
 import type {Page} from '@playwright/test';
+import {addDays} from 'date-fns/addDays';
+import {format} from 'date-fns/format';
 import {test, type OpenApp} from '../../tests/support/browserTest';
 import {
   buildSeasonFeed,
@@ -83,6 +85,43 @@ test('import of a large feed with a moved game', async ({openApp}) => {
   await suspendRequests(page, 'functions');
   await pressButton(page, 'Import 399 events');
   await captureScreen(page, 'import', 'saving');
+});
+
+test('import of a revised spreadsheet', async ({openApp}) => {
+  const {page, coach, teamId} = await openImport(openApp, 'Schedule');
+  const buildTable = (cellsByDayOffset: Record<number, string>) =>
+    [
+      'Date,Time,Opponent,Status',
+      ...Object.entries(cellsByDayOffset).map(
+        ([dayOffset, cells]) =>
+          `${format(addDays(Date.now(), Number(dayOffset)), 'yyyy-MM-dd')},10:00-11:15 AM,${cells}`,
+      ),
+    ].join('\n');
+  await coach.callFunction('importSchedule', {
+    teamId,
+    events: previewText(
+      buildTable({
+        1: 'Rovers',
+        8: 'Comets',
+        15: 'Otters',
+        22: 'Eagles',
+        29: 'Lions',
+      }),
+    ).importedEvents,
+  });
+  await chooseFile(
+    page,
+    'revised.csv',
+    buildTable({
+      1: 'Rovers,Cancelled',
+      9: 'Comets',
+      15: 'Otters',
+      22: 'Eagles',
+      36: 'Foxes',
+    }),
+  );
+  await page.getByText('Import 3 events').waitFor();
+  await captureScreen(page, 'import', 'revision');
 });
 
 test('import of a roster with a problem', async ({openApp}) => {

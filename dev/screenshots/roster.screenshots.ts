@@ -8,7 +8,8 @@ import {
   createEmptyTeamFixture,
   createTeamFixture,
 } from '../../tests/support/teamFixture';
-import {captureScreen, suspendRequests} from './captureScreen';
+import {buildLargeRoster} from './buildLargeRoster';
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
 import {pressButton} from '../../tests/support/pageActions';
 
 const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512">
@@ -56,6 +57,20 @@ test('roster of a family without a player', async ({openApp}) => {
   await captureScreen(page, 'roster', 'link-requested');
 });
 
+test('roster that fails to load', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await openRoster(page);
+  await failQueries(page, 'players');
+  await openRoster(page);
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'roster', 'error');
+
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'roster', 'loading');
+});
+
 test('empty roster and new player', async ({openApp}) => {
   const {coach, teamId} = await createEmptyTeamFixture();
   const page = await openApp({user: coach, teamId});
@@ -89,9 +104,7 @@ test('large roster with the longest text', async ({openApp}) => {
         familyUserIds: [coach.id],
         isFilmingDeclined: true,
       }),
-      ...Array.from({length: 199}, (_, index) =>
-        buildPlayer({teamId, number: index < 90 ? index + 10 : null}),
-      ),
+      ...buildLargeRoster(teamId, 199),
     ],
   });
   const page = await openApp({user: coach, teamId});

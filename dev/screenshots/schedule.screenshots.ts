@@ -2,13 +2,14 @@ import {DAY_MS, HOUR_MS} from '../../domain/common/time';
 import {writeTeamDocuments} from '../../tests/support/adminDatabase';
 import {expect, test} from '../../tests/support/browserTest';
 import {buildEvent} from '../../tests/support/factories';
+import {pressButton} from '../../tests/support/pageActions';
 import {buildGameState} from '../../tests/support/scoringFactories';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {
   createEmptyTeamFixture,
   createTeamFixture,
 } from '../../tests/support/teamFixture';
-import {captureScreen, suspendRequests} from './captureScreen';
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
 
 const GAME_ROW = {name: /^vs Oak Park United/};
 
@@ -83,6 +84,33 @@ test('schedule while loading', async ({openApp}) => {
   await captureScreen(page, 'schedule', 'loading');
 });
 
+test('schedule that fails to load', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await page.getByRole('button', GAME_ROW).waitFor();
+  await failQueries(page, 'events');
+  await page.getByText('Try again', {exact: true}).waitFor();
+  await captureScreen(page, 'schedule', 'error');
+
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Availability grid/);
+  await captureScreen(page, 'availability-grid', 'error');
+});
+
+test('schedule of a relative with a 24-hour clock in another time zone', async ({
+  openApp,
+}) => {
+  const {family, teamId} = await createSeasonFixture();
+  const page = await openApp({
+    user: family,
+    teamId,
+    timezoneId: 'Europe/Berlin',
+    locale: 'de-DE',
+  });
+  await page.getByText('Noor Haddad').waitFor();
+  await captureScreen(page, 'schedule', 'another-locale');
+});
+
 for (const memberName of ['coach', 'family'] as const) {
   test(`empty schedule of a ${memberName}`, async ({openApp}) => {
     const fixture = await createEmptyTeamFixture();
@@ -101,6 +129,19 @@ test('calendar subscription', async ({openApp}) => {
   await page.getByRole('button', {name: 'Add to my calendar'}).click();
   await page.getByText('Copy link').waitFor();
   await captureScreen(page, 'calendar', 'default');
+
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Copy link');
+  await captureScreen(page, 'calendar', 'loading');
+});
+
+test('availability grid without events', async ({openApp}) => {
+  const {coach, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Availability grid/);
+  await page.getByRole('button', {name: 'Back'}).waitFor();
+  await captureScreen(page, 'availability-grid', 'empty');
 });
 
 test('a long season, scrolled into its second page', async ({openApp}) => {

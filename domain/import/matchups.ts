@@ -31,7 +31,7 @@ export function parseHomeOrAway(text = ''): boolean | null {
 }
 
 /** Reads "Hawks vs Rovers", "Hawks @ Comets" or "at Comets", but not "Practice at Mill Park". */
-export function parseMatchupText(sourceText = ''): Matchup | null {
+function parseMatchupText(sourceText = ''): Matchup | null {
   const text = sourceText.replace(GAME_PREFIX_PATTERN, '');
   const statedSide =
     /^(home|away)\b/i.exec(sourceText) ?? SIDE_SUFFIX_PATTERN.exec(sourceText);

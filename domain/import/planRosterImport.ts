@@ -5,7 +5,7 @@ import {normalizeName} from './cellText';
 import {matchRecords} from './matchRecords';
 import type {ImportAction} from './models';
 
-export interface PlannedPlayer {
+interface PlannedPlayer {
   action: ImportAction;
   /** The player's details after the import. */
   details: PlayerDetails;

@@ -10,7 +10,7 @@ import {
 } from './matchEvents';
 import type {ImportAction} from './models';
 
-export interface PlannedEvent {
+interface PlannedEvent {
   action: ImportAction;
   details: EventDetails;
   importKey: string;

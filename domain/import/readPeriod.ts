@@ -43,7 +43,7 @@ interface DateRange {
   inferences: Inference[];
 }
 
-export interface RowPeriod {
+interface RowPeriod {
   period: EventPeriod;
   /** Since midnight. `null` for an event without a time of day. */
   startMinutes: number | null;

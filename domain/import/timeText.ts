@@ -22,7 +22,7 @@ const ZONE_BY_INITIAL: Record<string, string> = {
   p: 'America/Los_Angeles',
 };
 
-export interface ClockTime {
+interface ClockTime {
   /** Since midnight, taking the text literally. */
   minutes: number;
   /** Whether the text could also mean the time 12 hours away. */

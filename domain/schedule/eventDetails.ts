@@ -7,7 +7,7 @@ import {
 } from '../common/fields';
 import {EVENT_TIMINGS, EVENT_TYPES} from './models';
 
-export const MAX_EVENT_TITLE_LENGTH = 80;
+const MAX_EVENT_TITLE_LENGTH = 80;
 export const MAX_ARRIVAL_MINUTES = 240;
 
 /** The fields of an event that a coach enters or imports. */

@@ -7,7 +7,7 @@ test.each([
   ['2027-03-14', 'thisWeek'],
   ['2027-03-15', 'nextWeek'],
   ['2027-03-21', 'nextWeek'],
-  ['2027-03-22', 'laterInMonth'],
+  ['2027-03-22', 'laterThisMonth'],
   ['2027-04-01', 'month'],
   ['2028-03-22', 'month'],
 ])('on Saturday 2027-03-13, %s is in section %s', (date, expected) => {

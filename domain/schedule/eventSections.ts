@@ -1,7 +1,7 @@
 import {addCalendarDays, getWeekday, type CalendarDate} from './zonedTime';
 
 export type UpcomingSection =
-  'thisWeek' | 'nextWeek' | 'laterInMonth' | 'month';
+  'thisWeek' | 'nextWeek' | 'laterThisMonth' | 'month';
 
 /** Weeks run from Monday to Sunday, so that a weekend's games stay together. */
 export function getUpcomingSection(
@@ -16,6 +16,6 @@ export function getUpcomingSection(
   if (date <= endOfNextWeek) {
     return 'nextWeek';
   }
-  const isSameMonth = date.slice(0, 7) === endOfNextWeek.slice(0, 7);
-  return isSameMonth ? 'laterInMonth' : 'month';
+  const isSameMonth = date.slice(0, 7) === today.slice(0, 7);
+  return isSameMonth ? 'laterThisMonth' : 'month';
 }

@@ -10,7 +10,7 @@ export type EventStatus = 'scheduled' | 'live' | 'final' | 'cancelled';
  * is midnight after the last day.
  */
 export const EVENT_TIMINGS = ['timed', 'timeToBeDecided', 'allDay'] as const;
-export type EventTiming = (typeof EVENT_TIMINGS)[number];
+type EventTiming = (typeof EVENT_TIMINGS)[number];
 
 /** A game's result from this team's side. Volleyball counts sets. */
 export interface GameResult {

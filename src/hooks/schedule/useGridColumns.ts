@@ -11,6 +11,8 @@ const COLUMN_WIDTHS = {
   regular: {nameColumnWidth: 200, eventColumnWidth: 96},
 };
 
+const MAX_EVENT_COLUMN_WIDTH = 200;
+
 /** Pages through the upcoming events that take answers, as many at a time as fit the window. */
 export function useGridColumns() {
   const {width, gutter, isCompact} = useLayout();
@@ -48,6 +50,7 @@ export function useGridColumns() {
     events,
     monthsText: joinDetails(...monthNames),
     nameColumnWidth,
+    maxGridWidth: nameColumnWidth + events.length * MAX_EVENT_COLUMN_WIDTH,
     hasEarlier: firstIndex > 0,
     hasLater: endIndex < openEvents.length,
     showEarlier: () => setRequestedIndex(firstIndex - columnCount),

@@ -15,7 +15,7 @@ export const schedule = {
   sections: {
     thisWeek: 'This week',
     nextWeek: 'Next week',
-    laterInMonth: 'Later in {{month}}',
+    laterThisMonth: 'Later this month',
     month: '{{month}}',
   },
   empty: {
@@ -92,6 +92,11 @@ export const schedule = {
     scope: 'Apply changes to',
     type: 'Type',
     title: 'Title',
+    titlePlaceholders: {
+      game: 'Filled in from the opponent',
+      practice: 'Practice',
+      other: 'Team photos, picnic…',
+    },
     opponent: 'Opponent',
     opponentPlaceholder: 'Who are you playing?',
     venue: 'Home or away',

@@ -9,9 +9,19 @@ import {PlayerLinkCards} from '../roster/PlayerLinkCards';
 import {TeamSetupCards} from '../settings/TeamSetupCards';
 import {EmptySchedule} from './EmptySchedule';
 
+export function EventListOutline({listName}: {listName: EventListName}) {
+  const {t} = useTranslation();
+  return (
+    <View style={styles.outline}>
+      <Typography color="textSecondary" align="center">
+        {t(`schedule.empty.listHints.${listName}`)}
+      </Typography>
+    </View>
+  );
+}
+
 /** The list pane without events. Where there is a detail pane, that pane shows the empty state. */
 export function EmptyEventList({listName}: {listName: EventListName}) {
-  const {t} = useTranslation();
   const {isSplit} = useLayout();
   return (
     <ScrollContent hasGutter={false}>
@@ -22,11 +32,7 @@ export function EmptyEventList({listName}: {listName: EventListName}) {
         </>
       )}
       {isSplit ? (
-        <View style={styles.outline}>
-          <Typography color="textSecondary" align="center">
-            {t(`schedule.empty.listHints.${listName}`)}
-          </Typography>
-        </View>
+        <EventListOutline listName={listName} />
       ) : (
         <EmptySchedule listName={listName} />
       )}

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Table2 from 'lucide-react-native/icons/table-2';
@@ -9,7 +10,7 @@ import {
   AvailabilitySheet,
   type AvailabilitySheetTarget,
 } from '../../../components/tabs/availability/AvailabilitySheet';
-import {IconButton} from '../../../components/ui/Button';
+import {Button, IconButton} from '../../../components/ui/Button';
 import {EmptyState} from '../../../components/ui/EmptyState';
 import {OfflineBanner} from '../../../components/ui/OfflineBanner';
 import {QueryBoundary} from '../../../components/ui/QueryBoundary';
@@ -22,6 +23,7 @@ import {useLayout} from '../../../hooks/useLayout';
 
 export function AvailabilityGridScreen() {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const {gutter} = useLayout();
   const roster = usePlayers();
   const columns = useGridColumns();
@@ -58,15 +60,27 @@ export function AvailabilityGridScreen() {
             <EmptyState
               icon={Table2}
               title={t('availability.grid.emptyTitle')}
-              message={t('availability.grid.emptyMessage')}
-            />
+              message={t('availability.grid.emptyMessage')}>
+              <Button
+                label={t(
+                  isRosterEmpty ? 'roster.addPlayer' : 'schedule.addEvent',
+                )}
+                onPress={() =>
+                  navigation.navigate(
+                    isRosterEmpty ? 'PlayerForm' : 'EventForm',
+                  )
+                }
+              />
+            </EmptyState>
           ) : (
-            <AvailabilityGrid
-              roster={roster}
-              events={columns.events}
-              nameColumnWidth={columns.nameColumnWidth}
-              onPressCell={setSheetTarget}
-            />
+            <View style={[styles.grid, {maxWidth: columns.maxGridWidth}]}>
+              <AvailabilityGrid
+                roster={roster}
+                events={columns.events}
+                nameColumnWidth={columns.nameColumnWidth}
+                onPressCell={setSheetTarget}
+              />
+            </View>
           )}
         </QueryBoundary>
       </View>
@@ -77,4 +91,5 @@ export function AvailabilityGridScreen() {
 
 const styles = StyleSheet.create({
   content: {flex: 1},
+  grid: {flex: 1, width: '100%', alignSelf: 'center'},
 });

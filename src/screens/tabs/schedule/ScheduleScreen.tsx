@@ -6,7 +6,10 @@ import {
   AvailabilitySheet,
   type AvailabilitySheetTarget,
 } from '../../../components/tabs/availability/AvailabilitySheet';
-import {EmptyEventList} from '../../../components/tabs/schedule/EmptyEventList';
+import {
+  EmptyEventList,
+  EventListOutline,
+} from '../../../components/tabs/schedule/EmptyEventList';
 import {EmptySchedule} from '../../../components/tabs/schedule/EmptySchedule';
 import {EventDetailPane} from '../../../components/tabs/schedule/EventDetailPane';
 import {EventDetailSkeleton} from '../../../components/tabs/schedule/EventDetailSkeleton';
@@ -52,20 +55,45 @@ export function ScheduleScreen() {
     [isSplit, navigation],
   );
 
+  function renderList() {
+    // Where there is a detail pane, that pane says why the events cannot be loaded.
+    if (isSplit && (query.error || (query.isLoading && !isOnline))) {
+      return <EventListOutline listName={listName} />;
+    }
+    return (
+      <QueryBoundary query={query}>
+        {events.length > 0 ? (
+          <EventList
+            key={listName}
+            listName={listName}
+            events={events}
+            hasMore={query.hasMore}
+            selectedEventId={selectedEvent?.id}
+            onLoadMore={query.loadMore}
+            onOpenEvent={openEvent}
+            onOpenSheet={setSheetTarget}
+          />
+        ) : (
+          <EmptyEventList listName={listName} />
+        )}
+      </QueryBoundary>
+    );
+  }
+
   function renderDetailPane() {
-    if (selectedEvent) {
-      return (
-        <EventDetailPane
-          key={selectedEvent.id}
-          event={selectedEvent}
-          onEditNote={setSheetTarget}
-        />
-      );
-    }
-    if (query.isLoading) {
-      return isOnline && <EventDetailSkeleton />;
-    }
-    return !query.error && <EmptySchedule listName={listName} />;
+    return (
+      <QueryBoundary query={query} skeleton={<EventDetailSkeleton />}>
+        {selectedEvent ? (
+          <EventDetailPane
+            key={selectedEvent.id}
+            event={selectedEvent}
+            onEditNote={setSheetTarget}
+          />
+        ) : (
+          <EmptySchedule listName={listName} />
+        )}
+      </QueryBoundary>
+    );
   }
 
   return (
@@ -85,22 +113,7 @@ export function ScheduleScreen() {
               onChange={setListName}
               style={styles.listSelector}
             />
-            <QueryBoundary query={query}>
-              {events.length > 0 ? (
-                <EventList
-                  key={listName}
-                  listName={listName}
-                  events={events}
-                  hasMore={query.hasMore}
-                  selectedEventId={selectedEvent?.id}
-                  onLoadMore={query.loadMore}
-                  onOpenEvent={openEvent}
-                  onOpenSheet={setSheetTarget}
-                />
-              ) : (
-                <EmptyEventList listName={listName} />
-              )}
-            </QueryBoundary>
+            {renderList()}
           </>
         }
         detail={renderDetailPane()}

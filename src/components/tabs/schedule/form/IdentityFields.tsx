@@ -77,6 +77,7 @@ export function IdentityFields({form}: EventFieldsProps) {
         control={control}
         name="title"
         label={t('schedule.form.title')}
+        placeholder={t(`schedule.form.titlePlaceholders.${type.field.value}`)}
         returnKeyType="done"
       />
     </>
