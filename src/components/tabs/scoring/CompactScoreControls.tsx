@@ -70,8 +70,13 @@ function ScoreControls({event}: {event: TeamEvent}) {
   const {isFinal, periodLabel} = scoreboard.gameState;
   const status = isFinal ? t('scoring.final') : periodLabel;
   return (
-    <View style={styles.container}>
-      {!isSheetVisible && <ScoreboardBanners scoreboard={scoreboard} />}
+    <View>
+      {/* Side by side, because a phone in landscape has the height for only one banner. */}
+      {!isSheetVisible && (
+        <View style={[styles.container, styles.horizontal]}>
+          <ScoreboardBanners scoreboard={scoreboard} style={styles.banner} />
+        </View>
+      )}
       <View style={[styles.container, !isCompact && styles.horizontal]}>
         <View style={[styles.sides, !isCompact && styles.horizontal]}>
           {SIDES.map(side => (
@@ -115,6 +120,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   horizontal: {flexDirection: 'row'},
   container: {gap: spacing.sm},
+  banner: {flex: 1, marginBottom: spacing.sm},
   sides: {flexGrow: 1, flexShrink: 1, gap: spacing.sm},
   side: {
     flexDirection: 'row',

@@ -2,6 +2,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {StyleProp, ViewStyle} from 'react-native';
 import {useServices} from '../../../hooks/contexts';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useErrorText} from '../../../hooks/useErrorText';
@@ -12,12 +13,13 @@ import {Banner} from '../../ui/Banner';
 interface ScoreboardBannersProps {
   scoreboard: ScoreboardModel;
   isFullWidth?: boolean;
+  style?: StyleProp<ViewStyle>;
 }
 
 /** Says why a change was refused, or why none can be made. */
 export function ScoreboardBanners({
   scoreboard: {gameState, error, dismissError},
-  isFullWidth,
+  ...bannerProps
 }: ScoreboardBannersProps) {
   const {t} = useTranslation();
   const {haptics} = useServices();
@@ -41,7 +43,7 @@ export function ScoreboardBanners({
         <Banner
           message={t('scoring.scoreboard.offline')}
           icon={WifiOff}
-          isFullWidth={isFullWidth}
+          {...bannerProps}
         />
       )}
       {errorText ? (
@@ -52,7 +54,7 @@ export function ScoreboardBanners({
             label: t('scoring.scoreboard.dismiss'),
             onPress: dismissError,
           }}
-          isFullWidth={isFullWidth}
+          {...bannerProps}
         />
       ) : null}
       {gameState.isFinal && (
@@ -64,7 +66,7 @@ export function ScoreboardBanners({
           )}
           tone="info"
           icon={Lock}
-          isFullWidth={isFullWidth}
+          {...bannerProps}
         />
       )}
     </>

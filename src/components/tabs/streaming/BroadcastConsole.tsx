@@ -1,6 +1,5 @@
 import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {useStore} from 'zustand';
 import {isPublishingPhase} from '../../../../domain/broadcasts/recoveryState';
 import type {TeamEvent} from '../../../../domain/schedule/models';
@@ -65,20 +64,14 @@ export function BroadcastConsole({
   const videoFields = (
     <VideoFields camera={camera} isDisabled={form.isSubmitting} />
   );
-  const videoLinkButton = serverBroadcast && (
-    <BroadcastVideoLinkButton
-      broadcast={serverBroadcast}
-      style={isCompact && styles.fullWidth}
-    />
-  );
+  const isConnecting = broadcast !== null && recovery.phase !== 'live';
   const liveControls = (
     <LiveControls
       store={store}
       camera={camera}
       direction={isShort ? 'column' : 'row'}
-      onStop={confirmStop}>
-      {isCompact && videoLinkButton}
-    </LiveControls>
+      onStop={confirmStop}
+    />
   );
   const panel = recovery.result ? (
     <OutcomePanel
@@ -121,16 +114,17 @@ export function BroadcastConsole({
           shouldFillHeight={
             isShort || (isTabletLandscape && broadcast !== null)
           }>
-          {broadcast && recovery.phase !== 'live' ? (
+          <PreviewControls camera={camera} isHidden={isConnecting}>
+            {!broadcast && <CameraButtons camera={camera} />}
+            {broadcast && serverBroadcast && (
+              <BroadcastVideoLinkButton broadcast={serverBroadcast} />
+            )}
+          </PreviewControls>
+          {isConnecting && (
             <ConnectionNotice
               recovery={recovery}
               platform={broadcast.destination.platform}
             />
-          ) : (
-            <PreviewControls camera={camera}>
-              {!broadcast && <CameraButtons camera={camera} />}
-              {broadcast && !isCompact && videoLinkButton}
-            </PreviewControls>
           )}
         </CameraPreview>
         {!broadcast && isTabletLandscape && videoFields}
@@ -143,7 +137,3 @@ export function BroadcastConsole({
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  fullWidth: {width: '100%'},
-});

@@ -11,7 +11,7 @@ import {useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {Banner} from '../../ui/Banner';
-import {Button, type ButtonProps} from '../../ui/Button';
+import {Button} from '../../ui/Button';
 import {Sheet} from '../../ui/Sheet';
 import {FormTextField} from '../../ui/TextField';
 import {Typography} from '../../ui/Typography';
@@ -65,10 +65,7 @@ function VideoLinkForm({
 }
 
 /** Sets the video link of a live Facebook broadcast. It renders nothing where that does not apply. */
-export function BroadcastVideoLinkButton({
-  broadcast,
-  style,
-}: {broadcast: Broadcast} & Pick<ButtonProps, 'style'>) {
+export function BroadcastVideoLinkButton({broadcast}: {broadcast: Broadcast}) {
   const {t} = useTranslation();
   const {membership} = useTeam();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
@@ -92,7 +89,6 @@ export function BroadcastVideoLinkButton({
         icon={Link}
         variant="secondary"
         onPress={() => setIsSheetVisible(true)}
-        style={style}
       />
       <Sheet
         title={t('broadcasts.videoLink.title')}

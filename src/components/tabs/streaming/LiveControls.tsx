@@ -1,6 +1,5 @@
 import Square from 'lucide-react-native/icons/square';
 import Star from 'lucide-react-native/icons/star';
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
@@ -20,8 +19,6 @@ interface LiveControlsProps {
   camera: CameraSettings;
   /** A column stands beside the preview on a phone in landscape. */
   direction: 'row' | 'column';
-  /** Further buttons, which come first. */
-  children: ReactNode;
   onStop(): void;
 }
 
@@ -29,7 +26,6 @@ export function LiveControls({
   store,
   camera,
   direction,
-  children,
   onStop,
 }: LiveControlsProps) {
   const {t} = useTranslation();
@@ -55,7 +51,6 @@ export function LiveControls({
   const buttonStyle = [styles.growing, isRow && styles.rowButton];
   return (
     <View style={isRow ? styles.row : styles.column}>
-      {children}
       <Button
         label={t('broadcasts.controls.highlight')}
         icon={Star}

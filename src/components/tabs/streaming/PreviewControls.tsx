@@ -12,14 +12,22 @@ const ZOOM_FACTORS = [1, 2, 3];
 /** The zoom and the mute indicator over the camera preview. `children` stand opposite the zoom. */
 export function PreviewControls({
   camera,
+  isHidden,
   children,
 }: {
   camera: CameraSettings;
+  /** Hides without unmounting, so that a sheet opened from `children` keeps its text. */
+  isHidden: boolean;
   children: ReactNode;
 }) {
   const {t} = useTranslation();
   return (
-    <View style={[StyleSheet.absoluteFill, styles.layer]}>
+    <View
+      style={[
+        StyleSheet.absoluteFill,
+        styles.layer,
+        isHidden && styles.hidden,
+      ]}>
       <View style={styles.indicator}>
         {camera.isMuted && (
           <Chip
@@ -47,8 +55,9 @@ export function PreviewControls({
 }
 
 const styles = StyleSheet.create({
-  layer: {justifyContent: 'space-between', padding: spacing.md},
-  indicator: {alignItems: 'flex-end'},
+  layer: {justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md},
+  hidden: {display: 'none'},
+  indicator: {alignItems: 'flex-start'},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   zoom: {width: ZOOM_FACTORS.length * sizes.control, marginRight: 'auto'},
 });
