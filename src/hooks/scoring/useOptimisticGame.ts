@@ -40,5 +40,8 @@ export function useOptimisticGame(eventId: string) {
     );
   }
 
-  return {game, getLatestGame, gameStateQuery, playsQuery};
+  const isLoaded =
+    storedGameState !== null ||
+    !(gameStateQuery.isLoading || gameStateQuery.error);
+  return {game, isLoaded, getLatestGame, gameStateQuery, playsQuery};
 }

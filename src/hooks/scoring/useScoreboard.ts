@@ -28,9 +28,8 @@ export function useScoreboard(event: TeamEvent) {
   const {team} = useTeam();
   const isOnline = useIsOnline();
   const matchup = useMatchup(event);
-  const {game, getLatestGame, gameStateQuery, playsQuery} = useOptimisticGame(
-    event.id,
-  );
+  const {game, isLoaded, getLatestGame, gameStateQuery, playsQuery} =
+    useOptimisticGame(event.id);
   const {gameState, scoreEvents} = game;
   const plays = useMemo(
     () => listPlays(scoreEvents, team),
@@ -109,7 +108,7 @@ export function useScoreboard(event: TeamEvent) {
     lastScoreEvent: scoreEvents.find(
       ({id}) => id === gameState.lastScoreEventId,
     ),
-    isEditable: isOnline && !isLoading && !gameState.isFinal,
+    isEditable: isOnline && isLoaded && !gameState.isFinal,
     pendingCount,
     error,
     dismissError: scoreChangeQueue.dismissErrors,

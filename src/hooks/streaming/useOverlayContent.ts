@@ -30,10 +30,10 @@ export function useOverlayContent(event: TeamEvent): OverlayContent | null {
   const {team} = useTeam();
   const matchup = useMatchup(event);
   const {playerById} = usePlayers();
-  const {data, isLoading, isSynced} = useGameState(event.id);
+  const {data, isLoading, isSynced, error} = useGameState(event.id);
   const gameState = data ?? createInitialGameState(event.id, team);
   const play = useRecentScoringPlay(isSynced ? gameState : null);
-  if (isLoading) {
+  if (isLoading || (error && !data)) {
     return null;
   }
 
