@@ -135,6 +135,11 @@ export async function createMediaSeasonFixture() {
         awayScore: 1,
         period: 2,
         periodLabel: '2nd half',
+        periodScores: [
+          {home: 1, away: 1},
+          {home: 1, away: 0},
+        ],
+        lastScoreEventId: 'last',
       }),
     ],
   });

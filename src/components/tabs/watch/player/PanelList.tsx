@@ -31,6 +31,7 @@ export function PanelList<Item>({
     <FlashList
       {...listProps}
       maintainVisibleContentPosition={SCROLL_ANCHORING}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View>{header}</View>}
       ListEmptyComponent={

@@ -11,6 +11,7 @@ import {useFullScreen} from '../../../../hooks/watch/useFullScreen';
 import {colors, spacing} from '../../../../styles/tokens';
 import {Button, IconButton} from '../../../ui/Button';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
+import {GamePeriodScores} from './GamePeriodScores';
 import {MoreReplays} from './MoreReplays';
 import {VideoLayout, type VideoLayoutProps} from './VideoLayout';
 
@@ -64,7 +65,12 @@ export function ViewerLayout({
     <VideoLayout
       {...layoutProps}
       isFullScreen={isFullScreen}
-      footer={<MoreReplays eventId={eventId} />}
+      footer={
+        <>
+          {game && <GamePeriodScores game={game} />}
+          <MoreReplays eventId={eventId} />
+        </>
+      }
       header={
         <ScreenHeader title={title} subtitle={game?.title} actions={actions} />
       }

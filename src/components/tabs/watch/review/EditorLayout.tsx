@@ -1,6 +1,8 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useUnsavedChangesGuard} from '../../../../hooks/useUnsavedChangesGuard';
+import {spacing} from '../../../../styles/tokens';
 import {Banner} from '../../../ui/Banner';
 import {Button} from '../../../ui/Button';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
@@ -21,6 +23,12 @@ interface EditorLayoutProps extends Pick<
   };
   /** The form fields. */
   children: ReactNode;
+  /** Renders the scrolling panel, which starts with `fields`. */
+  renderPanel?(fields: ReactNode): ReactNode;
+}
+
+function renderFieldsPanel(fields: ReactNode) {
+  return <ScrollContent hasGutter={false}>{fields}</ScrollContent>;
 }
 
 /** The VideoLayout of a form, with Save and the warning about unsaved changes. */
@@ -29,6 +37,7 @@ export function EditorLayout({
   subtitle,
   formState: {isDirty, isSubmitting, submitError, submitForm},
   children,
+  renderPanel = renderFieldsPanel,
   ...layoutProps
 }: EditorLayoutProps) {
   const {t} = useTranslation();
@@ -54,12 +63,18 @@ export function EditorLayout({
           ) : null}
         </>
       }
-      renderPanel={panelHeader => (
-        <ScrollContent hasGutter={false}>
-          {panelHeader}
-          {children}
-        </ScrollContent>
-      )}
+      renderPanel={panelHeader =>
+        renderPanel(
+          <View style={styles.fields}>
+            {panelHeader}
+            {children}
+          </View>,
+        )
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  fields: {gap: spacing.md, paddingBottom: spacing.md},
+});

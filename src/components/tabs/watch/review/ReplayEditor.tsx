@@ -1,9 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import Play from 'lucide-react-native/icons/play';
-import {useRef, useState} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {replayDetailsSchema} from '../../../../../domain/media/contract';
 import {
   MAX_SYNC_OFFSET_SEC,
@@ -17,14 +18,17 @@ import {
 import {clampValue} from '../../../../../domain/media/timeRange';
 import {isScoringPlay} from '../../../../../domain/scoring/plays';
 import {useSession} from '../../../../hooks/contexts';
+import {useEvent} from '../../../../hooks/schedule/useEvent';
 import {usePlays} from '../../../../hooks/scoring/usePlays';
 import {showToast} from '../../../../hooks/showToast';
 import {useValidatedForm} from '../../../../hooks/useValidatedForm';
 import {formatDuration} from '../../../../i18n/textFormat';
+import {spacing} from '../../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Card} from '../../../ui/Card';
 import {Field} from '../../../ui/Field';
 import {FormTextField} from '../../../ui/TextField';
+import {ChapterList} from '../player/ChapterList';
 import type {VideoHandle} from '../player/VideoEmbed';
 import {VideoSurface} from '../player/VideoSurface';
 import {EditorLayout} from './EditorLayout';
@@ -38,6 +42,7 @@ export function ReplayEditor({replay}: {replay: Replay}) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {callFunction} = useSession();
+  const {data: game} = useEvent(replay.eventId);
   const videoRef = useRef<VideoHandle>(null);
   const [positionSec, setPositionSec] = useState(0);
   const scoringPlays = usePlays(replay.eventId).plays.filter(isScoringPlay);
@@ -75,6 +80,62 @@ export function ReplayEditor({replay}: {replay: Replay}) {
     }
   }
 
+  const timingControls = recordingStartedAt !== null && (
+    <>
+      <Field
+        label={t('media.replayEditor.timing')}
+        hint={t('media.replayEditor.timingHint')}>
+        <Card>
+          <TimeStepper
+            label={t('media.replayEditor.offset')}
+            valueText={formatSignedDuration(offsetField.value)}
+            onStep={deltaSec => applyOffset(offsetField.value + deltaSec)}
+          />
+        </Card>
+      </Field>
+      {firstScore && (
+        <View style={styles.buttons}>
+          <Button
+            label={t('media.replayEditor.check')}
+            icon={Play}
+            variant="secondary"
+            style={styles.button}
+            onPress={() => applyOffset(offsetField.value)}
+          />
+          <Button
+            label={t('media.replayEditor.align')}
+            icon={Crosshair}
+            variant="secondary"
+            style={styles.button}
+            onPress={() =>
+              applyOffset(
+                positionSec -
+                  getVideoOffsetSec(
+                    firstScore.createdAt,
+                    recordingStartedAt,
+                    connectionGaps,
+                  ),
+              )
+            }
+          />
+        </View>
+      )}
+    </>
+  );
+
+  const renderChapters =
+    game && firstScore
+      ? (fields: ReactNode) => (
+          <ChapterList
+            header={fields}
+            replay={{...replay, syncOffsetSec: offsetField.value}}
+            game={game}
+            positionSec={positionSec}
+            onSeek={offsetSec => videoRef.current?.playFrom(offsetSec)}
+          />
+        )
+      : undefined;
+
   return (
     <EditorLayout
       title={t('media.replayEditor.title')}
@@ -89,51 +150,19 @@ export function ReplayEditor({replay}: {replay: Replay}) {
           }
         />
       }
-      details={null}>
+      details={timingControls}
+      renderPanel={renderChapters}>
       <FormTextField
         control={control}
         name="title"
         label={t('media.titleField')}
         returnKeyType="done"
       />
-      {recordingStartedAt !== null && (
-        <Field
-          label={t('media.replayEditor.timing')}
-          hint={t('media.replayEditor.timingHint')}>
-          <Card>
-            <TimeStepper
-              label={t('media.replayEditor.offset')}
-              valueText={formatSignedDuration(offsetField.value)}
-              onStep={deltaSec => applyOffset(offsetField.value + deltaSec)}
-            />
-          </Card>
-        </Field>
-      )}
-      {recordingStartedAt !== null && firstScore && (
-        <>
-          <Button
-            label={t('media.replayEditor.check')}
-            icon={Play}
-            variant="secondary"
-            onPress={() => applyOffset(offsetField.value)}
-          />
-          <Button
-            label={t('media.replayEditor.align')}
-            icon={Crosshair}
-            variant="secondary"
-            onPress={() =>
-              applyOffset(
-                positionSec -
-                  getVideoOffsetSec(
-                    firstScore.createdAt,
-                    recordingStartedAt,
-                    connectionGaps,
-                  ),
-              )
-            }
-          />
-        </>
-      )}
     </EditorLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  button: {flexGrow: 1},
+});
