@@ -4,6 +4,7 @@ import {AWAY_POINT, FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
 import {renderApp} from '../support/renderApp';
 import {createScoringFixture} from '../support/scoringFixture';
 import {openGameDetail} from '../support/scoringScreens';
+import {buildBroadcast} from '../support/streamingFactories';
 
 async function openResultForm() {
   const {coach, teamId, eventId} = await createScoringFixture();
@@ -59,6 +60,23 @@ test('turning scorekeeping off hides the score, the plays and Keep score', async
 
   await app.waitForTextRemoval('Play by play');
   expect(app.queryAllByText(/Keep score|1–0/)).toHaveLength(0);
+});
+
+test("live video hides its game's score and plays on the other screens", async () => {
+  const {family, teamId, eventId, sendChange} = await createScoringFixture();
+  await sendChange(HOME_POINT);
+  await writeTeamDocuments(teamId, {
+    broadcasts: [buildBroadcast({teamId, eventId})],
+  });
+  const app = await openGameDetail(family, teamId);
+  await app.findByText('Play by play');
+
+  await app.pressControl('Watch');
+  await app.findByText('Score hidden');
+
+  expect(
+    app.queryAllByText(/Play by play|1–0/, {includeHiddenElements: true}),
+  ).toHaveLength(0);
 });
 
 test("a final game shows each player's totals", async () => {
