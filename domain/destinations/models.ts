@@ -1,5 +1,4 @@
-export const STREAM_PLATFORMS = ['youtube', 'facebook_page'] as const;
-export type StreamPlatform = (typeof STREAM_PLATFORMS)[number];
+export type StreamPlatform = 'youtube' | 'facebook_page';
 
 /** The client-readable part of a destination. Its encrypted secrets are in `destinationSecrets`. */
 export interface Destination {
