@@ -4,7 +4,9 @@ import {useTeam} from '../contexts';
 import {useQuery} from '../useQuery';
 
 export function useAnnouncement(): Announcement | null {
-  return (
-    useQuery(createAnnouncementQuery(useTeam().team.id)).documents[0] ?? null
+  const {team} = useTeam();
+  const {documents} = useQuery(
+    team.features.chat ? createAnnouncementQuery(team.id) : null,
   );
+  return documents[0] ?? null;
 }

@@ -4,6 +4,7 @@ import {createLatestAuthorsQuery} from '../../services/queries/chatQueries';
 import {createMembersQuery} from '../../services/queries/teamQueries';
 import {useSession, useTeam} from '../contexts';
 import {useQuerySubscriptions} from '../useQuery';
+import {useAnnouncement} from './useAnnouncement';
 import {useLatestMessages} from './useLatestMessages';
 
 /** Reads a cached result without starting its listener. */
@@ -15,14 +16,16 @@ function useCachedMemberships({key}: {key: string}) {
 }
 
 /**
- * Caches the authors of the latest messages, so that Chat can name them offline. It reads only those whom
- * the cached member list lacks, because that whole list is too large to read at each app start.
+ * Caches the latest messages, the announcement and their authors for offline reading. It reads only the
+ * authors whom the cached member list lacks, because that list is too large to read at each app start.
  */
 export function useLatestAuthorsPrefetch(): void {
   const teamId = useTeam().team.id;
   const {documents: messages} = useLatestMessages();
+  const announcement = useAnnouncement();
+  const posts = announcement ? [...messages, announcement] : messages;
   const members = useCachedMemberships(createMembersQuery(teamId));
-  const authorIds = [...new Set(messages.map(({authorId}) => authorId))]
+  const authorIds = [...new Set(posts.map(({authorId}) => authorId))]
     .filter(authorId => !members?.some(({userId}) => userId === authorId))
     .sort();
   useQuerySubscriptions(

@@ -3,7 +3,7 @@ import {
   createTeamQuery,
 } from '../firebase/queryDescriptor';
 
-/** It is at most 30, the size limit of the `in` filter that reads these messages' authors. */
+/** It stays below 30, the size limit of the `in` filter that reads these messages' authors. */
 const LATEST_MESSAGE_COUNT = 15;
 const HISTORY_PAGE_SIZE = 50;
 const REPORT_PAGE_SIZE = 50;
@@ -27,7 +27,7 @@ export function createMessageHistoryQuery(teamId: string) {
 export function createLatestAuthorsQuery(teamId: string, authorIds: string[]) {
   return createTeamQuery(teamId, 'memberships', 'latestAuthors', {
     filters: [['userId', 'in', authorIds]],
-    limit: LATEST_MESSAGE_COUNT,
+    limit: authorIds.length,
   });
 }
 
