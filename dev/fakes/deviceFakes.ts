@@ -37,8 +37,12 @@ export function createMemorySecretStorage(): SecretStorage {
     async removeSecret(userId, key) {
       secretsByUserId.get(userId)?.delete(key);
     },
-    async clearSecrets(userId) {
-      secretsByUserId.delete(userId);
+    async clearSecrets(userId, keyPrefix = '') {
+      const secrets = [...(secretsByUserId.get(userId) ?? [])];
+      secretsByUserId.set(
+        userId,
+        new Map(secrets.filter(([key]) => !key.startsWith(keyPrefix))),
+      );
     },
   };
 }

@@ -13,7 +13,8 @@ export interface SecretStorage {
   getSecret(userId: string, key: string): Promise<string | null>;
   setSecret(userId: string, key: string, secret: string): Promise<void>;
   removeSecret(userId: string, key: string): Promise<void>;
-  clearSecrets(userId: string): Promise<void>;
+  /** Removes the user's secrets whose key starts with `keyPrefix`, which by default is all of them. */
+  clearSecrets(userId: string, keyPrefix?: string): Promise<void>;
 }
 
 export interface ConnectivityMonitor {

@@ -1,11 +1,13 @@
 import {getTeamPath, getTeamPreferencesPath} from '../../domain/paths';
 import type {Membership} from '../../domain/teams/models';
+import type {SecretStorage} from '../services/deviceServices';
 import {createDatabase} from '../services/firebase/database';
 import type {MediaStore} from '../services/media/MediaStore';
 import type {PushService} from '../services/notifications/PushService';
 import {createOwnMembershipsQuery} from '../services/queries/teamQueries';
 import {createWriteSender} from '../services/queuedWrites';
 import {getUserStorage} from '../services/recordStorage';
+import {getTeamStreamKeyPrefix} from '../services/streaming/savedStreamKey';
 import {
   getAllTeamsStorage,
   getTeamStorage,
@@ -51,7 +53,11 @@ function listTeamIds(membershipsEntry: CacheEntry | undefined): string[] {
   );
 }
 
-async function clearTeamData(session: UserSession, teamId: string) {
+async function clearTeamData(
+  session: UserSession,
+  secretStorage: SecretStorage,
+  teamId: string,
+) {
   const teamPath = getTeamPath(teamId);
   const preferencesPath = getTeamPreferencesPath(session.userId, teamId);
   session.queryCache.removeEntries(
@@ -65,12 +71,13 @@ async function clearTeamData(session: UserSession, teamId: string) {
   }
   await Promise.all([
     getTeamStorage(session.storage, teamId).clearRecords(),
+    secretStorage.clearSecrets(session.userId, getTeamStreamKeyPrefix(teamId)),
     session.pushService.clearTeam(teamId),
   ]);
 }
 
 /** Keeps the user's memberships current, and clears a team from the device when its membership ends. */
-function watchMemberships(session: UserSession) {
+function watchMemberships(session: UserSession, secretStorage: SecretStorage) {
   const query = createOwnMembershipsQuery(session.userId);
   let knownTeamIds = listTeamIds(session.queryCache.getState()[query.key]);
   session.queryCache.subscribeToQuery(query);
@@ -84,7 +91,9 @@ function watchMemberships(session: UserSession) {
     );
     knownTeamIds = teamIds;
     removedTeamIds.forEach(teamId =>
-      clearTeamData(session, teamId).catch(session.crashReporter.recordError),
+      clearTeamData(session, secretStorage, teamId).catch(
+        session.crashReporter.recordError,
+      ),
     );
   });
 }
@@ -162,7 +171,7 @@ export async function loadUserSession(
       await Promise.all([storage.clearRecords(), clearCachedData()]);
     },
   };
-  watchMemberships(session);
+  watchMemberships(session, services.secretStorage);
   const stopWatchingPhotos = watchPlayerPhotos(session);
   return session;
 }

@@ -1,5 +1,6 @@
 import {fireEvent, waitFor} from '@testing-library/react-native';
 import {getTeamPath} from '../../domain/paths';
+import {getStreamKeySecretName} from '../../src/services/streaming/savedStreamKey';
 import {readDocument, writeTeamDocuments} from '../support/adminDatabase';
 import {renderApp} from '../support/renderApp';
 import {createEmptyTeamFixture, type MemberName} from '../support/teamFixture';
@@ -134,6 +135,24 @@ test('leaving the team returns to the Team picker', async () => {
   await app.pressControl('Leave');
 
   expect(await app.findByText('Create or join a team.')).toBeOnTheScreen();
+});
+
+test("leaving the team removes only that team's saved stream keys", async () => {
+  const {app, broadcaster, teamId} = await openSettings('broadcaster');
+  const {secretStorage} = app.device;
+  const teamKeyName = getStreamKeySecretName({teamId, id: 'page'});
+  const otherKeyName = getStreamKeySecretName({teamId: 'other', id: 'page'});
+  await secretStorage.setSecret(broadcaster.id, teamKeyName, 'key');
+  await secretStorage.setSecret(broadcaster.id, otherKeyName, 'key');
+
+  await app.pressControl('Leave team');
+  await app.pressControl('Leave');
+
+  await app.findByText('Create or join a team.');
+  expect(await secretStorage.getSecret(broadcaster.id, teamKeyName)).toBeNull();
+  expect(await secretStorage.getSecret(broadcaster.id, otherKeyName)).toBe(
+    'key',
+  );
 });
 
 test('a coach deletes the team after typing the confirmation word', async () => {

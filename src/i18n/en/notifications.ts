@@ -64,7 +64,7 @@ export const notifications = {
     groups: {schedule: 'Schedule', team: 'Team', gameDay: 'Game day'},
     emailPolicies: {always: 'Always e-mailed', unlessMuted: 'Also by e-mail'},
     scope:
-      'These choices are for {{teamName}}, on all your devices. Moves and cancellations are e-mailed even when their switch is off, so nobody turns up at an empty field.',
+      'These choices are for {{teamName}}, on all your devices. Moves and cancellations are e-mailed even when their switch is off.',
     delivery:
       'Reminders and e-mails reach you while Fieldlight is closed. Other notifications arrive while it is running, or the next time you open it.',
     unverified:

@@ -21,10 +21,10 @@ export const keychainSecretStorage: SecretStorage = {
   async removeSecret(userId, key) {
     await Keychain.resetGenericPassword({service: getServiceName(userId, key)});
   },
-  async clearSecrets(userId) {
+  async clearSecrets(userId, keyPrefix = '') {
     const services = await Keychain.getAllGenericPasswordServices();
     const userServices = services.filter(service =>
-      service.startsWith(getServiceName(userId, '')),
+      service.startsWith(getServiceName(userId, keyPrefix)),
     );
     await Promise.all(
       userServices.map(service => Keychain.resetGenericPassword({service})),
