@@ -32,7 +32,7 @@ export async function createCoaches(): Promise<Coaches> {
   };
 }
 
-async function addRoster({founder, teamId, playerId}: PopulatedTeam) {
+async function addRoster({founder, coach, teamId, playerId}: PopulatedTeam) {
   const siblingId = randomUUID();
   for (const id of [playerId, siblingId]) {
     await founder.callFunction('savePlayer', {
@@ -53,7 +53,7 @@ async function addRoster({founder, teamId, playerId}: PopulatedTeam) {
     photoKey: randomUUID(),
     imageBase64: await createJpegBase64(),
   });
-  await founder.callFunction('linkFamily', {
+  await coach.callFunction('linkFamily', {
     teamId,
     playerId,
     userId: founder.id,
