@@ -18,7 +18,7 @@ const TOTAL_COLORS: [RowStatus, ColorName][] = [
 ];
 
 /** These totals are shown even when they are 0. */
-const PERMANENT_STATUSES: RowStatus[] = ['add', 'problem', 'skipped'];
+const PERMANENT_STATUSES: RowStatus[] = ['add', 'problem'];
 
 /** Accounts for every row of the source. */
 export function ImportTotals({
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     padding: spacing.lg,
   },
-  total: {flexGrow: 1, minWidth: '21%', alignItems: 'center'},
+  total: {flexGrow: 1, alignItems: 'center'},
 });

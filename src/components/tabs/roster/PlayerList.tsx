@@ -1,6 +1,10 @@
-import {FlashList, type ListRenderItem} from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useCallback, useMemo, useState} from 'react';
+import {useCallback, useMemo, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
@@ -39,6 +43,14 @@ export function PlayerList({
     [players, query],
   );
 
+  // FlashList keeps the tiles' height for the rows unless its cache is cleared before it renders them.
+  const listRef = useRef<FlashListRef<Player>>(null);
+  const [wasGrid, setWasGrid] = useState(isGrid);
+  if (wasGrid !== isGrid) {
+    listRef.current?.clearLayoutCacheOnUpdate();
+    setWasGrid(isGrid);
+  }
+
   const renderPlayer: ListRenderItem<Player> = useCallback(
     ({item, index}) =>
       isGrid ? (
@@ -58,6 +70,7 @@ export function PlayerList({
   return (
     <View style={[styles.list, isGrid && styles.grid]}>
       <FlashList
+        ref={listRef}
         numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
         data={matches}
         renderItem={renderPlayer}
