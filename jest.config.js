@@ -7,88 +7,50 @@ const TRANSFORMED_PACKAGES = [
   'standard-navigation',
 ];
 
-const nodeProject = {
-  testEnvironment: 'node',
-  modulePathIgnorePatterns: ['<rootDir>/build/', '<rootDir>/functions/lib/'],
-};
-
-const emulatorProject = {
-  ...nodeProject,
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpFirebase.ts'],
-};
-
-const reactNativeProject = {
-  preset: '@react-native/jest-preset',
-  resolver: '<rootDir>/tests/support/jestResolver.js',
-  modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
-  // react-native-nodemediaclient ships .jsx files, which the preset does not transform.
-  transform: {'\\.jsx$': 'babel-jest'},
-  transformIgnorePatterns: [
-    `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
-  ],
-  setupFiles: [
-    'react-native-gesture-handler/jestSetup',
-    '@shopify/flash-list/jestSetup',
-  ],
-  setupFilesAfterEnv: ['<rootDir>/tests/support/setUpReactNative.ts'],
-};
-
-const appProject = {
-  ...reactNativeProject,
-  setupFilesAfterEnv: [
-    ...reactNativeProject.setupFilesAfterEnv,
-    ...emulatorProject.setupFilesAfterEnv,
-    '<rootDir>/tests/support/retryListenerTests.ts',
-  ],
-};
+const modulePathIgnorePatterns = [
+  '<rootDir>/build/',
+  '<rootDir>/functions/lib/',
+];
 
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
   workerIdleMemoryLimit: '1500MB',
+  // Each project has its own transform cache, so all React Native suites share one project.
   projects: [
     {
-      ...nodeProject,
       displayName: 'unit',
       testMatch: [
         '<rootDir>/{domain,src,functions/src,modules,dev,bench,tests/project}/**/*.test.ts',
       ],
+      modulePathIgnorePatterns,
     },
     {
-      ...reactNativeProject,
-      displayName: 'components',
-      testMatch: ['<rootDir>/{src,modules}/**/*.test.tsx'],
+      displayName: 'backend',
+      testMatch: ['<rootDir>/tests/{rules,functions,offline}/**/*.test.ts'],
+      modulePathIgnorePatterns,
+      setupFilesAfterEnv: ['<rootDir>/tests/support/setUpFirebase.ts'],
     },
     {
-      ...emulatorProject,
-      displayName: 'rules',
-      testMatch: ['<rootDir>/tests/rules/**/*.test.ts'],
-    },
-    {
-      ...emulatorProject,
-      displayName: 'functions',
-      testMatch: ['<rootDir>/tests/functions/**/*.test.ts'],
-      testPathIgnorePatterns: ['\\.race\\.test\\.ts$'],
-    },
-    {
-      ...emulatorProject,
-      displayName: 'races',
-      testMatch: ['<rootDir>/tests/functions/**/*.race.test.ts'],
-    },
-    {
-      ...appProject,
-      displayName: 'acceptance',
-      testMatch: ['<rootDir>/tests/acceptance/**/*.test.tsx'],
-    },
-    {
-      ...appProject,
-      displayName: 'screens',
-      testMatch: ['<rootDir>/tests/screens/**/*.test.tsx'],
-    },
-    {
-      ...emulatorProject,
-      displayName: 'offline',
-      testMatch: ['<rootDir>/tests/offline/**/*.test.ts'],
+      displayName: 'app',
+      testMatch: ['<rootDir>/{src,modules,tests}/**/*.test.tsx'],
+      modulePathIgnorePatterns,
+      preset: '@react-native/jest-preset',
+      resolver: '<rootDir>/tests/support/jestResolver.js',
+      // react-native-nodemediaclient ships .jsx files, which the preset does not transform.
+      transform: {'\\.jsx$': 'babel-jest'},
+      transformIgnorePatterns: [
+        `node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`,
+      ],
+      setupFiles: [
+        'react-native-gesture-handler/jestSetup',
+        '@shopify/flash-list/jestSetup',
+      ],
+      setupFilesAfterEnv: [
+        '<rootDir>/tests/support/setUpReactNative.ts',
+        '<rootDir>/tests/support/setUpFirebase.ts',
+        '<rootDir>/tests/support/retryListenerTests.ts',
+      ],
     },
   ],
 };

@@ -16,7 +16,7 @@ export const PORTS = {
   firestore: BASE_PORT + 4,
   firestoreWebSocket: BASE_PORT + 5,
   functions: BASE_PORT + 6,
-  functionsInspector: BASE_PORT + 7,
+  video: BASE_PORT + 7,
   hub: BASE_PORT + 8,
   logging: BASE_PORT + 9,
   eventarc: BASE_PORT + 10,
@@ -25,7 +25,6 @@ export const PORTS = {
   youtube: BASE_PORT + 13,
   rtmp: BASE_PORT + 14,
   encoder: BASE_PORT + 15,
-  video: BASE_PORT + 16,
 };
 
 export type ServerName = keyof typeof PORTS;

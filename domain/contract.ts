@@ -10,15 +10,10 @@ import {
   type TeamErrorCode,
   type TeamResponses,
 } from './teams/contract';
-import {
-  rosterRequestSchemas,
-  type RosterErrorCode,
-  type RosterResponses,
-} from './roster/contract';
+import {rosterRequestSchemas, type RosterErrorCode} from './roster/contract';
 import {
   scheduleRequestSchemas,
   type ScheduleErrorCode,
-  type ScheduleResponses,
 } from './schedule/contract';
 import {
   availabilityRequestSchemas,
@@ -35,21 +30,8 @@ import {
   type CalendarErrorCode,
   type CalendarResponses,
 } from './calendar/contract';
-import {
-  chatRequestSchemas,
-  type ChatErrorCode,
-  type ChatResponses,
-} from './chat/contract';
-import {
-  notificationRequestSchemas,
-  type NotificationErrorCode,
-  type NotificationResponses,
-} from './notifications/contract';
-import {
-  scoringRequestSchemas,
-  type ScoringErrorCode,
-  type ScoringResponses,
-} from './scoring/contract';
+import {chatRequestSchemas, type ChatErrorCode} from './chat/contract';
+import {scoringRequestSchemas, type ScoringErrorCode} from './scoring/contract';
 import {
   destinationRequestSchemas,
   type DestinationErrorCode,
@@ -60,11 +42,7 @@ import {
   type BroadcastErrorCode,
   type BroadcastResponses,
 } from './broadcasts/contract';
-import {
-  mediaRequestSchemas,
-  type MediaErrorCode,
-  type MediaResponses,
-} from './media/contract';
+import {mediaRequestSchemas, type MediaErrorCode} from './media/contract';
 
 /** The request schema of every callable, by name. The app and the server are both typed from it. */
 export const requestSchemas = {
@@ -76,7 +54,6 @@ export const requestSchemas = {
   ...importRequestSchemas,
   ...calendarRequestSchemas,
   ...chatRequestSchemas,
-  ...notificationRequestSchemas,
   ...scoringRequestSchemas,
   ...destinationRequestSchemas,
   ...broadcastRequestSchemas,
@@ -85,17 +62,11 @@ export const requestSchemas = {
 
 type Responses = AccountResponses &
   TeamResponses &
-  RosterResponses &
-  ScheduleResponses &
   AvailabilityResponses &
   ImportResponses &
   CalendarResponses &
-  ChatResponses &
-  NotificationResponses &
-  ScoringResponses &
   DestinationResponses &
-  BroadcastResponses &
-  MediaResponses;
+  BroadcastResponses;
 
 export type ErrorCode =
   | CommonErrorCode
@@ -107,7 +78,6 @@ export type ErrorCode =
   | ImportErrorCode
   | CalendarErrorCode
   | ChatErrorCode
-  | NotificationErrorCode
   | ScoringErrorCode
   | DestinationErrorCode
   | BroadcastErrorCode

@@ -21,11 +21,6 @@ const READY_LOG_LINES = ['All emulators ready', 'Dev servers ready'];
 const FUNCTIONS_FAILURE_LOG_LINE = 'Failed to load function definition';
 
 interface BackendOptions {
-  /**
-   * Gives each function its own process, as in production, so that calls can race. Otherwise all
-   * functions share one process, which starts once and runs one call at a time.
-   */
-  hasParallelFunctions?: boolean;
   /** Rebuilds the functions and restarts the dev servers when their source changes. */
   shouldWatch?: boolean;
   /** Runs the scheduled functions. Tests run them on request instead. */
@@ -53,7 +48,6 @@ async function waitUntilReady(hasExited: () => boolean): Promise<boolean> {
 
 /** Starts the Firebase emulators and the dev servers. A signal to this process stops them. */
 export async function startBackend({
-  hasParallelFunctions,
   shouldWatch,
   hasScheduler,
   additionalPorts,
@@ -73,9 +67,6 @@ export async function startBackend({
   const emulatorCommand = [
     'firebase emulators:start --non-interactive --only auth,firestore,functions',
     `--project ${PROJECT_ID} --config ${EMULATOR_CONFIGURATION_PATH}`,
-    hasParallelFunctions
-      ? ''
-      : `--inspect-functions ${PORTS.functionsInspector}`,
   ].join(' ');
   const {commands, result} = concurrently(
     [

@@ -1,4 +1,4 @@
-// Usage: runWithBackend.ts [--parallel-functions] [-- COMMAND...]
+// Usage: runWithBackend.ts [-- COMMAND...]
 // Runs COMMAND while the backend is up. Without one, the backend runs until Ctrl-C.
 import {spawn} from 'node:child_process';
 import {once} from 'node:events';
@@ -9,13 +9,11 @@ import {BACKEND_LOG_PATH} from '../config';
 import {runScript} from './runScript';
 
 runScript(async () => {
-  const {values, positionals} = parseArgs({
+  const {positionals} = parseArgs({
     allowPositionals: true,
-    options: {'parallel-functions': {type: 'boolean'}},
   });
   const [command, ...commandArguments] = positionals;
   const backend = await startBackend({
-    hasParallelFunctions: values['parallel-functions'],
     shouldWatch: !command,
     hasScheduler: !command,
   });

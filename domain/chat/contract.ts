@@ -21,6 +21,4 @@ export const chatRequestSchemas = {
   dismissMessageReports: createTeamRequestSchema({messageId: idSchema}),
 };
 
-export interface ChatResponses {}
-
 export type ChatErrorCode = never;

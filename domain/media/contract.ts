@@ -73,8 +73,6 @@ export const mediaRequestSchemas = {
   }),
 };
 
-export interface MediaResponses {}
-
 export type MediaErrorCode =
   | 'videoLinkUnrecognized'
   | 'facebookLinkRequired'

@@ -30,8 +30,6 @@ export const rosterRequestSchemas = {
   deletePlayerLinkRequest: familyLinkRequestSchema,
 };
 
-export interface RosterResponses {}
-
 export type RosterErrorCode =
   | 'jerseyNumberTaken'
   | 'playerLimitReached'

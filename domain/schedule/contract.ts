@@ -30,8 +30,6 @@ export const scheduleRequestSchemas = {
   deleteEvent: scopedEventRequestSchema,
 };
 
-export interface ScheduleResponses {}
-
 export type ScheduleErrorCode =
   | 'endNotAfterStart'
   | 'eventLimitReached'

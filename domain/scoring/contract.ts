@@ -71,8 +71,6 @@ export const scoringRequestSchemas = {
   }),
 };
 
-export interface ScoringResponses {}
-
 export type ScoringErrorCode =
   | 'scoreConflict'
   | 'scoreboardLocked'

@@ -7,7 +7,7 @@ import {availability, availabilityErrors} from './availability';
 import {fileImport, importErrors} from './fileImport';
 import {calendar, calendarErrors} from './calendar';
 import {chat, chatErrors} from './chat';
-import {notifications, notificationErrors} from './notifications';
+import {notifications} from './notifications';
 import {scoring, scoringErrors} from './scoring';
 import {destinations, destinationErrors} from './destinations';
 import {broadcasts, broadcastErrors} from './broadcasts';
@@ -39,7 +39,6 @@ export const en = {
     ...importErrors,
     ...calendarErrors,
     ...chatErrors,
-    ...notificationErrors,
     ...scoringErrors,
     ...destinationErrors,
     ...broadcastErrors,

@@ -1,5 +1,3 @@
-import type {NotificationErrorCode} from '../../../domain/notifications/contract';
-
 export const notifications = {
   alerts: {
     eventAdded_one: 'New: {{title}}, {{details}}',
@@ -83,5 +81,3 @@ export const notifications = {
     openSettings: 'Open settings',
   },
 } as const;
-
-export const notificationErrors: Record<NotificationErrorCode, string> = {};

@@ -1,5 +1,0 @@
-export const notificationRequestSchemas = {};
-
-export interface NotificationResponses {}
-
-export type NotificationErrorCode = never;
