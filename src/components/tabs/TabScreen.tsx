@@ -6,7 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTeam} from '../../hooks/contexts';
 import {useKeyboardHeight} from '../../hooks/useKeyboardHeight';
 import {useLayout} from '../../hooks/useLayout';
-import {joinDetails} from '../../i18n/textFormat';
+import {formatTeamSeason} from '../../i18n/teamText';
 import {colors, sizes, spacing} from '../../styles/tokens';
 import {Crest} from '../ui/Crest';
 import {HeaderBar} from '../ui/HeaderBar';
@@ -45,10 +45,7 @@ function TeamSwitcher() {
           color="textSecondary"
           numberOfLines={1}
           maxFontSizeMultiplier={1.4}>
-          {joinDetails(
-            team.sport !== 'other' && t(`common.sports.${team.sport}`),
-            team.seasonLabel,
-          )}
+          {formatTeamSeason(t, team)}
         </Typography>
       </View>
     </Touchable>
