@@ -7,7 +7,7 @@ import {createTeamPreferencesQuery} from '../services/queries/teamQueries';
 import {useSession, useTeam} from './contexts';
 import {useShowError} from './useErrorText';
 import {useDocument} from './useQuery';
-import {useQueueItems} from './useQueueItems';
+import {useQueuedPayloads} from './useQueueItems';
 
 /** The user's preferences for the open team, with queued changes applied. */
 export function useTeamPreferences() {
@@ -17,19 +17,18 @@ export function useTeamPreferences() {
   const {data: storedPreferences, isLoading} = useDocument(
     createTeamPreferencesQuery(userId, teamId),
   );
-  const queueItems = useQueueItems('preferences');
+  const queuedChanges = useQueuedPayloads('preferences');
 
-  const preferences: TeamPreferences = useMemo(() => {
-    const queuedChanges = queueItems
-      .filter(item => item.status !== 'rejected')
-      .map(item => item.payload);
-    return Object.assign(
-      {},
-      DEFAULT_TEAM_PREFERENCES,
-      storedPreferences,
-      ...queuedChanges,
-    );
-  }, [storedPreferences, queueItems]);
+  const preferences: TeamPreferences = useMemo(
+    () =>
+      Object.assign(
+        {},
+        DEFAULT_TEAM_PREFERENCES,
+        storedPreferences,
+        ...queuedChanges,
+      ),
+    [storedPreferences, queuedChanges],
+  );
 
   const setPreference = useCallback(
     <Field extends keyof TeamPreferences>(

@@ -16,6 +16,7 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type FirestoreError,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import pTimeout from 'p-timeout';
 import {DomainError} from '../../../domain/common/errors';
@@ -70,6 +71,21 @@ function convertSnapshot<Document>(snapshot: DocumentSnapshot): Document {
   return fields as Document;
 }
 
+/** Updates a listener's previous result in place, converting only the documents that changed. */
+function applyDocumentChanges<Document>(
+  documents: Document[],
+  snapshot: QuerySnapshot,
+) {
+  for (const change of snapshot.docChanges()) {
+    if (change.type !== 'added') {
+      documents.splice(change.oldIndex, 1);
+    }
+    if (change.type !== 'removed') {
+      documents.splice(change.newIndex, 0, convertSnapshot(change.doc));
+    }
+  }
+}
+
 function awaitRequest<Result>(request: Promise<Result>): Promise<Result> {
   return pTimeout(
     request.catch(error => Promise.reject(convertFirestoreError(error))),
@@ -81,7 +97,7 @@ function awaitRequest<Result>(request: Promise<Result>): Promise<Result> {
   );
 }
 
-function buildQuery(firestore: Firestore, descriptor: QueryDescriptor) {
+export function buildQuery(firestore: Firestore, descriptor: QueryDescriptor) {
   const {source, path, filters = [], order} = descriptor;
   return query(
     source === 'collectionGroup'
@@ -96,7 +112,11 @@ function buildQuery(firestore: Firestore, descriptor: QueryDescriptor) {
 export function createDatabase(firestore: Firestore): Database {
   let isClosed = false;
   return {
-    subscribeToQuery(descriptor, onDocuments, onError) {
+    subscribeToQuery<Document>(
+      descriptor: QueryDescriptor<Document>,
+      onDocuments: (documents: Document[]) => void,
+      onError: (error: DomainError) => void,
+    ) {
       const handleError = (error: FirestoreError) => {
         // Closing aborts every listener that is still attached, which is not a failure.
         if (!isClosed) {
@@ -104,30 +124,28 @@ export function createDatabase(firestore: Firestore): Database {
         }
       };
       // An offline SDK emits empty or partial results from its memory. They must not replace stored data.
-      const handleSnapshots = (
-        snapshots: DocumentSnapshot[],
-        isFromMemory: boolean,
-      ) => {
-        if (!isFromMemory) {
-          onDocuments(snapshots.map(snapshot => convertSnapshot(snapshot)));
-        }
-      };
       if (descriptor.source === 'document') {
         return onSnapshot(
           doc(firestore, descriptor.path),
           LISTEN_OPTIONS,
-          snapshot =>
-            handleSnapshots(
-              snapshot.exists() ? [snapshot] : [],
-              snapshot.metadata.fromCache,
-            ),
+          snapshot => {
+            if (!snapshot.metadata.fromCache) {
+              onDocuments(snapshot.exists() ? [convertSnapshot(snapshot)] : []);
+            }
+          },
           handleError,
         );
       }
+      const documents: Document[] = [];
       return onSnapshot(
         buildQuery(firestore, descriptor),
         LISTEN_OPTIONS,
-        snapshot => handleSnapshots(snapshot.docs, snapshot.metadata.fromCache),
+        snapshot => {
+          applyDocumentChanges(documents, snapshot);
+          if (!snapshot.metadata.fromCache) {
+            onDocuments([...documents]);
+          }
+        },
         handleError,
       );
     },

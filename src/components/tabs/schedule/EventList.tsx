@@ -13,16 +13,12 @@ import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useLayout} from '../../../hooks/useLayout';
 import type {EventListName} from '../../../services/queries/scheduleQueries';
 import {spacing} from '../../../styles/tokens';
-import {GroupedRow} from '../../ui/Card';
-import {SectionLabel} from '../../ui/SectionLabel';
 import {ListSkeleton} from '../../ui/Skeleton';
 import type {AvailabilitySheetTarget} from '../availability/AvailabilitySheet';
-import {PlayerLinkCards} from '../roster/PlayerLinkCards';
-import {GameSummaryCard} from '../scoring/GameSummaryCard';
 import {SeasonRecordCard} from '../scoring/SeasonRecordCard';
-import {TeamSetupCards} from '../settings/TeamSetupCards';
-import {EventRow} from './EventRow';
+import {SectionedEventRow} from './EventRow';
 import {NextEventCard} from './NextEventCard';
+import {ScheduleCards} from './ScheduleCards';
 
 interface EventListProps {
   listName: EventListName;
@@ -59,36 +55,19 @@ export function EventList({
   function renderItem({item}: {item: EventListItem}) {
     const {event} = item;
     return (
-      <>
-        {item.isFirstInSection && (
-          <SectionLabel>{item.sectionLabel}</SectionLabel>
-        )}
-        <GroupedRow
-          isFirst={item.isFirstInSection}
-          isLast={item.isLastInSection}>
-          <EventRow
-            event={event}
-            ownAnswers={listPlayerAnswers(event.id, ownPlayers, answerById)}
-            isSelected={isSplit && event.id === selectedEventId}
-            onOpen={onOpenEvent}
-            onPressAnswers={onOpenSheet}
-          />
-        </GroupedRow>
-      </>
+      <SectionedEventRow
+        {...item}
+        ownAnswers={listPlayerAnswers(event.id, ownPlayers, answerById)}
+        isSelected={isSplit && event.id === selectedEventId}
+        onOpen={onOpenEvent}
+        onPressAnswers={onOpenSheet}
+      />
     );
   }
 
   const upcomingHeader = (
     <View style={styles.header}>
-      {liveGames.map(game => (
-        <GameSummaryCard
-          key={game.id}
-          event={game}
-          onPress={() => onOpenEvent(game.id)}
-        />
-      ))}
-      <TeamSetupCards />
-      <PlayerLinkCards />
+      <ScheduleCards liveGames={liveGames} onOpenEvent={onOpenEvent} />
       {nextEvent && (
         <NextEventCard
           event={nextEvent}

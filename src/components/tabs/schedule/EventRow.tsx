@@ -4,10 +4,13 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {PlayerAnswer} from '../../../../domain/availability/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
+import type {EventListItem} from '../../../hooks/schedule/useEventListItems';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {formatEventLabel, formatEventType} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
 import {colors, spacing} from '../../../styles/tokens';
+import {GroupedRow} from '../../ui/Card';
+import {SectionLabel} from '../../ui/SectionLabel';
 import {Touchable} from '../../ui/Touchable';
 import {Typography} from '../../ui/Typography';
 import {AnswerChips} from '../availability/AnswerChips';
@@ -24,7 +27,7 @@ interface EventRowProps {
   onPressAnswers(target: AnswerTarget): void;
 }
 
-function EventRowView({
+function EventRow({
   event,
   ownAnswers,
   isSelected,
@@ -91,8 +94,24 @@ function EventRowView({
   );
 }
 
+function SectionedEventRowView({
+  sectionLabel,
+  isFirstInSection,
+  isLastInSection,
+  ...rowProps
+}: EventListItem & EventRowProps) {
+  return (
+    <>
+      {isFirstInSection && <SectionLabel>{sectionLabel}</SectionLabel>}
+      <GroupedRow isFirst={isFirstInSection} isLast={isLastInSection}>
+        <EventRow {...rowProps} />
+      </GroupedRow>
+    </>
+  );
+}
+
 /** `ownAnswers` is rebuilt on each render of the list, so the props are compared by value. */
-export const EventRow = memo(EventRowView, isEqual);
+export const SectionedEventRow = memo(SectionedEventRowView, isEqual);
 
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
