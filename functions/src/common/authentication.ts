@@ -20,13 +20,17 @@ export function getTokenRevocationReference(userId: string) {
   return getPrivateCollection<TokenRevocation>('tokenRevocations').doc(userId);
 }
 
-export async function authenticateCaller(
-  auth: CallableRequest['auth'],
-): Promise<Caller> {
+export function requireAuth(auth: CallableRequest['auth']) {
   if (!auth) {
     throw new DomainError('unauthenticated', 'request has no ID token');
   }
-  const {uid: userId, token} = auth;
+  return auth;
+}
+
+export async function authenticateCaller(
+  auth: CallableRequest['auth'],
+): Promise<Caller> {
+  const {uid: userId, token} = requireAuth(auth);
   const revocation = (await getTokenRevocationReference(userId).get()).data();
   if (revocation && token.auth_time < revocation.validAfterSec) {
     throw new DomainError(

@@ -9,7 +9,8 @@ import {
   type Permission,
   type TeamAccess,
 } from '../../../domain/teams/permissions';
-import {createUserCallable, type CallableHandler} from './callable';
+import {authenticateCaller, requireAuth} from './authentication';
+import {createPublicCallable, type CallableHandler} from './callable';
 import {database, getTeamCollection, getTeamReference} from './database';
 
 export interface TeamTransaction extends TeamAccess {
@@ -29,33 +30,52 @@ type TeamCallableName = {
     : never;
 }[CallableName];
 
+async function readAccessDocuments(
+  transaction: Transaction,
+  {teamId, userId}: AccessRequirement,
+): Promise<Partial<TeamAccess>> {
+  const [teamSnapshot, membershipSnapshot] = await transaction.getAll<
+    unknown,
+    object
+  >(
+    getTeamReference(teamId),
+    getTeamCollection(teamId, 'memberships').doc(userId),
+  );
+  return {
+    team: teamSnapshot?.data() as Team | undefined,
+    membership: membershipSnapshot?.data() as Membership | undefined,
+  };
+}
+
+function requireAccess(
+  {team, membership}: Partial<TeamAccess>,
+  {teamId, userId, permission}: AccessRequirement,
+): TeamAccess {
+  if (!team || !membership) {
+    throw new DomainError(
+      'notMember',
+      `userId ${userId} is not a member of teamId ${teamId}`,
+    );
+  }
+  assertPermission({team, membership}, permission);
+  return {team, membership};
+}
+
 /**
  * Runs `applyChange` in the transaction that checked the user's membership, so that a concurrent removal
  * or role change cannot be overtaken. Firestore reruns `applyChange` on contention: it must have no side
  * effect outside the transaction.
  */
 export function runTeamTransaction<Result>(
-  {teamId, userId, permission}: AccessRequirement,
+  requirement: AccessRequirement,
   applyChange: (context: TeamTransaction) => Promise<Result>,
 ): Promise<Result> {
   return database.runTransaction(async transaction => {
-    const [teamSnapshot, membershipSnapshot] = await transaction.getAll<
-      unknown,
-      object
-    >(
-      getTeamReference(teamId),
-      getTeamCollection(teamId, 'memberships').doc(userId),
+    const access = requireAccess(
+      await readAccessDocuments(transaction, requirement),
+      requirement,
     );
-    const team = teamSnapshot?.data() as Team | undefined;
-    const membership = membershipSnapshot?.data() as Membership | undefined;
-    if (!team || !membership) {
-      throw new DomainError(
-        'notMember',
-        `userId ${userId} is not a member of teamId ${teamId}`,
-      );
-    }
-    assertPermission({team, membership}, permission);
-    return applyChange({transaction, team, membership, now: Date.now()});
+    return applyChange({...access, transaction, now: Date.now()});
   });
 }
 
@@ -66,13 +86,24 @@ export function createTeamCallable<Name extends TeamCallableName>(
   handleRequest: CallableHandler<Name, TeamTransaction>,
   options?: CallableOptions,
 ) {
-  return createUserCallable(
+  return createPublicCallable(
     name,
-    (request, {userId}) => {
+    (request, {auth}) => {
       const {teamId} = request as {teamId: string};
-      return runTeamTransaction({teamId, userId, permission}, context =>
-        handleRequest(request, context),
-      );
+      const requirement = {teamId, userId: requireAuth(auth).uid, permission};
+      return database.runTransaction(async transaction => {
+        // The token's revocation is read at the same time, which saves a round trip on every tap.
+        const [documents] = await Promise.all([
+          readAccessDocuments(transaction, requirement),
+          authenticateCaller(auth),
+        ]);
+        const access = requireAccess(documents, requirement);
+        return handleRequest(request, {
+          ...access,
+          transaction,
+          now: Date.now(),
+        });
+      });
     },
     options,
   );

@@ -19,7 +19,10 @@ async function markCancelled(context: TeamTransaction, events: TeamEvent[]) {
     context,
     events.filter(({result}) => result),
   );
-  const seasonContext = await readSeasonContext(context);
+  const seasonContext = await readSeasonContext(
+    context,
+    gameStateByEventId.values(),
+  );
   for (const event of events) {
     const gameState = gameStateByEventId.get(event.id);
     if (gameState) {

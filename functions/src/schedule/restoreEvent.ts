@@ -35,7 +35,10 @@ export const restoreEvent = createTeamCallable(
       ({status}) => status === 'cancelled',
     );
     const gameStateByEventId = await readGameStates(context, cancelledEvents);
-    const seasonContext = await readSeasonContext(context);
+    const seasonContext = await readSeasonContext(
+      context,
+      gameStateByEventId.values(),
+    );
     const restoredEvents = cancelledEvents.map(event =>
       restoreStatus(seasonContext, event, gameStateByEventId.get(event.id)),
     );

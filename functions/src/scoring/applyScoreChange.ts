@@ -82,7 +82,7 @@ async function updateEventStatus(
   gameState: GameState,
 ) {
   if (gameState.isFinal) {
-    const seasonContext = await readSeasonContext(context);
+    const seasonContext = await readSeasonContext(context, [gameState]);
     const result = addGameToSeason(seasonContext, event, gameState);
     writeEventStatus(context, event.id, {status: 'final', result});
     enqueueNotification(context, {

@@ -56,7 +56,7 @@ export const enterGameResult = createTeamCallable(
       {kind: 'final', enteredScores},
       createChangeContext(context, event),
     );
-    const seasonContext = await readSeasonContext(context);
+    const seasonContext = await readSeasonContext(context, [gameState]);
 
     removeGameFromSeason(seasonContext, event, gameState);
     const result = addGameToSeason(seasonContext, event, finalGame.gameState);

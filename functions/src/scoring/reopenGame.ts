@@ -19,7 +19,7 @@ export const reopenGame = createTeamCallable(
     }
     const reopenedGame = await readReopenedGame(context, event, gameState);
     const status = await readUnfinishedStatus(context, reopenedGame.gameState);
-    const seasonContext = await readSeasonContext(context);
+    const seasonContext = await readSeasonContext(context, [gameState]);
 
     removeGameFromSeason(seasonContext, event, gameState);
     writeGame(context, reopenedGame);

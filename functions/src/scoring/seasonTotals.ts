@@ -13,18 +13,32 @@ const RECORD_FIELD_BY_OUTCOME = {
   draw: 'record.draws',
 } as const;
 
-/** A transaction that has read the roster, so that a removed player gets no statistics. */
+/** A transaction that knows who is on the roster, so that a removed player gets no statistics. */
 export interface SeasonContext extends TeamTransaction {
   rosterPlayerIds: ReadonlySet<string>;
 }
 
+/** Reads only the players who have totals in `gameStates`. */
 export async function readSeasonContext(
   context: TeamTransaction,
+  gameStates: Iterable<GameState>,
 ): Promise<SeasonContext> {
-  const {docs} = await context.transaction.get(
-    getTeamCollection(context.team.id, 'players').select(),
+  const players = getTeamCollection(context.team.id, 'players');
+  const playerIds = new Set(
+    [...gameStates].flatMap(({playerTotals}) => Object.keys(playerTotals)),
   );
-  return {...context, rosterPlayerIds: new Set(docs.map(({id}) => id))};
+  const references = [...playerIds].map(playerId => players.doc(playerId));
+  // `getAll` throws for an empty list of references.
+  const snapshots =
+    references.length > 0
+      ? await context.transaction.getAll(...references)
+      : [];
+  return {
+    ...context,
+    rosterPlayerIds: new Set(
+      snapshots.filter(({exists}) => exists).map(({id}) => id),
+    ),
+  };
 }
 
 /** Uses an increment, because one transaction can count several games. */
