@@ -24,6 +24,17 @@ export interface NetworkProxy {
   close(): Promise<void>;
 }
 
+const PREFLIGHT_RESPONSE = [
+  'HTTP/1.1 204 No Content',
+  'Access-Control-Allow-Origin: *',
+  'Access-Control-Allow-Headers: *, Authorization',
+  '\r\n',
+].join('\r\n');
+
+function isPreflightRequest(chunk: Buffer): boolean {
+  return chunk.toString('latin1', 0, 8) === 'OPTIONS ';
+}
+
 /** A loopback TCP proxy in front of the emulators, which adds latency and injects faults. */
 export async function startNetworkProxy(
   roundTripMs = 0,
@@ -50,7 +61,13 @@ export async function startNetworkProxy(
     sockets.add(source);
     source.setNoDelay();
     source.on('data', chunk => {
-      if (blockingModes.includes(mode) || corruptedSockets.has(destination)) {
+      if (isPreflightRequest(chunk)) {
+        // A phone sends no CORS preflight, so a browser's costs no round trip.
+        source.write(PREFLIGHT_RESPONSE);
+      } else if (
+        blockingModes.includes(mode) ||
+        corruptedSockets.has(destination)
+      ) {
         corruptedSockets.add(destination);
       } else {
         runAfterLatency(() => destination.write(chunk));

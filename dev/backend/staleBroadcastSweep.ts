@@ -1,3 +1,4 @@
+import {setInterval} from 'node:timers';
 import {MINUTE_MS} from '../../domain/common/time';
 import {FUNCTIONS_BASE_URL} from '../config';
 

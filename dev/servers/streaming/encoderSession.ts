@@ -1,6 +1,7 @@
 import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {renameSync, rmSync, writeFileSync} from 'node:fs';
+import {setTimeout} from 'node:timers';
 import type {PublisherEvent} from '../../../src/services/streaming/StreamPublisher';
 import type {
   EncoderRequest,

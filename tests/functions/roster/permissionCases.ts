@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {rosterRequestSchemas} from '../../../domain/roster/contract';
 import {
   MEMBERS,
@@ -51,7 +52,7 @@ export const rosterPermissionCases: PermissionCases<
     allowedActors: STAFF_AND_FAMILY,
     createRequest: async fixture => ({
       ...createPlayerRequest(fixture),
-      photoKey: 'photo',
+      photoKey: randomUUID(),
       imageBase64: await createJpegBase64(),
     }),
   },
