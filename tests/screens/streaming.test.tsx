@@ -8,7 +8,7 @@ import {
   writeTeamDocuments,
 } from '../support/adminDatabase';
 import {renderApp} from '../support/renderApp';
-import {buildGameState} from '../support/scoringFactories';
+import {createScoringClient} from '../support/scoringClient';
 import {
   addFacebookPage,
   createLiveFixture,
@@ -196,16 +196,15 @@ describe('before Start', () => {
 
 describe('on air', () => {
   test("the overlay's banner has the scorer's number and no name", async () => {
-    const {app, teamId, game, linkedPlayer} = await goLive();
+    const {app, overlayPublisher, ...fixture} = await goLive();
+    await waitFor(() =>
+      expect(overlayPublisher.props?.overlayPngBase64).toMatch(/^capture/),
+    );
 
-    await writeTeamDocuments(teamId, {
-      gameStates: [
-        buildGameState({
-          eventId: game.id,
-          homeScore: 1,
-          playerTotals: {[linkedPlayer.id]: {goal: 1}},
-        }),
-      ],
+    await createScoringClient(fixture).sendChange({
+      type: 'playerScore',
+      playerId: fixture.linkedPlayer.id,
+      points: 1,
     });
 
     expect(
