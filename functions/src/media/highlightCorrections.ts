@@ -3,16 +3,21 @@ import {
   type HighlightCorrections,
 } from '../../../domain/media/highlights';
 import {isHighlight} from '../../../domain/media/mediaItems';
+import {restoreHighlights} from '../../../domain/media/restoreHighlights';
 import type {TeamEvent} from '../../../domain/schedule/models';
 import type {ScoreEvent} from '../../../domain/scoring/models';
 import {getTeamCollection, readDocuments} from '../common/database';
 import type {TeamTransaction} from '../common/teamTransaction';
-import {getMediaItemReference, writeMediaItem} from './mediaDocuments';
+import {
+  createGameReplaysQuery,
+  getMediaItemReference,
+  writeMediaItem,
+} from './mediaDocuments';
 import {readGameRecords} from './readGameRecords';
 
 /**
  * How the highlights change with `changedScoreEvents`, which are not written yet. A new play costs no
- * read, and a correction costs one query unless a highlight shows its play.
+ * read, and a correction costs one or two queries unless the game has video of its play.
  */
 export async function readHighlightCorrections(
   {transaction, team}: TeamTransaction,
@@ -36,7 +41,17 @@ export async function readHighlightCorrections(
     ),
   );
   const highlights = results.flat().filter(isHighlight);
-  if (highlights.length === 0) {
+  const restoredPlayId = changedScoreEvents.find(
+    ({kind, undone}) => kind === 'score' && undone,
+  )?.amendedScoreEventId;
+  const replays =
+    restoredPlayId && highlights.length === 0
+      ? await readDocuments(
+          transaction,
+          createGameReplaysQuery(team.id, game.id),
+        )
+      : [];
+  if (highlights.length === 0 && replays.length === 0) {
     return {updatedHighlights: [], deletedHighlights: []};
   }
   const records = await readGameRecords(transaction, team, game);
@@ -46,10 +61,21 @@ export async function readHighlightCorrections(
       scoreEvent,
     ]),
   );
-  return getHighlightCorrections(highlights, {
+  const updatedRecords = {
     ...records,
     scoreEvents: [...scoreEventById.values()],
-  });
+  };
+  if (restoredPlayId && highlights.length === 0) {
+    return {
+      updatedHighlights: restoreHighlights(
+        restoredPlayId,
+        replays,
+        updatedRecords,
+      ),
+      deletedHighlights: [],
+    };
+  }
+  return getHighlightCorrections(highlights, updatedRecords);
 }
 
 export function writeHighlightCorrections(

@@ -110,6 +110,19 @@ test('an undo after the broadcast deletes the highlight of that score', async ()
   expect(await readHighlights()).toMatchObject([{startSec: 80}]);
 });
 
+test('undoing a deduction after the broadcast restores the highlight of that score', async () => {
+  const {sendChangeAt, endNewBroadcast, readHighlights} = await arrangeGame();
+  const scoreEventId = await sendChangeAt(200, HOME_SCORE);
+  await endNewBroadcast();
+  const deductionId = await sendChangeAt(600, {type: 'deduct', scoreEventId});
+
+  await sendChangeAt(600, {type: 'undo', scoreEventId: deductionId});
+
+  expect(await readHighlights()).toMatchObject([
+    {startSec: 180, published: false},
+  ]);
+});
+
 test('a credit after the broadcast adds the player to the highlight', async () => {
   const {sendChangeAt, endNewBroadcast, readHighlights, linkedPlayer} =
     await arrangeGame();
