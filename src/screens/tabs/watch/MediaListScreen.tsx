@@ -59,6 +59,8 @@ export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
       <View style={[styles.list, {paddingHorizontal: gutter - CELL_PADDING}]}>
         <QueryBoundary query={query} skeleton={skeleton}>
           <FlashList
+            // FlashList would keep the row heights of the previous column count.
+            key={columnCount}
             data={
               kind === 'replay' ? groupReplayParts(replays) : query.documents
             }
