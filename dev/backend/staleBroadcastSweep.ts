@@ -1,4 +1,3 @@
-import {setInterval} from 'node:timers';
 import {MINUTE_MS} from '../../domain/common/time';
 import {FUNCTIONS_BASE_URL} from '../config';
 
@@ -14,8 +13,5 @@ export async function runStaleBroadcastSweep(): Promise<void> {
 
 /** Runs the sweep each minute, as Cloud Scheduler does, until this process exits. */
 export function scheduleStaleBroadcastSweep(): void {
-  setInterval(
-    () => runStaleBroadcastSweep().catch(console.warn),
-    MINUTE_MS,
-  ).unref();
+  setInterval(() => runStaleBroadcastSweep().catch(console.warn), MINUTE_MS);
 }

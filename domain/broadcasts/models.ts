@@ -14,7 +14,6 @@ export const YOUTUBE_PRIVACY_STATUSES = [
   'public',
   'private',
 ] as const;
-export type YouTubePrivacyStatus = (typeof YOUTUBE_PRIVACY_STATUSES)[number];
 
 export const MAX_BROADCASTS_PER_GAME = 50;
 

@@ -1,5 +1,5 @@
 import {buildEvent} from '../../tests/support/factories';
-import {isMuted} from './delivery';
+import {isContentMuted} from './delivery';
 import type {NotificationContent} from './models';
 
 const cancellationAndMove: NotificationContent = {
@@ -10,11 +10,11 @@ const cancellationAndMove: NotificationContent = {
 };
 
 test('muting cancellations does not mute a notification that also reports a move', () => {
-  expect(isMuted(cancellationAndMove, ['eventCancelled'])).toBe(false);
+  expect(isContentMuted(cancellationAndMove, ['eventCancelled'])).toBe(false);
 });
 
 test('muting each reported kind mutes the notification', () => {
-  expect(isMuted(cancellationAndMove, ['eventCancelled', 'eventMoved'])).toBe(
-    true,
-  );
+  expect(
+    isContentMuted(cancellationAndMove, ['eventCancelled', 'eventMoved']),
+  ).toBe(true);
 });

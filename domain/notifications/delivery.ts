@@ -41,7 +41,7 @@ export function isAddressedTo(
 }
 
 /** A notification that reports several kinds of change is muted only if each of those kinds is. */
-export function isMuted(
+export function isContentMuted(
   content: NotificationContent,
   mutedKinds: readonly NotificationKind[],
 ): boolean {

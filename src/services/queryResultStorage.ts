@@ -2,7 +2,7 @@ import type {EpochMs} from '../../domain/common/time';
 import type {CrashReporter} from './deviceServices';
 import type {RecordStorage} from './recordStorage';
 
-export const MAX_STORED_DOCUMENTS_PER_QUERY = 500;
+const MAX_STORED_DOCUMENTS_PER_QUERY = 500;
 
 export interface QueryResult {
   /** The path of the queried document or collection. */

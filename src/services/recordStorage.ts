@@ -2,7 +2,7 @@ import type {CrashReporter, KeyValueStorage} from './deviceServices';
 import {createSerialExecutor} from './serialExecutor';
 
 /** Increase it, and migrate older records in `parseRecord`, when a stored shape changes. */
-export const STORAGE_FORMAT_VERSION = 1;
+const STORAGE_FORMAT_VERSION = 1;
 
 /** Versioned JSON records under one key prefix. A record that cannot be parsed reads as missing. */
 export interface RecordStorage {

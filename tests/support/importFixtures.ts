@@ -16,7 +16,7 @@ import {listRecords} from '../../domain/import/previewRows';
 import {readSource} from '../../domain/import/readSource';
 import {TEST_TIME_ZONE} from './factories';
 
-export function getSamplePath(fileName: string): string {
+function getSamplePath(fileName: string): string {
   return join(__dirname, '../fixtures/import', fileName);
 }
 

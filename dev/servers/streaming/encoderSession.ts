@@ -1,7 +1,6 @@
 import {spawn} from 'node:child_process';
 import {randomUUID} from 'node:crypto';
 import {renameSync, rmSync, writeFileSync} from 'node:fs';
-import {setTimeout} from 'node:timers';
 import type {PublisherEvent} from '../../../src/services/streaming/StreamPublisher';
 import type {
   EncoderRequest,
@@ -73,7 +72,7 @@ export function startEncoderSession(
     stdio: 'ignore',
   });
   const stopEncoder = () => ffmpeg.kill('SIGKILL');
-  const pollTimer = setTimeout(stopEncoder, POLL_TIMEOUT_MS);
+  let pollTimer = setTimeout(stopEncoder, POLL_TIMEOUT_MS);
 
   ffmpeg.on('error', () => pendingEvents.push({type: 'encoderFailed'}));
   ffmpeg.on('close', () => {
@@ -87,7 +86,8 @@ export function startEncoderSession(
     streamKey,
     stopEncoder,
     handlePoll({overlayPngBase64}) {
-      pollTimer.refresh();
+      clearTimeout(pollTimer);
+      pollTimer = setTimeout(stopEncoder, POLL_TIMEOUT_MS);
       if (overlayPngBase64 !== undefined) {
         writeOverlay(overlayPngBase64);
       }

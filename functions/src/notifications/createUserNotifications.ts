@@ -8,7 +8,7 @@ import {
   getEmailPolicy,
   getTimeToLiveMs,
   isAddressedTo,
-  isMuted,
+  isContentMuted,
 } from '../../../domain/notifications/delivery';
 import type {NotificationJob} from '../../../domain/notifications/models';
 import {getTeamPreferencesPath} from '../../../domain/paths';
@@ -53,7 +53,7 @@ async function readAddressees(transaction: Transaction, job: NotificationJob) {
       snapshots[index]?.data() ?? {};
     return {
       userId,
-      isMuted: isMuted(job.content, preferences.mutedKinds ?? []),
+      isMuted: isContentMuted(job.content, preferences.mutedKinds ?? []),
     };
   });
 }

@@ -1,5 +1,3 @@
-// The sweep fails the stale broadcasts of every team, so these tests belong to the races project, which
-// runs one file at a time on a backend of its own.
 import {runStaleBroadcastSweep} from '../../../dev/backend/staleBroadcastSweep';
 import {buildStartRequest} from '../../../dev/servers/streaming/startDevBroadcast';
 import {
