@@ -21,13 +21,11 @@ function startBroadcast() {
 
 /** Forgets the earlier calls, and gives each later one a response that suits any broadcast callable. */
 function restoreServer() {
-  callFunction
-    .mockReset()
-    .mockResolvedValue({
-      ingestUrl: 'rtmps://ingest.example',
-      streamKey: 'key',
-      state: 'live',
-    });
+  callFunction.mockReset().mockResolvedValue({
+    ingestUrl: 'rtmps://ingest.example',
+    streamKey: 'key',
+    state: 'live',
+  });
 }
 
 async function goLive() {
