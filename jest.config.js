@@ -15,6 +15,7 @@ const modulePathIgnorePatterns = [
 module.exports = {
   testTimeout: 90_000,
   maxWorkers: 2,
+  testSequencer: './tests/support/jestSequencer.js',
   workerIdleMemoryLimit: '1500MB',
   // Each project has its own transform cache, so all React Native suites share one project.
   projects: [

@@ -6,6 +6,7 @@ import {TEST_TIME_ZONE} from './tests/support/factories';
 export default defineConfig({
   outputDir: 'build/playwright',
   reporter: 'list',
+  workers: 2,
   timeout: 240_000,
   expect: {timeout: 30_000},
   use: {

@@ -73,7 +73,12 @@ export async function startBackend({
       {
         name: 'emulators',
         command: emulatorCommand,
-        env: {...LOOPBACK_ENVIRONMENT, FUNCTIONS_DISCOVERY_TIMEOUT: '90'},
+        env: {
+          ...LOOPBACK_ENVIRONMENT,
+          FUNCTIONS_DISCOVERY_TIMEOUT: '90',
+          // The optimizing compiler and parallel collector cost a short-lived emulator more than they save.
+          JAVA_TOOL_OPTIONS: '-XX:TieredStopAtLevel=1 -XX:+UseSerialGC',
+        },
       },
       {
         name: 'servers',

@@ -11,21 +11,23 @@ import {
 } from '../native/listBundleProblems';
 import {runScript} from './runScript';
 
+async function buildAndCheckBundle(platform: string) {
+  const bundle = await buildBundle(platform);
+  console.log(
+    `${platform}: ${bundle.modulePaths.length} modules,`,
+    `${formatMegabytes(Buffer.byteLength(bundle.code))} of JavaScript,`,
+    `${formatMegabytes(bundle.bytecodeByteCount)} of bytecode`,
+    `(limit ${formatMegabytes(MAX_BYTECODE_BYTES)})`,
+  );
+  const problems = listBundleProblems(bundle);
+  if (problems.length > 0) {
+    throw new Error(
+      problems.map(problem => `${platform} bundle: ${problem}`).join('\n'),
+    );
+  }
+}
+
 runScript(async () => {
   await rm(BUNDLE_DIRECTORY, {recursive: true, force: true});
-  for (const platform of PLATFORMS) {
-    const bundle = await buildBundle(platform);
-    console.log(
-      `${platform}: ${bundle.modulePaths.length} modules,`,
-      `${formatMegabytes(Buffer.byteLength(bundle.code))} of JavaScript,`,
-      `${formatMegabytes(bundle.bytecodeByteCount)} of bytecode`,
-      `(limit ${formatMegabytes(MAX_BYTECODE_BYTES)})`,
-    );
-    const problems = listBundleProblems(bundle);
-    if (problems.length > 0) {
-      throw new Error(
-        problems.map(problem => `${platform} bundle: ${problem}`).join('\n'),
-      );
-    }
-  }
+  await Promise.all(PLATFORMS.map(buildAndCheckBundle));
 });

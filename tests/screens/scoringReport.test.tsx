@@ -82,12 +82,12 @@ test("live video hides its game's score and plays on the other screens", async (
 test("a final game shows each player's totals", async () => {
   const {family, teamId, otherPlayer, sendChanges} =
     await createScoringFixture();
-  const app = await openGameDetail(family, teamId);
-
   await sendChanges(
     {type: 'playerAction', playerId: otherPlayer.id, actionType: 'save'},
     FINAL,
   );
+
+  const app = await openGameDetail(family, teamId);
 
   expect(
     await app.findByLabelText('#1 Noor Haddad, Saves: 1'),
