@@ -51,7 +51,8 @@ export function listPlays(
   return listEffectiveEvents(scoreEvents).map(scoreEvent => {
     gameState = applyScoreEvent(
       gameState ?? createInitialGameState(scoreEvent.eventId, format),
-      scoreEvent,
+      // A play shows no player totals, and copying them for each event is slow for a large roster.
+      {...scoreEvent, playerId: null, replacedPlayerId: null},
       format,
     );
     const {homeScore, awayScore, period, periodLabel} = gameState;
