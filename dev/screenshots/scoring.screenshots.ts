@@ -224,6 +224,12 @@ test('scoring a basketball game on Go live', async ({openApp}) => {
   await pressButton(page, 'Start');
   await page.getByText(/^ON AIR/).waitFor();
   await captureScreen(page, 'go-live', 'basketball', ALL_SIZE_NAMES);
+  const cdpSession = await page.context().newCDPSession(page);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {
+    insets: {left: 47, right: 47, bottom: 21},
+  });
+  await captureScreen(page, 'go-live', 'safe-area-insets', ['phoneLandscape']);
+  await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {insets: {}});
   await pressButton(page, /more scoring controls/);
   await captureScreen(page, 'go-live', 'scoring-sheet', ALL_SIZE_NAMES);
   await selectOption(page, '#9 Maya Chen');

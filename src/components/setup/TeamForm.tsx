@@ -1,6 +1,6 @@
 import {useController, useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {SPORT_RULES} from '../../../domain/scoring/sports';
 import {SPORTS, type Sport} from '../../../domain/teams/models';
 import {
@@ -33,6 +33,7 @@ export function TeamForm({
   onSubmit,
 }: TeamFormProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const {form, control, submitForm, isSubmitting, isDirty, submitError} =
     useValidatedForm({schema: teamDetailsSchema, defaultValues, onSubmit});
   useUnsavedChangesGuard(isDirty && !isSubmitting);
@@ -99,7 +100,12 @@ export function TeamForm({
         error={sport.fieldState.error?.message}>
         <ChipGroup>
           {SPORTS.map(option => (
-            <View key={option} style={styles.sportOption}>
+            <View
+              key={option}
+              style={[
+                styles.sportOption,
+                fontScale > 1 && styles.wideSportOption,
+              ]}>
               <ChoiceChip
                 label={t(`common.sports.${option}`)}
                 isSelected={option === sport.field.value}
@@ -127,6 +133,7 @@ export function TeamForm({
 }
 
 const styles = StyleSheet.create({
-  // Three to a row.
-  sportOption: {flexGrow: 1, minWidth: '30%'},
+  // Three equal columns, or two with enlarged text.
+  sportOption: {flexGrow: 1, width: '30%'},
+  wideSportOption: {width: '45%'},
 });

@@ -22,6 +22,7 @@ const VARIANT_COLORS = {
   secondary: {background: 'secondaryButton', foreground: 'textPrimary'},
   translucent: {background: 'translucentButton', foreground: 'textPrimary'},
   destructive: {background: 'destructiveButton', foreground: 'textPrimary'},
+  secondaryDestructive: {background: 'surface', foreground: 'error'},
   link: {background: 'transparent', foreground: 'textLink'},
   plain: {background: 'transparent', foreground: 'textSecondary'},
 } as const satisfies Record<

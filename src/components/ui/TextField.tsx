@@ -113,7 +113,7 @@ export const inputFrameStyles = StyleSheet.create({
     paddingLeft: spacing.md,
     borderRadius: radii.input,
     borderWidth: 1,
-    borderColor: colors.divider,
+    borderColor: colors.outline,
     backgroundColor: colors.inputBackground,
   },
   focused: {borderColor: colors.textSecondary},

@@ -85,7 +85,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
   },
-  name: {flex: 1},
+  name: {flex: 1, minWidth: 0},
   cell: {
     flex: 1,
     alignItems: 'center',

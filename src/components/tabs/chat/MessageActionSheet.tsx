@@ -1,10 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import Ban from 'lucide-react-native/icons/ban';
+import CircleEllipsis from 'lucide-react-native/icons/circle-ellipsis';
 import Copy from 'lucide-react-native/icons/copy';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import Flag from 'lucide-react-native/icons/flag';
+import MegaphoneOff from 'lucide-react-native/icons/megaphone-off';
 import Pin from 'lucide-react-native/icons/pin';
+import ShieldAlert from 'lucide-react-native/icons/shield-alert';
 import Trash from 'lucide-react-native/icons/trash';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {splitLinks} from '../../../../domain/chat/links';
@@ -21,6 +25,13 @@ import {showToast} from '../../../hooks/showToast';
 import {useAction} from '../../../hooks/useAction';
 import {usePermission} from '../../../hooks/usePermission';
 import {ActionSheet} from '../../ui/ActionSheet';
+
+const ICON_BY_REPORT_REASON = {
+  inappropriate: TriangleAlert,
+  bullying: ShieldAlert,
+  spam: MegaphoneOff,
+  other: CircleEllipsis,
+};
 
 interface MessageActionSheetProps {
   message: ThreadMessage;
@@ -109,6 +120,7 @@ export function MessageActionSheet({
         onClose={() => setIsReportVisible(false)}
         actions={REPORT_REASONS.map(reason => ({
           title: t(`chat.report.reasons.${reason}`),
+          icon: ICON_BY_REPORT_REASON[reason],
           onPress: () => reportMessage(reason),
         }))}
       />

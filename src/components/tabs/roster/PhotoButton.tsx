@@ -15,7 +15,7 @@ import {Button, type ButtonProps} from '../../ui/Button';
 
 interface PhotoButtonProps extends Pick<
   ButtonProps,
-  'isLabelHidden' | 'style'
+  'isLabelHidden' | 'style' | 'variant'
 > {
   hasPhoto: boolean;
   onPick(imageBase64: string): Promise<void> | void;
@@ -56,10 +56,10 @@ export function PhotoButton({
   return (
     <>
       <Button
+        variant="secondary"
         {...buttonProps}
         label={t(hasPhoto ? 'roster.photo.change' : 'roster.photo.add')}
         icon={Camera}
-        variant="secondary"
         isLoading={isPicking}
         onPress={() => setIsMenuVisible(true)}
       />

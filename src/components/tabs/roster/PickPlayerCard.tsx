@@ -62,14 +62,15 @@ export function PickPlayerCard({players, onDismiss}: PickPlayerCardProps) {
           </View>
           <View style={styles.buttons}>
             <Button
-              {...pickButtonProps}
-              label={t('roster.linkRequests.pick')}
-              style={styles.mainButton}
-            />
-            <Button
               label={t('roster.linkRequests.dismiss')}
               variant="translucent"
               onPress={onDismiss}
+              style={styles.button}
+            />
+            <Button
+              {...pickButtonProps}
+              label={t('roster.linkRequests.pick')}
+              style={styles.button}
             />
           </View>
         </Card>
@@ -100,6 +101,6 @@ export function PickPlayerCard({players, onDismiss}: PickPlayerCardProps) {
 
 const styles = StyleSheet.create({
   text: {gap: spacing.xs},
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  mainButton: {flexGrow: 1},
+  buttons: {flexDirection: 'row', flexWrap: 'wrap-reverse', gap: spacing.sm},
+  button: {flexGrow: 1},
 });

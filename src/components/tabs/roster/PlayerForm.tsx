@@ -94,6 +94,7 @@ export function PlayerForm({player}: {player?: Player}) {
         />
         <View style={styles.photoControls}>
           <PhotoButton
+            variant="translucent"
             hasPhoto={Boolean(imageBase64 ?? player?.photoKey)}
             onPick={setImage}
             onRemove={imageBase64 ? () => setImage(null) : undefined}

@@ -12,6 +12,8 @@ import {Gradient} from '../../ui/Gradient';
 import {ListRow} from '../../ui/ListRow';
 import {Typography} from '../../ui/Typography';
 
+const ICON_SIZE = 26;
+
 /** The Calendar section of Team settings. The parent scrolls. */
 export function CalendarSettings() {
   const {t} = useTranslation();
@@ -28,17 +30,20 @@ export function CalendarSettings() {
       <Card isPadded>
         <Gradient color={teamColor} />
         <View style={styles.heading}>
-          <CalendarSync size={26} color={colors.textPrimary} />
+          <View style={styles.icon}>
+            {isBusy ? (
+              <ActivityIndicator
+                accessible
+                accessibilityLabel={t('common.loading')}
+                color={colors.textPrimary}
+              />
+            ) : (
+              <CalendarSync size={ICON_SIZE} color={colors.textPrimary} />
+            )}
+          </View>
           <Typography role="heading" variant="title" style={styles.title}>
             {t('calendar.title')}
           </Typography>
-          {isBusy && (
-            <ActivityIndicator
-              accessible
-              accessibilityLabel={t('common.loading')}
-              color={colors.textPrimary}
-            />
-          )}
         </View>
         <Typography color="textOnGradient">{t('calendar.message')}</Typography>
       </Card>
@@ -87,6 +92,7 @@ export function CalendarSettings() {
 const styles = StyleSheet.create({
   section: {gap: spacing.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
+  icon: {width: ICON_SIZE},
   title: {flex: 1},
   footnote: {paddingHorizontal: spacing.xs},
 });

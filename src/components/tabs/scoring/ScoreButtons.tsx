@@ -27,7 +27,11 @@ export function ScoreButtons({scoreboard, side, style}: ScoreButtonsProps) {
         aria-label={t('scoring.scoreboard.deductPoint', {side: sideName})}
         disabled={!isEditable || playsQuery.isLoading}
         onPress={() => deductPoint(side)}
-        style={[styles.button, pointValues.length > 1 && styles.stretched]}>
+        style={[
+          styles.button,
+          styles.deductButton,
+          pointValues.length > 1 && styles.stretched,
+        ]}>
         <Minus size={26} color={colors.textPrimary} />
       </Touchable>
       {pointValues.map(points => (
@@ -66,5 +70,7 @@ const styles = StyleSheet.create({
     backgroundColor: colors.secondaryButton,
   },
   stretched: {flexGrow: 1},
+  // In a narrow row, "−" shrinks to its minimum before any "+" button does.
+  deductButton: {minWidth: sizes.touchTarget, flexShrink: 1000},
   addButton: {backgroundColor: colors.primaryButton},
 });

@@ -1,24 +1,56 @@
 import {StyleSheet, View} from 'react-native';
-import {spacing} from '../../../styles/tokens';
+import {useLayout} from '../../../hooks/useLayout';
+import {sizes, spacing} from '../../../styles/tokens';
 import {Card} from '../../ui/Card';
-import {Skeleton} from '../../ui/Skeleton';
+import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
 import {ScoreboardLayout} from './ScoreboardLayout';
 
+function PanelPlaceholder() {
+  const {isShort} = useLayout();
+  return (
+    <Card isPadded style={[styles.panel, isShort && styles.shortPanel]}>
+      <SkeletonBlock width={40} height={40} />
+      <SkeletonBlock
+        width={isShort ? '50%' : '100%'}
+        height={sizes.scoringTouchTarget}
+      />
+    </Card>
+  );
+}
+
+function renderSection(rowCount: number) {
+  return (
+    <>
+      <SkeletonBlock width={112} height={18} />
+      {Array.from({length: rowCount}, (_, index) => (
+        <SkeletonBlock key={index} height={sizes.control} />
+      ))}
+    </>
+  );
+}
+
 export function ScoreboardSkeleton() {
+  const {isShort} = useLayout();
   return (
     <Skeleton style={styles.fill}>
       <ScoreboardLayout
         score={
           <>
-            <Card style={styles.periodBar} />
-            <View style={styles.panels}>
-              <Card style={styles.fill} />
-              <Card style={styles.fill} />
+            <Card style={styles.periodBar}>
+              <SkeletonBlock width={140} height={28} />
+            </Card>
+            <View style={[styles.panels, !isShort && styles.row]}>
+              <PanelPlaceholder />
+              <PanelPlaceholder />
             </View>
           </>
         }
-        players={<Card style={styles.players} />}
-        plays={<Card style={styles.fill} />}
+        players={<Card isPadded>{renderSection(3)}</Card>}
+        plays={
+          <Card isPadded style={styles.plays}>
+            {renderSection(4)}
+          </Card>
+        }
       />
     </Skeleton>
   );
@@ -26,7 +58,10 @@ export function ScoreboardSkeleton() {
 
 const styles = StyleSheet.create({
   fill: {flex: 1},
-  periodBar: {height: 72},
-  panels: {flexGrow: 1, minHeight: 200, flexDirection: 'row', gap: spacing.md},
-  players: {height: 244},
+  periodBar: {height: 72, alignItems: 'center', justifyContent: 'center'},
+  panels: {flexGrow: 1, minHeight: 200, gap: spacing.md},
+  row: {flexDirection: 'row'},
+  panel: {flex: 1, justifyContent: 'space-between'},
+  shortPanel: {flexDirection: 'row', alignItems: 'center'},
+  plays: {flexGrow: 1},
 });

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useLayout} from '../../../hooks/useLayout';
 import {sizes, spacing} from '../../../styles/tokens';
 
@@ -23,17 +24,25 @@ export function GoLiveLayout({
   const {width, height, gutter, isShort} = useLayout();
   const isLandscape = width > height;
   const gap = isShort ? spacing.sm : spacing.lg;
+  const {left, right} = useSafeAreaInsets();
+  // Safe-area insets replace the footer's gutter, so that the score buttons keep their width.
+  const bodyMargin = Math.min(left, right, gutter);
   return (
     <View
       style={[
         styles.growing,
         {
           gap,
-          paddingHorizontal: gutter,
+          paddingHorizontal: gutter - bodyMargin,
           paddingBottom: isShort ? spacing.sm : gutter,
         },
       ]}>
-      <View style={[styles.body, isLandscape && styles.row]}>
+      <View
+        style={[
+          styles.body,
+          isLandscape && styles.row,
+          {marginHorizontal: bodyMargin},
+        ]}>
         <View style={[(isLandscape || !panel) && styles.growing, {gap}]}>
           {children}
         </View>

@@ -17,6 +17,7 @@ import {EventList} from '../../../components/tabs/schedule/EventList';
 import {ScheduleActions} from '../../../components/tabs/schedule/ScheduleActions';
 import {TabScreen} from '../../../components/tabs/TabScreen';
 import {QueryBoundary} from '../../../components/ui/QueryBoundary';
+import {ScrollContent} from '../../../components/ui/ScrollContent';
 import {SegmentedControl} from '../../../components/ui/SegmentedControl';
 import {SplitView} from '../../../components/ui/SplitView';
 import {usePastEvents} from '../../../hooks/schedule/usePastEvents';
@@ -58,7 +59,11 @@ export function ScheduleScreen() {
   function renderList() {
     // Where there is a detail pane, that pane says why the events cannot be loaded.
     if (isSplit && (query.error || (query.isLoading && !isOnline))) {
-      return <EventListOutline listName={listName} />;
+      return (
+        <ScrollContent hasGutter={false}>
+          <EventListOutline listName={listName} />
+        </ScrollContent>
+      );
     }
     return (
       <QueryBoundary query={query}>

@@ -81,7 +81,7 @@ export function EventForm(source: EventFormSource) {
         <Button
           label={t('schedule.actions.deleteEvent.label')}
           icon={Trash}
-          variant="secondary"
+          variant="secondaryDestructive"
           isLoading={isDeleting}
           onPress={deleteEvent}
         />

@@ -1,3 +1,4 @@
+import Timer from 'lucide-react-native/icons/timer';
 import {useCallback, useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Replay} from '../../../../../domain/media/models';
@@ -13,6 +14,7 @@ import {PanelList} from './PanelList';
 
 interface ChapterListProps {
   header: ReactNode;
+  footer?: ReactNode;
   replay: Replay;
   game: TeamEvent;
   positionSec: number;
@@ -22,6 +24,7 @@ interface ChapterListProps {
 /** The plays of a replay. The one at `positionSec` is selected. */
 export function ChapterList({
   header,
+  footer,
   replay,
   game,
   positionSec,
@@ -44,7 +47,9 @@ export function ChapterList({
   return (
     <PanelList
       header={header}
+      footer={footer}
       query={playsQuery}
+      emptyIcon={Timer}
       emptyText={t('media.player.noPlays')}
       data={chapters}
       keyExtractor={({play}) => play.id}

@@ -23,13 +23,20 @@ type ListName = 'plays' | 'highlights';
 
 interface GamePanelProps {
   header: ReactNode;
+  footer: ReactNode;
   item: MediaItem;
   positionSec: number;
   onSeek(positionSec: number): void;
 }
 
 /** The rest of `item`'s game: its highlights and, beside a replay, its other parts and its plays. */
-export function GamePanel({header, item, positionSec, onSeek}: GamePanelProps) {
+export function GamePanel({
+  header,
+  footer,
+  item,
+  positionSec,
+  onSeek,
+}: GamePanelProps) {
   const {t} = useTranslation();
   const {team} = useTeam();
   const playMediaItems = usePlayMediaItems();
@@ -81,6 +88,7 @@ export function GamePanel({header, item, positionSec, onSeek}: GamePanelProps) {
     return (
       <ChapterList
         header={listHeader}
+        footer={footer}
         replay={item}
         game={game}
         positionSec={positionSec}
@@ -94,6 +102,7 @@ export function GamePanel({header, item, positionSec, onSeek}: GamePanelProps) {
       highlightIds={highlightIds}
       playingId={item.id}
       onPress={playMediaItems}
+      footer={footer}
       header={
         <>
           {listHeader}

@@ -1,3 +1,4 @@
+import Star from 'lucide-react-native/icons/star';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -29,6 +30,7 @@ function HighlightListRow({highlightId, ...cardProps}: HighlightListRowProps) {
 
 interface HighlightListProps {
   header: ReactNode;
+  footer: ReactNode;
   query: QueryStatus;
   highlightIds: string[];
   playingId: string;
@@ -37,6 +39,7 @@ interface HighlightListProps {
 
 export function HighlightList({
   header,
+  footer,
   query,
   highlightIds,
   playingId,
@@ -46,7 +49,9 @@ export function HighlightList({
   return (
     <PanelList
       header={header}
+      footer={footer}
       query={query}
+      emptyIcon={Star}
       emptyText={t('media.player.noHighlights')}
       data={highlightIds}
       keyExtractor={highlightId => highlightId}

@@ -34,18 +34,28 @@ export function LivePlayer({broadcastId}: {broadcastId: string}) {
     return <VideoUnavailable query={query} reason="streamEnded" />;
   }
 
-  function renderPanel(header: ReactNode) {
+  function renderPanel(header: ReactNode, footer: ReactNode) {
     if (!team.features.scorekeeping) {
-      return <ScrollContent hasGutter={false}>{header}</ScrollContent>;
+      return (
+        <ScrollContent hasGutter={false}>
+          {header}
+          {footer}
+        </ScrollContent>
+      );
     }
     return isScoreShown && game ? (
       <LiveScorePanel
         header={header}
+        footer={footer}
         game={game}
         onHide={() => setIsScoreShown(false)}
       />
     ) : (
-      <HiddenScorePanel header={header} onShow={() => setIsScoreShown(true)} />
+      <HiddenScorePanel
+        header={header}
+        footer={footer}
+        onShow={() => setIsScoreShown(true)}
+      />
     );
   }
 

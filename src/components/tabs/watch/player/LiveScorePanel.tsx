@@ -1,5 +1,6 @@
 import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
+import Timer from 'lucide-react-native/icons/timer';
 import {useMemo, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -17,9 +18,11 @@ import {PanelList} from './PanelList';
 
 export function HiddenScorePanel({
   header,
+  footer,
   onShow,
 }: {
   header: ReactNode;
+  footer: ReactNode;
   onShow(): void;
 }) {
   const {t} = useTranslation();
@@ -44,17 +47,24 @@ export function HiddenScorePanel({
           onPress={onShow}
         />
       </Card>
+      {footer}
     </ScrollContent>
   );
 }
 
 interface LiveScorePanelProps {
   header: ReactNode;
+  footer: ReactNode;
   game: TeamEvent;
   onHide(): void;
 }
 
-export function LiveScorePanel({header, game, onHide}: LiveScorePanelProps) {
+export function LiveScorePanel({
+  header,
+  footer,
+  game,
+  onHide,
+}: LiveScorePanelProps) {
   const {t} = useTranslation();
   const {plays, ...playsQuery} = usePlays(game.id);
   const textContext = usePlayTextContext(game);
@@ -62,6 +72,8 @@ export function LiveScorePanel({header, game, onHide}: LiveScorePanelProps) {
   return (
     <PanelList
       query={playsQuery}
+      footer={footer}
+      emptyIcon={Timer}
       emptyText={t('media.player.noLivePlays')}
       data={newestPlays}
       keyExtractor={({id}) => id}

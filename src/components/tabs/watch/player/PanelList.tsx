@@ -1,8 +1,9 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
+import type {LucideIcon} from 'lucide-react-native';
 import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {QueryStatus} from '../../../../hooks/useQuery';
-import {spacing} from '../../../../styles/tokens';
+import {colors, spacing} from '../../../../styles/tokens';
 import {Card} from '../../../ui/Card';
 import {QueryBoundary} from '../../../ui/QueryBoundary';
 import {ListSkeleton} from '../../../ui/Skeleton';
@@ -16,14 +17,18 @@ interface PanelListProps<Item> extends Pick<
   'data' | 'renderItem' | 'keyExtractor'
 > {
   header: ReactNode;
+  footer?: ReactNode;
   query: QueryStatus;
+  emptyIcon: LucideIcon;
   emptyText: string;
 }
 
 /** The list beside or below a video, with its loading, error and empty states. */
 export function PanelList<Item>({
   header,
+  footer,
   query,
+  emptyIcon: EmptyIcon,
   emptyText,
   ...listProps
 }: PanelListProps<Item>) {
@@ -34,9 +39,15 @@ export function PanelList<Item>({
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
       ListHeaderComponent={<View>{header}</View>}
+      ListFooterComponent={<View>{footer}</View>}
       ListEmptyComponent={
         <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={4} />}>
           <Card style={styles.empty}>
+            <EmptyIcon
+              size={28}
+              strokeWidth={1.75}
+              color={colors.textSecondary}
+            />
             <Typography color="textSecondary" align="center">
               {emptyText}
             </Typography>
@@ -49,5 +60,11 @@ export function PanelList<Item>({
 
 const styles = StyleSheet.create({
   content: {paddingBottom: spacing.xxl},
-  empty: {padding: spacing.xxl},
+  empty: {
+    minHeight: 200,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.xxl,
+  },
 });

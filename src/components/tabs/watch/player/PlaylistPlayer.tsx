@@ -52,7 +52,7 @@ export function PlaylistPlayer({
   const video = getPlayableVideo(item);
   const shareUrl =
     item.published && !isExpired(item, Date.now()) && getPlatformUrl(video);
-  const renderPanel = (header: ReactNode) =>
+  const renderPanel = (header: ReactNode, footer: ReactNode) =>
     item.kind === 'highlight' && mediaItemIds.length > 1 ? (
       <HighlightList
         query={itemQuery}
@@ -61,6 +61,7 @@ export function PlaylistPlayer({
         onPress={highlightId =>
           onIndexChange(mediaItemIds.indexOf(highlightId))
         }
+        footer={footer}
         header={
           <>
             {header}
@@ -77,6 +78,7 @@ export function PlaylistPlayer({
     ) : (
       <GamePanel
         header={header}
+        footer={footer}
         item={item}
         positionSec={positionSec}
         onSeek={playFrom}

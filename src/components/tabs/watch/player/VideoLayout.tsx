@@ -11,10 +11,10 @@ export interface VideoLayoutProps {
   video: ReactNode;
   /** Stands under the video on a tablet in landscape, and scrolls with the panel otherwise. */
   details: ReactNode;
-  /** Follows `details` where they stand under the video, and is left out otherwise. */
+  /** On a tablet, follows `details` in landscape and ends the panel in portrait. A phone omits it. */
   footer?: ReactNode;
-  /** Renders the scrolling panel, which starts with `panelHeader`. */
-  renderPanel(panelHeader: ReactNode): ReactNode;
+  /** Renders the scrolling panel, which starts with `panelHeader` and ends with `panelFooter`. */
+  renderPanel(panelHeader: ReactNode, panelFooter: ReactNode): ReactNode;
   isFullScreen?: boolean;
 }
 
@@ -68,6 +68,9 @@ export function VideoLayout({
             !hasDetailsUnderVideo && details && (
               <View style={styles.panelHeader}>{details}</View>
             ),
+            !isSideBySide && !isCompact && footer && (
+              <View style={styles.panelFooter}>{footer}</View>
+            ),
           )}
         </View>
       </View>
@@ -89,5 +92,6 @@ const styles = StyleSheet.create({
   roundedFrame: {borderRadius: radii.card},
   sidePanel: {width: '31%', minWidth: 300},
   panelHeader: {gap: spacing.md, paddingBottom: spacing.md},
+  panelFooter: {gap: spacing.md, paddingTop: spacing.md},
   hidden: {display: 'none'},
 });

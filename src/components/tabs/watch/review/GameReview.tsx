@@ -1,5 +1,6 @@
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Play from 'lucide-react-native/icons/play';
+import Star from 'lucide-react-native/icons/star';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -84,6 +85,7 @@ export function GameReview({eventId}: {eventId: string}) {
     <PanelList
       header={header}
       query={mediaQuery}
+      emptyIcon={Star}
       emptyText={t('media.review.noHighlights')}
       data={highlights}
       keyExtractor={({id}) => id}
