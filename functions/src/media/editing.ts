@@ -87,22 +87,29 @@ export const saveHighlight = createTeamCallable(
   'manageTeam',
   async (request, {transaction, now}) => {
     const {teamId, highlightId, replayId, title, range} = request;
-    const [replay, storedItem, highlightCount, players] = await Promise.all([
-      readReplay(transaction, teamId, replayId),
-      readOptionalDocument(
-        transaction,
-        getMediaItemReference(teamId, highlightId),
-      ),
-      countDocuments(
-        transaction,
-        createReplayHighlightsQuery(teamId, replayId),
-      ),
-      readDocuments(transaction, getTeamCollection(teamId, 'players')),
-    ]);
+    const [replay, storedItem, highlightCount, namedPlayers] =
+      await Promise.all([
+        readReplay(transaction, teamId, replayId),
+        readOptionalDocument(
+          transaction,
+          getMediaItemReference(teamId, highlightId),
+        ),
+        countDocuments(
+          transaction,
+          createReplayHighlightsQuery(teamId, replayId),
+        ),
+        Promise.all(
+          [...new Set(request.playerIds)].map(playerId =>
+            readOptionalDocument(
+              transaction,
+              getTeamCollection(teamId, 'players').doc(playerId),
+            ),
+          ),
+        ),
+      ]);
     // A stored highlight can name a player who has since left the roster.
-    const playerIds = [...new Set(request.playerIds)].filter(playerId =>
-      players.some(({id}) => id === playerId),
-    );
+    const players = namedPlayers.filter(player => player !== undefined);
+    const playerIds = players.map(({id}) => id);
     assertRangeInReplay(range, replay);
     assertFilmingAllowed(playerIds, players);
 
