@@ -63,7 +63,7 @@ test('a coach imports a season and moves a game, and the family is notified once
   await waitForNotificationDelivery(teamId);
 
   expect(await readTeamCollection(teamId, 'events')).toHaveLength(EVENT_COUNT);
-  await expect(familyPage.getByText(/2:00\sPM/).first()).toBeVisible();
+  await expect(familyPage.getByText(/2:00 – .+PM/).first()).toBeVisible();
   await expect
     .poll(() => notifications)
     .toEqual([
