@@ -24,6 +24,16 @@ test('follows the 24-hour setting of the device', () => {
   ).toBe('17:30');
 });
 
+test('pads an early hour on a 24-hour clock', () => {
+  const formatter = createDateFormatter({
+    ...SETTINGS,
+    is24HourClock: true,
+    locale: 'en-GB',
+  });
+
+  expect(formatter.formatDate(INSTANT, 'time', 'Europe/Berlin')).toBe('01:30');
+});
+
 test('orders day and month by the locale of the device', () => {
   expect(
     createDateFormatter({...SETTINGS, locale: 'en-GB'}).formatDate(

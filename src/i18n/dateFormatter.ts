@@ -53,10 +53,13 @@ export function createDateFormatter(settings: RegionSettings): DateFormatter {
     ...settings,
     formatDate(instant, style, timeZone = settings.timeZone) {
       const key = `${style} ${timeZone}`;
+      const options: Intl.DateTimeFormatOptions = DATE_STYLES[style];
       const format =
         formatByKey.get(key) ??
         new Intl.DateTimeFormat(settings.locale, {
-          ...DATE_STYLES[style],
+          ...options,
+          // Without AM or PM, "2:00" reads as the afternoon and "02:00" does not.
+          ...(options.hour && settings.is24HourClock && {hour: '2-digit'}),
           timeZone,
           hourCycle,
         });
