@@ -39,3 +39,11 @@ export class DomainError extends Error {
 export function hasErrorCode(error: unknown, code: ErrorCode): boolean {
   return error instanceof DomainError && error.details.code === code;
 }
+
+/** Failures that do not mean a refusal, so a queued request is kept and sent again. */
+export const RETRYABLE_ERROR_CODES: readonly ErrorCode[] = [
+  'offline',
+  'unauthenticated',
+  'rateLimited',
+  'unexpected',
+];

@@ -1,7 +1,10 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {DomainError, type ErrorDetails} from '../../domain/common/errors';
+import {
+  DomainError,
+  RETRYABLE_ERROR_CODES,
+  type ErrorDetails,
+} from '../../domain/common/errors';
 import {SECOND_MS, type EpochMs} from '../../domain/common/time';
-import type {ErrorCode} from '../../domain/contract';
 import type {CrashReporter} from '../services/deviceServices';
 import type {Write, WriteKind} from '../services/queuedWrites';
 import type {RecordStorage} from '../services/recordStorage';
@@ -13,13 +16,6 @@ const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 /** A delivered item stays in memory this long, so that it is shown until a listener reports the change. */
 const DELIVERED_RETENTION_MS = 5 * SECOND_MS;
-
-const RETRYABLE_ERROR_CODES: ErrorCode[] = [
-  'offline',
-  'unauthenticated',
-  'rateLimited',
-  'unexpected',
-];
 
 export type QueueItem<Kind extends WriteKind = WriteKind> = Write<Kind> & {
   id: string;

@@ -95,6 +95,19 @@ test('a request without a response is sent again under the same changeId', async
   expect(listSentChangeIds()).toEqual(['change-0', 'change-0', 'change-1']);
 });
 
+test('a server error discards no change', async () => {
+  const {callFunction, enqueueAtVersions, listSentChangeIds} =
+    await loadTestQueue();
+  callFunction.mockRejectedValueOnce(
+    new DomainError('unexpected', 'status 500'),
+  );
+
+  enqueueAtVersions(0, 1);
+  await jest.advanceTimersByTimeAsync(RESEND_INTERVAL_MS);
+
+  expect(listSentChangeIds()).toEqual(['change-0', 'change-0', 'change-1']);
+});
+
 test('a late response to a resent request does not confirm the next change', async () => {
   const {queue, callFunction, enqueueAtVersions} = await loadTestQueue();
   callFunction

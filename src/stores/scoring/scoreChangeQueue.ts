@@ -1,7 +1,10 @@
 import {createStore, type StoreApi} from 'zustand/vanilla';
-import {hasErrorCode} from '../../../domain/common/errors';
+import {
+  hasErrorCode,
+  RETRYABLE_ERROR_CODES,
+} from '../../../domain/common/errors';
 import {SECOND_MS} from '../../../domain/common/time';
-import type {CallableRequest, ErrorCode} from '../../../domain/contract';
+import type {CallableRequest} from '../../../domain/contract';
 import type {GameSnapshot} from '../../../domain/scoring/models';
 import {mergeGameSnapshots} from '../../../domain/scoring/scoreChanges';
 import type {UserContext} from '../../services/UserContext';
@@ -10,11 +13,6 @@ import type {ConnectionStore} from '../connectionStore';
 /** A request without a response after this time is sent again. The server applies it only once. */
 export const RESEND_INTERVAL_MS = 4 * SECOND_MS;
 
-const RETRYABLE_ERROR_CODES: ErrorCode[] = [
-  'offline',
-  'unauthenticated',
-  'rateLimited',
-];
 const STORAGE_KEY = 'scoreChanges';
 
 export interface PendingScoreChange {
@@ -136,6 +134,9 @@ export async function loadScoreChangeQueue(
       () => null,
       callError => callError,
     );
+    if (hasErrorCode(error, 'unexpected')) {
+      crashReporter.recordError(error);
+    }
     const isAlreadySettled = store.getState().pendingChanges[0] !== change;
     if (
       isAlreadySettled ||
