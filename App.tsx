@@ -11,6 +11,7 @@ import {ConfirmationProvider} from './src/components/app/ConfirmationProvider';
 import {ErrorBoundary} from './src/components/app/ErrorBoundary';
 import {RuntimeProvider} from './src/components/app/RuntimeProvider';
 import {ToastHost} from './src/components/app/ToastHost';
+import {SheetStackProvider} from './src/components/ui/SheetStack';
 import {createI18n} from './src/i18n/createI18n';
 import {AppNavigator} from './src/navigation/AppNavigator';
 import type {AppServices} from './src/services/AppServices';
@@ -26,11 +27,13 @@ export function App({services}: {services: AppServices}) {
         <I18nextProvider i18n={i18n}>
           <ErrorBoundary services={services}>
             <RuntimeProvider services={services}>
-              <PaperProvider theme={paperTheme}>
-                <ConfirmationProvider>
-                  <AppNavigator />
-                </ConfirmationProvider>
-              </PaperProvider>
+              <SheetStackProvider>
+                <PaperProvider theme={paperTheme}>
+                  <ConfirmationProvider>
+                    <AppNavigator />
+                  </ConfirmationProvider>
+                </PaperProvider>
+              </SheetStackProvider>
               <ToastHost />
             </RuntimeProvider>
           </ErrorBoundary>

@@ -8,7 +8,7 @@ import {StyleSheet} from 'react-native';
 import {Portal} from 'react-native-paper';
 import type {Permission} from '../../domain/teams/permissions';
 import {PermissionGate} from '../components/app/PermissionGate';
-import {SheetScope} from '../components/ui/SheetScope';
+import {SheetStackLayer} from '../components/ui/SheetStack';
 import {useServices} from '../hooks/contexts';
 import {navigationTheme} from '../styles/themes';
 import type {
@@ -44,7 +44,7 @@ export function ScreenStack({screens, children}: ScreenStackProps) {
       onReady={display.hideSplashScreen}>
       {/* A sheet renders in this host, so that it keeps the session, team and navigation contexts. */}
       <Portal.Host>
-        <SheetScope style={styles.screens}>
+        <SheetStackLayer style={styles.screens}>
           <Stack.Navigator screenOptions={{headerShown: false}}>
             {definitions.map(
               ([routeName, {component, permission, options}]) => (
@@ -58,7 +58,7 @@ export function ScreenStack({screens, children}: ScreenStackProps) {
               ),
             )}
           </Stack.Navigator>
-        </SheetScope>
+        </SheetStackLayer>
         {children}
       </Portal.Host>
     </NavigationContainer>

@@ -33,10 +33,7 @@ export function ConfirmationProvider({children}: {children: ReactNode}) {
 
   return (
     <ConfirmationContext value={requestConfirmation}>
-      {/* Hiding a collapsable view would detach its native children, which restarts a video or the camera. */}
-      <View aria-hidden={isVisible} collapsable={false} style={styles.content}>
-        {children}
-      </View>
+      {children}
       {request && (
         <Sheet
           title={request.title}
@@ -67,7 +64,6 @@ export function ConfirmationProvider({children}: {children: ReactNode}) {
 }
 
 const styles = StyleSheet.create({
-  content: {flex: 1},
   buttons: {
     flexDirection: 'row',
     flexWrap: 'wrap-reverse',

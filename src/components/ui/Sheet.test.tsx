@@ -7,7 +7,7 @@ import {ServicesContext} from '../../hooks/contexts';
 import {createI18n} from '../../i18n/createI18n';
 import type {AppServices} from '../../services/AppServices';
 import {Sheet} from './Sheet';
-import {SheetScope} from './SheetScope';
+import {SheetStackLayer, SheetStackProvider} from './SheetStack';
 
 const i18n = createI18n();
 const focusScreenReader = jest.fn();
@@ -15,25 +15,30 @@ const services = {display: {focusScreenReader}} as unknown as AppServices;
 
 function TestScreen({
   isSheetVisible,
+  sibling,
   children,
 }: {
   isSheetVisible: boolean;
+  sibling?: ReactNode;
   children?: ReactNode;
 }) {
   return (
     <I18nextProvider i18n={i18n}>
       <ServicesContext value={services}>
-        <PaperProvider>
-          <SheetScope>
-            <Text>Roster</Text>
-            <Sheet
-              title="Options"
-              isVisible={isSheetVisible}
-              onClose={jest.fn()}>
-              {children}
-            </Sheet>
-          </SheetScope>
-        </PaperProvider>
+        <SheetStackProvider>
+          <PaperProvider>
+            <SheetStackLayer>
+              <Text>Roster</Text>
+              <Sheet
+                title="Options"
+                isVisible={isSheetVisible}
+                onClose={jest.fn()}>
+                {children}
+              </Sheet>
+              {sibling}
+            </SheetStackLayer>
+          </PaperProvider>
+        </SheetStackProvider>
       </ServicesContext>
     </I18nextProvider>
   );
@@ -56,17 +61,36 @@ test('closing a sheet makes the screen accessible again', () => {
   expect(screen.getByText('Roster')).toBeOnTheScreen();
 });
 
+const noteSheet = (
+  <Sheet title="Note" isVisible onClose={jest.fn()}>
+    <Text>Arrives late</Text>
+  </Sheet>
+);
+
 test('a nested sheet hides its parent sheet from screen readers', async () => {
-  render(
-    <TestScreen isSheetVisible>
-      <Sheet title="Note" isVisible onClose={jest.fn()}>
-        <Text>Arrives late</Text>
-      </Sheet>
-    </TestScreen>,
-  );
+  render(<TestScreen isSheetVisible>{noteSheet}</TestScreen>);
 
   await screen.findByRole('heading', {name: 'Note'});
   expect(screen.queryByRole('heading', {name: 'Options'})).toBeNull();
+});
+
+test('a sheet hides an earlier sibling sheet from screen readers', async () => {
+  render(<TestScreen isSheetVisible />);
+
+  screen.rerender(<TestScreen isSheetVisible sibling={noteSheet} />);
+
+  await screen.findByRole('heading', {name: 'Note'});
+  expect(screen.queryByRole('heading', {name: 'Options'})).toBeNull();
+});
+
+test('closing the topmost sheet makes the sheet below it accessible again', async () => {
+  render(<TestScreen isSheetVisible sibling={noteSheet} />);
+
+  screen.rerender(<TestScreen isSheetVisible />);
+
+  expect(
+    await screen.findByRole('heading', {name: 'Options'}),
+  ).toBeOnTheScreen();
 });
 
 test('opening a sheet moves the screen reader focus into it', async () => {

@@ -18,7 +18,7 @@ import {useLayout} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import {IconButton} from './Button';
 import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
-import {SheetScope, useSheetScope} from './SheetScope';
+import {SheetStackLayer, useSheetStackEntry} from './SheetStack';
 import {Typography} from './Typography';
 
 const TRANSITION_MS = 180;
@@ -60,7 +60,7 @@ export function Sheet({
   const isMotionReduced = useReducedMotion();
   const [isPresented, setIsPresented] = useState(false);
   const titleRef = useRef<Text>(null);
-  useSheetScope(isVisible);
+  const sheetId = useSheetStackEntry(isVisible);
 
   // KeyboardAvoidingView misses a keyboard that is open when it mounts.
   useLayoutEffect(() => {
@@ -127,7 +127,7 @@ export function Sheet({
                 : styles.centerPanel,
               isShort && !isCompact && styles.shortPanel,
             ]}>
-            <SheetScope style={styles.body}>
+            <SheetStackLayer sheetId={sheetId} style={styles.body}>
               <View style={styles.header}>
                 <View style={styles.headerText}>
                   <Typography
@@ -164,7 +164,7 @@ export function Sheet({
                 }>
                 {children}
               </KeyboardAwareScrollView>
-            </SheetScope>
+            </SheetStackLayer>
           </View>
         </KeyboardAvoidingView>
       </Modal>
