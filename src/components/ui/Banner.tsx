@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
 import {useErrorAnnouncement} from '../../hooks/useErrorAnnouncement';
+import {useLayout} from '../../hooks/useLayout';
 import {
   colors,
   radii,
@@ -32,13 +33,16 @@ export function Banner({
   style,
 }: BannerProps) {
   const {foreground, background} = tones[tone];
+  const {gutter} = useLayout();
   const isError = tone === 'error';
   useErrorAnnouncement(isError ? message : undefined);
   return (
     <View
       style={[
         styles.banner,
-        isFullWidth ? styles.fullWidth : styles.rounded,
+        isFullWidth
+          ? [styles.fullWidth, {paddingHorizontal: gutter}]
+          : styles.rounded,
         {backgroundColor: colors[background]},
         style,
       ]}>
@@ -65,10 +69,13 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
   },
   fullWidth: {marginBottom: spacing.sm},
-  rounded: {minHeight: sizes.touchTarget, borderRadius: radii.card},
+  rounded: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radii.card,
+  },
   message: {flex: 1, paddingVertical: spacing.sm},
   action: {
     minHeight: sizes.touchTarget,
