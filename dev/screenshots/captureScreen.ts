@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import {PORTS} from '../config';
+import {INVALID_COLLECTION_NAME} from '../../tests/support/browserTest';
 import {
   WINDOW_SIZES,
   type WindowSizeName,
@@ -52,7 +53,7 @@ export async function suspendRequests(
   );
 }
 
-/** Reloads the page with its reads of one collection sent to a path that the rules deny. */
+/** Reloads the page with its reads of one collection sent to a name that the server rejects. */
 export async function failQueries(
   page: Page,
   collectionName: string,
@@ -63,7 +64,10 @@ export async function failQueries(
   );
   await page.route('**/Listen/channel?*', route =>
     route.continue({
-      postData: route.request().postData()?.replace(namePattern, 'denied'),
+      postData: route
+        .request()
+        .postData()
+        ?.replace(namePattern, INVALID_COLLECTION_NAME),
     }),
   );
   await page.reload();

@@ -7,6 +7,15 @@ import {
 } from '@playwright/test';
 import {WINDOW_SIZES, type WindowSizeName} from './windowSizes';
 
+/** Firestore rejects this collection name. A test that injects it expects the crash report. */
+export const INVALID_COLLECTION_NAME = '__invalid__';
+
+function isUnexpectedCrashReport(text: string): boolean {
+  return (
+    text.startsWith('CrashReporter:') && !text.includes(INVALID_COLLECTION_NAME)
+  );
+}
+
 interface OpenAppOptions extends Pick<
   BrowserContextOptions,
   'timezoneId' | 'locale' | 'reducedMotion'
@@ -48,7 +57,7 @@ export const test = baseTest.extend<{openApp: OpenApp}>({
           pageErrors.push(error.stack ?? error.message),
         );
         page.on('console', message => {
-          if (message.text().startsWith('CrashReporter:')) {
+          if (isUnexpectedCrashReport(message.text())) {
             pageErrors.push(message.text());
           }
         });
