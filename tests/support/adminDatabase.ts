@@ -1,15 +1,13 @@
 import {initializeApp} from 'firebase/app';
 import {
-  collection,
   connectFirestoreEmulator,
   doc,
-  getDoc,
-  getDocs,
   getFirestore,
   writeBatch,
   deleteDoc,
   type Firestore,
 } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import {HOST, PORTS, PROJECT_ID} from '../../dev/config';
 import {
   getTeamCollectionPath,
@@ -30,6 +28,17 @@ export function createAdminFirestore(projectId: string): Firestore {
 }
 
 export const adminFirestore = createAdminFirestore(PROJECT_ID);
+
+/**
+ * Reads use Firestore Lite, which has no cache. The emulator can report a document as missing at a time
+ * after the commit that creates it, and the full SDK then ignores that document as older than its cache.
+ */
+const uncachedFirestore = lite.getFirestore(
+  initializeApp({projectId: PROJECT_ID}, 'admin-uncached'),
+);
+lite.connectFirestoreEmulator(uncachedFirestore, HOST, PORTS.firestore, {
+  mockUserToken: 'owner',
+});
 
 const BATCH_SIZE = 500;
 
@@ -78,16 +87,15 @@ export function deleteDocument(path: string): Promise<void> {
 export async function readDocument<Document>(
   path: string,
 ): Promise<Document | undefined> {
-  return (await getDoc(doc(adminFirestore, path))).data() as
-    Document | undefined;
+  const snapshot = await lite.getDoc(lite.doc(uncachedFirestore, path));
+  return snapshot.data() as Document | undefined;
 }
 
 export async function readCollection<Document>(
   path: string,
 ): Promise<Document[]> {
-  return (await getDocs(collection(adminFirestore, path))).docs.map(
-    snapshot => snapshot.data() as Document,
-  );
+  const {docs} = await lite.getDocs(lite.collection(uncachedFirestore, path));
+  return docs.map(snapshot => snapshot.data() as Document);
 }
 
 export function readTeamDocument<Name extends TeamCollectionName>(

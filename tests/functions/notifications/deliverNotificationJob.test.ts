@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import {Timestamp} from 'firebase/firestore';
+import {Timestamp} from 'firebase/firestore/lite';
 import {createApiUser, type ApiUser} from '../../../dev/apiClient';
 import {HOUR_MS} from '../../../domain/common/time';
 import {
