@@ -85,4 +85,5 @@ export const noOpDisplay: Display = {
   hideSplashScreen() {},
   keepAwake: () => () => {},
   focusScreenReader() {},
+  queueAnnouncement() {},
 };

@@ -14,6 +14,14 @@ import {SPORT_RULES} from '../../domain/scoring/sports';
 import type {Sport} from '../../domain/teams/models';
 import {joinDetails} from './textFormat';
 
+/** "2–1". The home side comes first, as on the scoreboard. */
+export function formatScore({
+  homeScore,
+  awayScore,
+}: Pick<GameState, 'homeScore' | 'awayScore'>): string {
+  return `${homeScore}–${awayScore}`;
+}
+
 /** "Riverside Hawks 2, Oak Park United 1". */
 export function formatNamedScore(
   t: TFunction,

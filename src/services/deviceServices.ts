@@ -61,6 +61,8 @@ export interface Display {
   /** Keeps the screen on until the returned function is called. */
   keepAwake(): Unsubscribe;
   focusScreenReader(view: HostInstance): void;
+  /** Has a screen reader speak `text` after its current speech, such as a pressed button's label. */
+  queueAnnouncement(text: string): void;
 }
 
 export interface PhotoPicker {

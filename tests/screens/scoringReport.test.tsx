@@ -1,3 +1,4 @@
+import {waitFor} from '@testing-library/react-native';
 import {getTeamPath} from '../../domain/paths';
 import {writeDocuments, writeTeamDocuments} from '../support/adminDatabase';
 import {AWAY_POINT, FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
@@ -36,6 +37,29 @@ test('a family member follows the score, the periods and the plays live', async 
     await app.findByLabelText('Hawks, 1: 1, 2: 0, Total: 1'),
   ).toBeOnTheScreen();
   expect(await app.findByText('Goal · #9 Maya Chen')).toBeOnTheScreen();
+});
+
+test("a game's first score is announced to a family member's screen reader", async () => {
+  const {family, teamId, sendChange} = await createScoringFixture();
+  const app = await openGameDetail(family, teamId);
+
+  await sendChange(HOME_POINT);
+
+  await waitFor(() =>
+    expect(app.services.display.queueAnnouncement).toHaveBeenCalledWith(
+      'Riverside Hawks 1, Oak Park United 0, 1st half',
+    ),
+  );
+});
+
+test("an away game's row and its play both have the home score first", async () => {
+  const {family, teamId, eventId, sendChange} = await createScoringFixture();
+  await writeTeamDocuments(teamId, {events: [{id: eventId, isHome: false}]});
+  await sendChange(AWAY_POINT);
+
+  const app = await openGameDetail(family, teamId);
+
+  await waitFor(() => expect(app.queryAllByText('0–1').length).toBe(2));
 });
 
 test('a member without the flags has neither Keep score nor Go live', async () => {

@@ -1,5 +1,4 @@
 import {fireEvent, within} from '@testing-library/react-native';
-import {AccessibilityInfo} from 'react-native';
 import {writeTeamDocuments} from '../support/adminDatabase';
 import {FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
 import {createScoringFixture} from '../support/scoringFixture';
@@ -138,9 +137,18 @@ test('a score is announced to screen readers', async () => {
 
   await app.pressControl('Home +1');
 
-  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+  expect(app.services.display.queueAnnouncement).toHaveBeenCalledWith(
     'Harbour Owls 1, Oak Park United 0, 1st half',
   );
+});
+
+test('a score plays a haptic effect', async () => {
+  const {scorekeeper, teamId} = await createScoringFixture();
+  const app = await openScoreboard(scorekeeper, teamId);
+
+  await app.pressControl('Home +1');
+
+  expect(app.services.haptics.playEffect).toHaveBeenCalledWith('impact');
 });
 
 test('cancelling the game closes its Scoreboard controls', async () => {

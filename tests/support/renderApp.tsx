@@ -13,7 +13,6 @@ import {createDevServices} from '../../dev/fakes/createDevServices';
 import {
   createFakeDevicePermissions,
   noOpDisplay,
-  noOpHaptics,
 } from '../../dev/fakes/deviceFakes';
 import {restoreSignIn} from '../../dev/restoreSignIn';
 import type {AppServices} from '../../src/services/AppServices';
@@ -139,8 +138,8 @@ export async function renderApp(options: RenderAppOptions = {}) {
       shareText: jest.fn(async () => {}),
       copyText: jest.fn(async () => {}),
     },
-    haptics: noOpHaptics,
-    display: noOpDisplay,
+    haptics: {playEffect: jest.fn()},
+    display: {...noOpDisplay, queueAnnouncement: jest.fn()},
     photoPicker: {pickPhoto: async () => null},
     filePicker: {pickFile: async () => null},
     getRegionSettings: () => ({

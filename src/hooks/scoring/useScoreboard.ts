@@ -1,7 +1,6 @@
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
-import {hasErrorCode} from '../../../domain/common/errors';
 import type {TeamEvent} from '../../../domain/schedule/models';
 import type {ScoreChange} from '../../../domain/scoring/contract';
 import type {Side} from '../../../domain/scoring/models';
@@ -16,6 +15,8 @@ import {useIsOnline} from '../useIsOnline';
 import {useChangeAnnouncement} from './useChangeAnnouncement';
 import {useMatchup} from './useMatchup';
 import {useOptimisticGame} from './useOptimisticGame';
+import {useScoreChangeError} from './useScoreChangeError';
+import {useScorerPrompt} from './useScorerPrompt';
 
 export type ScoreboardModel = ReturnType<typeof useScoreboard>;
 
@@ -39,21 +40,12 @@ export function useScoreboard(event: TeamEvent) {
     scoreChangeQueue,
     state => listPendingChanges(state, event.id).length,
   );
-  const error = useStore(
-    scoreChangeQueue,
-    state => state.errorByEventId[event.id],
-  );
+  const scorerPrompt = useScorerPrompt(plays);
+  const errorText = useScoreChangeError(event.id, gameStateQuery.retryQuery);
   const teamSide = getTeamSide(event);
-
-  const {isLoading, retryQuery: reloadGameState} = gameStateQuery;
   useChangeAnnouncement(
-    isLoading ? null : formatGameState(t, matchup, gameState),
+    isLoaded ? formatGameState(t, matchup, gameState) : null,
   );
-  useEffect(() => {
-    if (hasErrorCode(error, 'scoreConflict')) {
-      reloadGameState();
-    }
-  }, [error, reloadGameState]);
 
   function submitChange(change: ScoreChange) {
     const latestGame = getLatestGame();
@@ -78,8 +70,8 @@ export function useScoreboard(event: TeamEvent) {
         },
       });
       haptics.playEffect(change.type === 'final' ? 'success' : 'impact');
-    } catch (changeError) {
-      scoreChangeQueue.setError(event.id, changeError);
+    } catch (error) {
+      scoreChangeQueue.setError(event.id, error);
     }
   }
 
@@ -110,7 +102,8 @@ export function useScoreboard(event: TeamEvent) {
     ),
     isEditable: isOnline && isLoaded && !gameState.isFinal,
     pendingCount,
-    error,
+    scorerPrompt,
+    errorText,
     dismissError: scoreChangeQueue.dismissErrors,
     submitChange,
     deductPoint,

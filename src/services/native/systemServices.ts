@@ -48,6 +48,8 @@ export const nativeDisplay: Display = {
   keepAwake,
   focusScreenReader: view =>
     AccessibilityInfo.sendAccessibilityEvent(view, 'focus'),
+  queueAnnouncement: text =>
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {queue: true}),
 };
 
 export function getNativeRegionSettings(): RegionSettings {

@@ -21,8 +21,8 @@ import {Touchable} from '../../ui/Touchable';
 import {Typography} from '../../ui/Typography';
 import {ScoreboardBanners} from './ScoreboardBanners';
 import {ScoreButtons} from './ScoreButtons';
-import {ScoreNumber} from './ScoreNumber';
 import {ScoringSheet} from './ScoringSheet';
+import {SideScore} from './SideScore';
 
 function SideControls({
   scoreboard,
@@ -31,7 +31,6 @@ function SideControls({
   scoreboard: ScoreboardModel;
   side: Side;
 }) {
-  const {t} = useTranslation();
   const {team} = useTeam();
   const {isCompact} = useLayout();
   const {name, color} = scoreboard.matchup[side];
@@ -42,16 +41,12 @@ function SideControls({
     <Card style={[styles.side, !isCompact && styles.fill]}>
       <View style={[styles.competitor, !isStacked && styles.wideCompetitor]}>
         <Crest name={name} color={color} size={isStacked ? 28 : 36} />
-        <View style={styles.score}>
-          <ScoreNumber
-            score={score}
-            size={isStacked || score > 99 ? 24 : 36}
-            accessibilityLabel={t('scoring.scoreboard.sideScore', {
-              side: t(`scoring.sides.${side}`),
-              score,
-            })}
-          />
-        </View>
+        <SideScore
+          gameState={scoreboard.gameState}
+          side={side}
+          size={isStacked || score > 99 ? 24 : 36}
+          style={styles.score}
+        />
       </View>
       <ScoreButtons
         scoreboard={scoreboard}

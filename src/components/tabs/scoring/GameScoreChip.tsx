@@ -1,17 +1,13 @@
 import {useTranslation} from 'react-i18next';
 import type {TeamEvent} from '../../../../domain/schedule/models';
-import {getSideScores} from '../../../../domain/scoring/gameState';
-import {
-  convertToResult,
-  getGameOutcome,
-} from '../../../../domain/scoring/results';
-import {getTeamSide} from '../../../../domain/scoring/sides';
+import {getGameOutcome} from '../../../../domain/scoring/results';
 import {useVisibleScore} from '../../../hooks/scoring/useVisibleScore';
+import {formatScore} from '../../../i18n/scoringText';
 import {OUTCOME_TONES} from '../../../styles/scoringColors';
 import {Chip} from '../../ui/Chip';
 import {LiveBadge} from '../../ui/LiveBadge';
 
-/** The live score or the result of a game, for a list row. This team's score comes first. */
+/** The live score or the result of a game, for a list row. A result names its outcome, so it has this team first. */
 export function GameScoreChip({event}: {event: TeamEvent}) {
   const {t} = useTranslation();
   const {liveGameState, result} = useVisibleScore(event);
@@ -28,11 +24,7 @@ export function GameScoreChip({event}: {event: TeamEvent}) {
     );
   }
   if (liveGameState) {
-    const {teamScore, opponentScore} = convertToResult(
-      getSideScores(liveGameState),
-      getTeamSide(event),
-    );
-    return <LiveBadge label={`${teamScore}–${opponentScore}`} />;
+    return <LiveBadge label={formatScore(liveGameState)} />;
   }
   return event.status === 'live' ? (
     <LiveBadge label={t('scoring.live')} />

@@ -32,12 +32,17 @@ export function PeriodScoreTable({
       title={t(
         hasSets ? 'scoring.report.setScores' : 'scoring.report.periodScores',
       )}
-      columnLabels={[
-        ...periodScores.map((_, index) => getShortPeriodLabel(index + 1, team)),
-        t(hasSets ? 'scoring.report.sets' : 'scoring.report.total'),
+      columns={[
+        ...periodScores.map((_, index) => ({
+          label: getShortPeriodLabel(index + 1, team),
+          minWidth: 26,
+        })),
+        {
+          label: t(hasSets ? 'scoring.report.sets' : 'scoring.report.total'),
+          minWidth: 52,
+          isPrimary: true,
+        },
       ]}
-      minColumnWidth={30}
-      primaryColumnIndex={periodScores.length}
       rows={SIDES.map(side => ({
         id: side,
         label: matchup[side].shortName,

@@ -22,6 +22,7 @@ interface PlayByPlayProps {
   /** Oldest first. */
   plays: Play[];
   query: QueryStatus;
+  hasTitle?: boolean;
   style?: StyleProp<ViewStyle>;
   /** Makes this team's scores pressable, to name who scored. */
   onCreditPlay?(play: Play): void;
@@ -32,6 +33,7 @@ export function PlayByPlay({
   event,
   plays,
   query,
+  hasTitle = true,
   style,
   onCreditPlay,
 }: PlayByPlayProps) {
@@ -57,10 +59,14 @@ export function PlayByPlay({
 
   return (
     <Card style={style}>
-      <Typography role="heading" variant="heading" style={styles.title}>
-        {t('scoring.plays.title')}
-      </Typography>
-      <Divider />
+      {hasTitle && (
+        <>
+          <Typography role="heading" variant="heading" style={styles.title}>
+            {t('scoring.plays.title')}
+          </Typography>
+          <Divider />
+        </>
+      )}
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {plays.length === 0 ? (
           <View style={styles.empty}>

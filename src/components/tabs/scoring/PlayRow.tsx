@@ -9,7 +9,11 @@ import {isScoringPlay, type Play} from '../../../../domain/scoring/plays';
 import {SPORT_RULES} from '../../../../domain/scoring/sports';
 import type {Sport} from '../../../../domain/teams/models';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {formatPlayTitle, type PlayTextContext} from '../../../i18n/scoringText';
+import {
+  formatPlayTitle,
+  formatScore,
+  type PlayTextContext,
+} from '../../../i18n/scoringText';
 import {joinDetails} from '../../../i18n/textFormat';
 import {colors, radii, spacing, teamColors} from '../../../styles/tokens';
 import {Chip} from '../../ui/Chip';
@@ -82,7 +86,7 @@ function PlayRowContent({
         <View style={styles.trailing}>
           {hasScore && (
             <Typography variant="numeral" size={22}>
-              {`${play.homeScore}–${play.awayScore}`}
+              {formatScore(play)}
             </Typography>
           )}
           {actionLabel ? <Chip label={actionLabel} tone="info" /> : null}

@@ -35,11 +35,11 @@ export function PlayerTotalsTable({
   return (
     <StatisticsTable
       title={t('scoring.report.playerTotals')}
-      columnLabels={actionTypes.map(actionType =>
-        formatTotalName(t, sport, actionType),
-      )}
-      minColumnWidth={44}
-      primaryColumnIndex={actionTypes.indexOf(scoringAction)}
+      columns={actionTypes.map(actionType => ({
+        label: formatTotalName(t, sport, actionType),
+        minWidth: 44,
+        isPrimary: actionType === scoringAction,
+      }))}
       rows={players.map(player => ({
         id: player.id,
         label: formatPlayerLabel(t, player),

@@ -20,12 +20,13 @@ export function ScoreButtons({scoreboard, side, style}: ScoreButtonsProps) {
   const {t} = useTranslation();
   const {pointValues} = SPORT_RULES[useTeam().team.sport];
   const {isEditable, playsQuery, submitChange, deductPoint} = scoreboard;
+  const arePlaysLoaded = !playsQuery.isLoading && !playsQuery.error;
   const sideName = t(`scoring.sides.${side}`);
   return (
     <View style={[styles.buttons, !isEditable && styles.disabled, style]}>
       <Touchable
         aria-label={t('scoring.scoreboard.deductPoint', {side: sideName})}
-        disabled={!isEditable || playsQuery.isLoading}
+        disabled={!isEditable || !arePlaysLoaded}
         onPress={() => deductPoint(side)}
         style={[
           styles.button,

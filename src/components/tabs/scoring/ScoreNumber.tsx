@@ -14,15 +14,10 @@ const CHANGE_ANIMATION = {
 interface ScoreNumberProps {
   score: number;
   size: number;
-  accessibilityLabel?: string;
 }
 
 /** One side's score, which animates when it changes. It is large already, so it ignores the font scale. */
-export function ScoreNumber({
-  score,
-  size,
-  accessibilityLabel,
-}: ScoreNumberProps) {
+export function ScoreNumber({score, size}: ScoreNumberProps) {
   const isMotionReduced = useReducedMotion();
   const [initialScore] = useState(score);
   const [hasChanged, setHasChanged] = useState(false);
@@ -34,11 +29,7 @@ export function ScoreNumber({
     <Animated.View
       key={score}
       style={hasChanged && !isMotionReduced && CHANGE_ANIMATION}>
-      <Typography
-        variant="numeral"
-        size={size}
-        aria-label={accessibilityLabel}
-        allowFontScaling={false}>
+      <Typography variant="numeral" size={size} allowFontScaling={false}>
         {score}
       </Typography>
     </Animated.View>

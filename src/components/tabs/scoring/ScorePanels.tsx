@@ -1,10 +1,7 @@
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {
-  countSetsWon,
-  getSideScores,
-} from '../../../../domain/scoring/gameState';
+import {countSetsWon} from '../../../../domain/scoring/gameState';
 import {SIDES, type Side} from '../../../../domain/scoring/models';
 import {isScoredBySets} from '../../../../domain/scoring/sports';
 import {useTeam} from '../../../hooks/contexts';
@@ -17,7 +14,7 @@ import {Crest} from '../../ui/Crest';
 import {Gradient} from '../../ui/Gradient';
 import {Typography} from '../../ui/Typography';
 import {ScoreButtons} from './ScoreButtons';
-import {ScoreNumber} from './ScoreNumber';
+import {SideScore} from './SideScore';
 
 const MIN_SCORE_SIZE = 40;
 const MAX_SCORE_SIZE = 176;
@@ -66,10 +63,8 @@ function PanelHeader({scoreboard: {matchup, gameState}, side}: SideProps) {
 
 /** The score at the largest size at which three digits fit the panel's free space. */
 function FittedScore({scoreboard: {gameState}, side}: SideProps) {
-  const {t} = useTranslation();
   const {isShort} = useLayout();
   const [size, setSize] = useState(MIN_SCORE_SIZE);
-  const score = getSideScores(gameState)[side];
   return (
     <View
       style={isShort ? styles.fill : styles.scoreArea}
@@ -81,16 +76,12 @@ function FittedScore({scoreboard: {gameState}, side}: SideProps) {
           ),
         )
       }>
-      <View style={[StyleSheet.absoluteFill, styles.centered]}>
-        <ScoreNumber
-          score={score}
-          size={size}
-          accessibilityLabel={t('scoring.scoreboard.sideScore', {
-            side: t(`scoring.sides.${side}`),
-            score,
-          })}
-        />
-      </View>
+      <SideScore
+        gameState={gameState}
+        side={side}
+        size={size}
+        style={[StyleSheet.absoluteFill, styles.centered]}
+      />
     </View>
   );
 }

@@ -1,7 +1,5 @@
-import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
-import type {Play} from '../../../../domain/scoring/plays';
 import {usePlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
 import {useScoreboard} from '../../../hooks/scoring/useScoreboard';
 import {useLayout} from '../../../hooks/useLayout';
@@ -23,8 +21,8 @@ export function Scoreboard({event}: {event: TeamEvent}) {
   const {isCompact, isShort} = useLayout();
   const scoreboard = useScoreboard(event);
   const selection = usePlayerSelection();
-  const [playToCredit, setPlayToCredit] = useState<Play | null>(null);
-  const {gameState, matchup, plays, playsQuery, isEditable} = scoreboard;
+  const {gameState, matchup, plays, playsQuery, scorerPrompt, isEditable} =
+    scoreboard;
   const isPhone = isCompact || isShort;
   return (
     <>
@@ -61,26 +59,18 @@ export function Scoreboard({event}: {event: TeamEvent}) {
               event={event}
               plays={plays}
               query={playsQuery}
-              onCreditPlay={isEditable ? setPlayToCredit : undefined}
+              onCreditPlay={isEditable ? scorerPrompt.openPrompt : undefined}
               style={styles.plays}
             />
           }
           footer={
             isPhone && (
-              <ScoreboardFooter
-                scoreboard={scoreboard}
-                selection={selection}
-                onCreditPlay={setPlayToCredit}
-              />
+              <ScoreboardFooter scoreboard={scoreboard} selection={selection} />
             )
           }
         />
       </QueryBoundary>
-      <ScorerSheet
-        scoreboard={scoreboard}
-        playId={playToCredit?.id ?? null}
-        onClose={() => setPlayToCredit(null)}
-      />
+      <ScorerSheet scoreboard={scoreboard} />
     </>
   );
 }

@@ -1,11 +1,8 @@
 import Lock from 'lucide-react-native/icons/lock';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import {useEffect, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {StyleProp, ViewStyle} from 'react-native';
-import {useServices} from '../../../hooks/contexts';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
-import {useErrorText} from '../../../hooks/useErrorText';
 import {useIsOnline} from '../../../hooks/useIsOnline';
 import {usePermission} from '../../../hooks/usePermission';
 import {Banner} from '../../ui/Banner';
@@ -18,25 +15,12 @@ interface ScoreboardBannersProps {
 
 /** Says why a change was refused, or why none can be made. */
 export function ScoreboardBanners({
-  scoreboard: {gameState, error, dismissError},
+  scoreboard: {gameState, errorText, dismissError},
   ...bannerProps
 }: ScoreboardBannersProps) {
   const {t} = useTranslation();
-  const {haptics} = useServices();
   const isOnline = useIsOnline();
   const canReopen = usePermission('manageResults');
-  const getErrorText = useErrorText();
-  // Memoized, because getErrorText also reports an unexpected error.
-  const errorText = useMemo(
-    () => (error ? getErrorText(error) : null),
-    [error, getErrorText],
-  );
-  useEffect(() => {
-    if (error && errorText) {
-      haptics.playEffect('error');
-    }
-  }, [error, errorText, haptics]);
-
   return (
     <>
       {!isOnline && (

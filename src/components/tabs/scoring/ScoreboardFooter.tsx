@@ -1,5 +1,4 @@
 import {StyleSheet, View} from 'react-native';
-import type {Play} from '../../../../domain/scoring/plays';
 import type {PlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useLayout} from '../../../hooks/useLayout';
@@ -12,15 +11,10 @@ import {WhoScoredButton} from './WhoScoredButton';
 interface ScoreboardFooterProps {
   scoreboard: ScoreboardModel;
   selection: PlayerSelection;
-  onCreditPlay(play: Play): void;
 }
 
 /** The selected player's actions, or else Undo and "Who scored?". */
-function FooterButtons({
-  scoreboard,
-  selection,
-  onCreditPlay,
-}: ScoreboardFooterProps) {
+function FooterButtons({scoreboard, selection}: ScoreboardFooterProps) {
   const {isCompact} = useLayout();
   if (selection.selectedPlayer) {
     return (
@@ -36,11 +30,7 @@ function FooterButtons({
       {isCompact && (
         <UndoButton scoreboard={scoreboard} style={styles.button} />
       )}
-      <WhoScoredButton
-        scoreboard={scoreboard}
-        onPress={onCreditPlay}
-        style={styles.button}
-      />
+      <WhoScoredButton scoreboard={scoreboard} style={styles.button} />
     </View>
   );
 }

@@ -1,5 +1,4 @@
 import {useTranslation} from 'react-i18next';
-import {isScoringPlay} from '../../../../domain/scoring/plays';
 import {useTeam} from '../../../hooks/contexts';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
@@ -8,21 +7,12 @@ import {joinDetails} from '../../../i18n/textFormat';
 import {Sheet} from '../../ui/Sheet';
 import {PlayerGrid} from './PlayerGrid';
 
-interface ScorerSheetProps {
-  scoreboard: ScoreboardModel;
-  /** The sheet is closed while this is `null`. */
-  playId: string | null;
-  onClose(): void;
-}
-
 /** "Who scored?": credits an earlier score to a player, or to a different one. */
-export function ScorerSheet({scoreboard, playId, onClose}: ScorerSheetProps) {
+export function ScorerSheet({scoreboard}: {scoreboard: ScoreboardModel}) {
   const {t} = useTranslation();
   const {team} = useTeam();
   const {formatDate} = useDateFormatter();
-  const play = scoreboard.plays
-    .filter(isScoringPlay)
-    .find(({id}) => id === playId);
+  const {play, closePrompt} = scoreboard.scorerPrompt;
 
   function creditPlayer(playerId: string) {
     if (play && play.playerId !== playerId) {
@@ -32,7 +22,7 @@ export function ScorerSheet({scoreboard, playId, onClose}: ScorerSheetProps) {
         playerId,
       });
     }
-    onClose();
+    closePrompt();
   }
 
   return (
@@ -47,7 +37,7 @@ export function ScorerSheet({scoreboard, playId, onClose}: ScorerSheetProps) {
         )
       }
       isVisible={play !== undefined}
-      onClose={onClose}>
+      onClose={closePrompt}>
       <PlayerGrid
         eventId={scoreboard.event.id}
         selectedPlayerId={play?.playerId ?? null}

@@ -1,8 +1,6 @@
-import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {getSideScores} from '../../../../domain/scoring/gameState';
-import type {Play} from '../../../../domain/scoring/plays';
 import {usePlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {formatNamedScore, formatPlayerLabel} from '../../../i18n/scoringText';
@@ -20,13 +18,8 @@ import {ScorerSheet} from './ScorerSheet';
 import {UndoButton} from './UndoButton';
 import {WhoScoredButton} from './WhoScoredButton';
 
-interface PlayControlsProps {
-  scoreboard: ScoreboardModel;
-  onCreditPlay(play: Play): void;
-}
-
 /** A selected player's actions replace the roster, so that they are in view on a short screen. */
-function PlayControls({scoreboard, onCreditPlay}: PlayControlsProps) {
+function PlayControls({scoreboard}: {scoreboard: ScoreboardModel}) {
   const {t} = useTranslation();
   const selection = usePlayerSelection();
   if (selection.selectedPlayer) {
@@ -53,7 +46,7 @@ function PlayControls({scoreboard, onCreditPlay}: PlayControlsProps) {
         <UndoButton scoreboard={scoreboard} style={styles.fill} />
         <FinalButton scoreboard={scoreboard} />
       </View>
-      <WhoScoredButton scoreboard={scoreboard} onPress={onCreditPlay} />
+      <WhoScoredButton scoreboard={scoreboard} />
       <PlayerGrid
         eventId={scoreboard.event.id}
         selectedPlayerId={null}
@@ -71,7 +64,6 @@ interface ScoringSheetProps extends Pick<SheetProps, 'isVisible' | 'onClose'> {
 /** The scoreboard's other controls, for a broadcaster who cannot leave the Go live screen. */
 export function ScoringSheet({scoreboard, ...sheetProps}: ScoringSheetProps) {
   const {t} = useTranslation();
-  const [playToCredit, setPlayToCredit] = useState<Play | null>(null);
   const {event, gameState, matchup} = scoreboard;
   return (
     <>
@@ -81,18 +73,9 @@ export function ScoringSheet({scoreboard, ...sheetProps}: ScoringSheetProps) {
         subtitle={formatNamedScore(t, matchup, getSideScores(gameState))}>
         <ScoreboardBanners scoreboard={scoreboard} />
         {event.status === 'final' && <ReopenButton eventId={event.id} />}
-        {!gameState.isFinal && (
-          <PlayControls
-            scoreboard={scoreboard}
-            onCreditPlay={setPlayToCredit}
-          />
-        )}
+        {!gameState.isFinal && <PlayControls scoreboard={scoreboard} />}
       </Sheet>
-      <ScorerSheet
-        scoreboard={scoreboard}
-        playId={playToCredit?.id ?? null}
-        onClose={() => setPlayToCredit(null)}
-      />
+      <ScorerSheet scoreboard={scoreboard} />
     </>
   );
 }

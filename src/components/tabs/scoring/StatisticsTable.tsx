@@ -6,6 +6,14 @@ import {Typography} from '../../ui/Typography';
 
 const MIN_LABEL_WIDTH = 120;
 
+interface StatisticsColumn {
+  label: string;
+  /** At a font scale of 100%. */
+  minWidth: number;
+  /** Its values are white rather than grey. */
+  isPrimary?: boolean;
+}
+
 interface StatisticsRow {
   id: string;
   label: string;
@@ -16,30 +24,25 @@ interface StatisticsRow {
 
 interface StatisticsTableProps {
   title: string;
-  columnLabels: string[];
-  /** At a font scale of 100%. */
-  minColumnWidth: number;
-  /** The column in white. The others are grey. */
-  primaryColumnIndex: number;
+  columns: StatisticsColumn[];
   rows: StatisticsRow[];
 }
 
 /** A card of numbers, which scrolls sideways when its columns do not fit. */
-export function StatisticsTable({
-  title,
-  columnLabels,
-  minColumnWidth,
-  primaryColumnIndex,
-  rows,
-}: StatisticsTableProps) {
+export function StatisticsTable({title, columns, rows}: StatisticsTableProps) {
   const {fontScale} = useWindowDimensions();
-  const cellStyle = [styles.cell, {width: minColumnWidth * fontScale}];
   const labelStyle = [styles.label, {width: MIN_LABEL_WIDTH * fontScale}];
+
+  function getCellStyle({minWidth}: StatisticsColumn) {
+    return [styles.cell, {width: minWidth * fontScale}];
+  }
 
   function describeRow({label, values}: StatisticsRow) {
     return [
       label,
-      ...values.map((value, index) => `${columnLabels[index]}: ${value ?? 0}`),
+      ...columns.map(
+        (column, index) => `${column.label}: ${values[index] ?? 0}`,
+      ),
     ].join(', ');
   }
 
@@ -54,14 +57,14 @@ export function StatisticsTable({
         contentContainerStyle={styles.table}>
         <View aria-hidden style={styles.row}>
           <View style={labelStyle} />
-          {columnLabels.map(columnLabel => (
+          {columns.map(column => (
             <Typography
-              key={columnLabel}
+              key={column.label}
               variant="caption"
               color="textSecondary"
               align="center"
-              style={cellStyle}>
-              {columnLabel}
+              style={getCellStyle(column)}>
+              {column.label}
             </Typography>
           ))}
         </View>
@@ -81,19 +84,19 @@ export function StatisticsTable({
                 {row.label}
               </Typography>
             </View>
-            {row.values.map((value, index) => (
+            {columns.map((column, index) => (
               <Typography
-                key={columnLabels[index]}
+                key={column.label}
                 variant="numeral"
                 size={22}
                 color={
-                  index === primaryColumnIndex && value !== undefined
+                  column.isPrimary && row.values[index] !== undefined
                     ? 'textPrimary'
                     : 'textSecondary'
                 }
                 align="center"
-                style={cellStyle}>
-                {value ?? '–'}
+                style={getCellStyle(column)}>
+                {row.values[index] ?? '–'}
               </Typography>
             ))}
           </View>
