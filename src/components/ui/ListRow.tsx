@@ -1,7 +1,7 @@
 import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {colors, spacing} from '../../styles/tokens';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
@@ -15,6 +15,8 @@ export interface ListRowProps {
   hasChevron?: boolean;
   isSelected?: boolean;
   isDestructive?: boolean;
+  /** Shows a spinner at the end of the row, and disables it. */
+  isLoading?: boolean;
   accessibilityLabel?: string;
   /** A screen reader treats a pressable row as one control, so `trailing` must not hold another. */
   onPress?(): void;
@@ -29,6 +31,7 @@ export function ListRow({
   hasChevron,
   isSelected,
   isDestructive,
+  isLoading,
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
@@ -42,21 +45,26 @@ export function ListRow({
         />
       )}
       {leading}
-      <View style={styles.text}>
-        <Typography
-          variant="bodyStrong"
-          color={isDestructive ? 'error' : 'textPrimary'}
-          numberOfLines={2}>
-          {title}
-        </Typography>
-        {subtitle ? (
-          <Typography variant="secondary" color="textSecondary">
-            {subtitle}
+      <View style={styles.body}>
+        <View style={styles.text}>
+          <Typography
+            variant="bodyStrong"
+            color={isDestructive ? 'error' : 'textPrimary'}
+            numberOfLines={2}>
+            {title}
           </Typography>
-        ) : null}
+          {subtitle ? (
+            <Typography variant="secondary" color="textSecondary">
+              {subtitle}
+            </Typography>
+          ) : null}
+        </View>
+        {trailing}
       </View>
-      {trailing}
-      {hasChevron && <ChevronRight size={18} color={colors.textSecondary} />}
+      {isLoading && <ActivityIndicator color={colors.textSecondary} />}
+      {hasChevron && !isLoading && (
+        <ChevronRight size={18} color={colors.textSecondary} />
+      )}
     </>
   );
   if (!onPress) {
@@ -66,6 +74,8 @@ export function ListRow({
     <Touchable
       aria-label={accessibilityLabel}
       aria-selected={isSelected}
+      aria-busy={isLoading}
+      disabled={isLoading}
       onPress={onPress}
       style={style}>
       {content}
@@ -83,5 +93,14 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   selected: {backgroundColor: colors.surfaceSelected},
-  text: {flex: 1, gap: 2},
+  // With enlarged text, `trailing` wraps below the text instead of taking its width.
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.md,
+    rowGap: spacing.xs,
+  },
+  text: {flexGrow: 1, flexBasis: '45%', gap: 2},
 });
