@@ -1,4 +1,5 @@
 import {zodResolver} from '@hookform/resolvers/zod';
+import {useEffect, useRef} from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -10,6 +11,7 @@ import {Keyboard} from 'react-native';
 import type * as z from 'zod';
 import {DomainError} from '../../domain/common/errors';
 import {formatValidationIssue} from '../i18n/errorText';
+import {showToast} from './showToast';
 import {useErrorText} from './useErrorText';
 
 interface ValidatedFormOptions<Input extends FieldValues, Output> {
@@ -20,7 +22,7 @@ interface ValidatedFormOptions<Input extends FieldValues, Output> {
 
 /**
  * A form that is validated by a domain schema. An error from `onSubmit` appears on the field that it
- * names, or else as `submitError`. The entered values always remain.
+ * names, or else as `submitError`, or as a toast if the form was closed. The entered values always remain.
  */
 export function useValidatedForm<Input extends FieldValues, Output>({
   schema,
@@ -37,12 +39,24 @@ export function useValidatedForm<Input extends FieldValues, Output>({
   });
   const {errors, isSubmitting, isDirty} = form.formState;
 
+  const isMountedRef = useRef(false);
+  useEffect(() => {
+    isMountedRef.current = true;
+    return () => {
+      isMountedRef.current = false;
+    };
+  }, []);
+
   const validateAndSubmit = form.handleSubmit(async values => {
     // The next screen's KeyboardAvoidingView would miss a keyboard that is open when it mounts.
     Keyboard.dismiss();
     try {
       await onSubmit(values);
     } catch (error) {
+      if (!isMountedRef.current) {
+        showToast(getErrorText(error), 'error');
+        return;
+      }
       const field =
         error instanceof DomainError ? error.details.field : undefined;
       const errorPath =
