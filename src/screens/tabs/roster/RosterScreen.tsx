@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import FileUp from 'lucide-react-native/icons/file-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Shirt from 'lucide-react-native/icons/shirt';
-import {useCallback, useState} from 'react';
+import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PlayerList} from '../../../components/tabs/roster/PlayerList';
 import {PlayerProfile} from '../../../components/tabs/roster/PlayerProfile';
@@ -17,25 +17,24 @@ import {SplitView} from '../../../components/ui/SplitView';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useLayout} from '../../../hooks/useLayout';
 import {usePermission} from '../../../hooks/usePermission';
+import {useSplitSelection} from '../../../hooks/useSplitSelection';
 
 export function RosterScreen() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const {isSplit, isCompact} = useLayout();
   const canManageTeam = usePermission('manageTeam');
-  const {players, playerById, ...playersQuery} = usePlayers();
-  const [selectedPlayerId, setSelectedPlayerId] = useState('');
-  const selectedPlayer = playerById.get(selectedPlayerId) ?? players[0];
-
-  const selectPlayer = useCallback(
-    (playerId: string) => {
-      setSelectedPlayerId(playerId);
-      if (!isSplit) {
-        navigation.navigate('PlayerProfile', {playerId});
-      }
-    },
-    [isSplit, navigation],
+  const {players, ...playersQuery} = usePlayers();
+  const openProfile = useCallback(
+    (playerId: string) => navigation.navigate('PlayerProfile', {playerId}),
+    [navigation],
   );
+  const {selectedId, selectItem, paneProps} = useSplitSelection(
+    players.map(({id}) => id),
+    openProfile,
+  );
+  const selectedPlayer = players.find(({id}) => id === selectedId);
+
   const openForm = () => navigation.navigate('PlayerForm');
   const openImport = () =>
     navigation.navigate('Import', {importType: 'roster'});
@@ -72,11 +71,13 @@ export function RosterScreen() {
         }>
         {selectedPlayer ? (
           <SplitView
+            {...paneProps}
+            detailTitle={t('roster.profile.title')}
             list={
               <PlayerList
                 players={players}
                 selectedPlayerId={isSplit ? selectedPlayer.id : null}
-                onSelect={selectPlayer}
+                onSelect={selectItem}
               />
             }
             detail={
