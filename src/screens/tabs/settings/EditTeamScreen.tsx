@@ -1,4 +1,6 @@
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {listEditedFields} from '../../../../domain/common/editedFields';
 import type {TeamDetails} from '../../../../domain/teams/teamDetails';
 import {TeamForm} from '../../../components/setup/TeamForm';
 import {useSession, useTeam} from '../../../hooks/contexts';
@@ -8,18 +10,25 @@ import type {ScreenProps} from '../../../navigation/routeTypes';
 export function EditTeamScreen({navigation}: ScreenProps<'EditTeam'>) {
   const {t} = useTranslation();
   const {callFunction} = useSession();
-  const {
-    id: teamId,
-    name,
-    sport,
-    seasonLabel,
-    color,
-    timeZone,
-    periodsPerGame,
-  } = useTeam().team;
+  const {team} = useTeam();
+  // `team` follows other people's edits, whereas the form keeps the values that it opened with.
+  const [originalDetails] = useState<TeamDetails>({
+    name: team.name,
+    sport: team.sport,
+    seasonLabel: team.seasonLabel,
+    color: team.color,
+    timeZone: team.timeZone,
+    periodsPerGame: team.periodsPerGame,
+  });
 
   async function saveTeam(details: TeamDetails) {
-    await callFunction('updateTeam', {teamId, ...details});
+    const changes = Object.fromEntries(
+      listEditedFields(details, originalDetails).map(fieldName => [
+        fieldName,
+        details[fieldName],
+      ]),
+    );
+    await callFunction('updateTeam', {teamId: team.id, ...changes});
     showToast(t('teams.form.saved'));
     navigation.goBack();
   }
@@ -28,14 +37,7 @@ export function EditTeamScreen({navigation}: ScreenProps<'EditTeam'>) {
     <TeamForm
       title={t('teams.form.editTitle')}
       submitLabel={t('common.save')}
-      defaultValues={{
-        name,
-        sport,
-        seasonLabel,
-        color,
-        timeZone,
-        periodsPerGame,
-      }}
+      defaultValues={originalDetails}
       onSubmit={saveTeam}
     />
   );
