@@ -1,7 +1,16 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
+import {
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import {colors, radii, spacing} from '../../styles/tokens';
 import {FieldBackdrop} from './FieldBackdrop';
+
+/** At a larger font scale the picture's text would overflow the panel, so only the field is drawn. */
+const MAX_PICTURE_FONT_SCALE = 1.2;
 
 interface IllustrationPanelProps {
   style?: StyleProp<ViewStyle>;
@@ -10,11 +19,14 @@ interface IllustrationPanelProps {
 
 /** A picture of a feature in front of the field. Screen readers skip it. */
 export function IllustrationPanel({style, children}: IllustrationPanelProps) {
+  const {fontScale} = useWindowDimensions();
   return (
     <View aria-hidden style={[styles.panel, style]}>
       <FieldBackdrop />
       <View style={styles.topSpacer} />
-      <View style={styles.content}>{children}</View>
+      {fontScale <= MAX_PICTURE_FONT_SCALE && (
+        <View style={styles.content}>{children}</View>
+      )}
       <View style={styles.bottomSpacer} />
     </View>
   );

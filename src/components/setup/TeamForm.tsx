@@ -9,15 +9,20 @@ import {
 } from '../../../domain/teams/teamDetails';
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
+import {spacing} from '../../styles/tokens';
 import {Button} from '../ui/Button';
 import {ChipGroup, ChoiceChip} from '../ui/Chip';
 import {Field} from '../ui/Field';
 import {FormScreen} from '../ui/FormScreen';
 import {FormTextField} from '../ui/TextField';
+import {MAX_FONT_SCALE} from '../ui/Typography';
 import {PeriodCountField} from './PeriodCountField';
 import {TeamColorField} from './TeamColorField';
 import {TeamIdentityCard} from './TeamIdentityCard';
 import {TimeZoneField} from './TimeZoneField';
+
+/** The width in dp of the longest sport's name at a font scale of 1. */
+const SPORT_LABEL_WIDTH = 73;
 
 interface TeamFormProps {
   title: string;
@@ -80,6 +85,7 @@ export function TeamForm({
         label={t('teams.form.name')}
         autoCapitalize="words"
         autoComplete="off"
+        autoCorrect={false}
         enterKeyHint="next"
         submitBehavior="submit"
         onSubmitEditing={() => form.setFocus('seasonLabel')}
@@ -104,7 +110,11 @@ export function TeamForm({
               key={option}
               style={[
                 styles.sportOption,
-                fontScale > 1 && styles.wideSportOption,
+                {
+                  minWidth:
+                    SPORT_LABEL_WIDTH * Math.min(fontScale, MAX_FONT_SCALE) +
+                    2 * spacing.lg,
+                },
               ]}>
               <ChoiceChip
                 label={t(`common.sports.${option}`)}
@@ -133,7 +143,6 @@ export function TeamForm({
 }
 
 const styles = StyleSheet.create({
-  // Three equal columns, or two with enlarged text.
+  // Three equal columns, or fewer where a name would be truncated.
   sportOption: {flexGrow: 1, width: '30%'},
-  wideSportOption: {width: '45%'},
 });
