@@ -4,7 +4,10 @@ import {DomainError} from '../../../domain/common/errors';
 import {SECOND_MS} from '../../../domain/common/time';
 import type {Player} from '../../../domain/roster/models';
 import {createId} from '../../services/createId';
-import {getImageUri} from '../../services/media/MediaStore';
+import {
+  getImageUri,
+  type PhotoReference,
+} from '../../services/media/MediaStore';
 import type {QueueItem} from '../../stores/writeQueue';
 import {useSession, useTeam} from '../contexts';
 
@@ -20,41 +23,35 @@ function findQueuedPhoto(items: QueueItem[], {id, teamId}: Player) {
   );
 }
 
-function useStoredPhotoUri({
-  id: playerId,
-  teamId,
-  photoKey,
-}: Player): string | null {
+function useStoredPhotoUri(player: Player | undefined): string | null {
   const {mediaStore, crashReporter} = useSession();
+  const teamId = useTeam().team.id;
+  const playerId = player?.id;
+  const photoKey = player?.photoKey;
   const [photo, setPhoto] = useState<{photoKey: string; uri: string}>();
 
   useEffect(() => {
     let isCurrent = true;
     let retryTimer: ReturnType<typeof setTimeout> | undefined;
 
-    async function loadPhoto(key: string) {
+    async function loadPhoto(reference: PhotoReference) {
       try {
-        const uri = await mediaStore.urlFor({
-          kind: 'photo',
-          teamId,
-          playerId,
-          photoKey: key,
-        });
+        const uri = await mediaStore.urlFor(reference);
         if (isCurrent) {
-          setPhoto({photoKey: key, uri});
+          setPhoto({photoKey: reference.photoKey, uri});
         }
       } catch (error) {
         // Initials stand in for a photo that cannot be loaded.
         if (!(error instanceof DomainError)) {
           crashReporter.recordError(error);
         } else if (isCurrent && error.details.code === 'offline') {
-          retryTimer = setTimeout(() => loadPhoto(key), RETRY_DELAY_MS);
+          retryTimer = setTimeout(() => loadPhoto(reference), RETRY_DELAY_MS);
         }
       }
     }
 
-    if (photoKey) {
-      void loadPhoto(photoKey);
+    if (playerId && photoKey) {
+      void loadPhoto({kind: 'photo', teamId, playerId, photoKey});
     }
     return () => {
       isCurrent = false;
@@ -62,14 +59,15 @@ function useStoredPhotoUri({
     };
   }, [mediaStore, crashReporter, teamId, playerId, photoKey]);
 
-  return photo?.photoKey === photoKey ? photo.uri : null;
+  return photo && photo.photoKey === photoKey ? photo.uri : null;
 }
 
 /** The player's photo. One that is waiting in the write queue takes precedence over the stored one. */
-export function usePlayerPhoto(player: Player) {
+export function usePlayerPhoto(player: Player | undefined) {
   const storedUri = useStoredPhotoUri(player);
-  const queuedPhoto = useStore(useSession().writeQueue, ({items}) =>
-    findQueuedPhoto(items, player),
+  const queuedPhoto = useStore(
+    useSession().writeQueue,
+    ({items}) => player && findQueuedPhoto(items, player),
   );
   return {
     photoUri: queuedPhoto

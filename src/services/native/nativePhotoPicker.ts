@@ -34,6 +34,8 @@ export const nativePhotoPicker: PhotoPicker = {
       maxHeight: maxDimension,
       quality: 0.9,
       includeBase64: true,
+      // The library's default is a sheet, whereas Apple recommends the whole screen for the camera.
+      presentationStyle: source === 'camera' ? 'fullScreen' : 'pageSheet',
     });
     if (errorCode) {
       throw new DomainError(

@@ -1,28 +1,17 @@
 import Trash from 'lucide-react-native/icons/trash';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
 import {usePlayerForm} from '../../../hooks/roster/usePlayerForm';
 import {useRemovePlayer} from '../../../hooks/roster/useRemovePlayer';
 import {usePermission} from '../../../hooks/usePermission';
-import {useTeamColor} from '../../../hooks/useTeamColor';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
-import {getImageUri} from '../../../services/media/MediaStore';
-import {spacing} from '../../../styles/tokens';
-import {Avatar} from '../../ui/Avatar';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {FormScreen} from '../../ui/FormScreen';
-import {Gradient} from '../../ui/Gradient';
 import {ListRow} from '../../ui/ListRow';
 import {FormTextField} from '../../ui/TextField';
-import {Typography} from '../../ui/Typography';
-import {Jersey} from './Jersey';
-import {PhotoButton} from './PhotoButton';
-import {PlayerAvatar} from './PlayerAvatar';
-
-const PHOTO_SIZE = 96;
+import {PhotoField} from './PhotoField';
 
 /** Autofill would offer the adult's own name for the child's. */
 const NAME_INPUT_PROPS = {
@@ -33,32 +22,8 @@ const NAME_INPUT_PROPS = {
   submitBehavior: 'submit',
 } as const;
 
-interface PhotoPreviewProps {
-  player?: Player;
-  imageBase64: string | null;
-  numberText: string;
-}
-
-function PhotoPreview({player, imageBase64, numberText}: PhotoPreviewProps) {
-  if (imageBase64) {
-    return (
-      <Avatar name="" size={PHOTO_SIZE} imageUri={getImageUri(imageBase64)} />
-    );
-  }
-  if (player?.photoKey) {
-    return <PlayerAvatar player={player} size={PHOTO_SIZE} />;
-  }
-  return (
-    <Jersey
-      text={/^\d{1,2}$/.test(numberText) ? numberText : ''}
-      size={PHOTO_SIZE}
-    />
-  );
-}
-
 export function PlayerForm({player}: {player?: Player}) {
   const {t} = useTranslation();
-  const teamColor = useTeamColor();
   const canManageTeam = usePermission('manageTeam');
   const {form, control, savePlayer, isDirty, isSubmitting, submitError} =
     usePlayerForm(player);
@@ -69,9 +34,6 @@ export function PlayerForm({player}: {player?: Player}) {
   });
   const isBusy = isSubmitting || isRemoving;
   useUnsavedChangesGuard(isDirty && !isBusy);
-
-  const setImage = (image: string | null) =>
-    form.setValue('imageBase64', image, {shouldDirty: true});
 
   return (
     <FormScreen
@@ -85,25 +47,14 @@ export function PlayerForm({player}: {player?: Player}) {
           onPress={savePlayer}
         />
       }>
-      <Card style={styles.photoCard}>
-        <Gradient color={teamColor} startOpacity={0.3} />
-        <PhotoPreview
-          player={player}
-          imageBase64={imageBase64}
-          numberText={numberText}
-        />
-        <View style={styles.photoControls}>
-          <PhotoButton
-            variant="translucent"
-            hasPhoto={Boolean(imageBase64 ?? player?.photoKey)}
-            onPick={setImage}
-            onRemove={imageBase64 ? () => setImage(null) : undefined}
-          />
-          <Typography variant="secondary" color="textOnGradient">
-            {t('roster.photo.privacy')}
-          </Typography>
-        </View>
-      </Card>
+      <PhotoField
+        player={player}
+        imageBase64={imageBase64}
+        numberText={numberText}
+        onChange={image =>
+          form.setValue('imageBase64', image, {shouldDirty: true})
+        }
+      />
       <FormTextField
         {...NAME_INPUT_PROPS}
         control={control}
@@ -151,6 +102,7 @@ export function PlayerForm({player}: {player?: Player}) {
           <ListRow
             title={t('roster.remove.action')}
             icon={Trash}
+            isLoading={isRemoving}
             isDestructive
             onPress={() => removePlayer(player)}
           />
@@ -159,13 +111,3 @@ export function PlayerForm({player}: {player?: Player}) {
     </FormScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  photoCard: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.xl,
-    padding: spacing.lg,
-  },
-  photoControls: {flex: 1, alignItems: 'flex-start', gap: spacing.sm},
-});
