@@ -1,5 +1,4 @@
 import Check from 'lucide-react-native/icons/check';
-import Search from 'lucide-react-native/icons/search';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -11,10 +10,10 @@ import {useCurrentTime} from '../../hooks/useCurrentTime';
 import {useDateFormatter} from '../../hooks/useDateFormatter';
 import {joinDetails} from '../../i18n/textFormat';
 import {colors, spacing} from '../../styles/tokens';
+import {SearchField} from '../tabs/roster/SearchField';
 import {ListRow} from '../ui/ListRow';
 import {SelectField} from '../ui/SelectField';
 import {Sheet} from '../ui/Sheet';
-import {TextField} from '../ui/TextField';
 
 interface TimeZoneFieldProps {
   value: string;
@@ -29,16 +28,11 @@ function TimeZoneOptions({value, onChange}: TimeZoneFieldProps) {
   const timeZones = searchTimeZones(searchText, [value, deviceTimeZone]);
   return (
     <>
-      <TextField
+      <SearchField
         label={t('teams.timeZones.search')}
-        placeholder={t('teams.timeZones.search')}
-        isLabelHidden
-        icon={Search}
         hint={timeZones.length === 0 ? t('teams.timeZones.noMatch') : undefined}
-        value={searchText}
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={setSearchText}
+        query={searchText}
+        onChange={setSearchText}
         style={styles.search}
       />
       {timeZones.map(timeZone => (

@@ -97,14 +97,15 @@ export const roster = {
     waiting: 'Waiting for a coach or manager to confirm',
     dismiss: 'Not now',
     withdrawLabel: 'Withdraw the request for {{name}}',
-    reviewTitle_one: '1 family to confirm',
-    reviewTitle_other: '{{count}} families to confirm',
+    reviewTitle_one: '1 request to confirm',
+    reviewTitle_other: '{{count}} requests to confirm',
     claim: 'Family of {{name}}?',
     confirmLabel: 'Confirm {{memberName}} as family of {{playerName}}',
     declineLabel: 'Decline {{memberName}} as family of {{playerName}}',
     showAll: 'Show all',
   },
   choosePerson: 'Choose {{name}}',
+  noPersonMatch: 'No one by that name.',
   moreResults: '{{count}} more. Search to narrow the list.',
 } as const;
 

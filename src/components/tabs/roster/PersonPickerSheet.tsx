@@ -1,8 +1,7 @@
-import Fuse from 'fuse.js';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import {NAME_SEARCH_OPTIONS} from '../../../../domain/roster/searchPlayers';
+import {StyleSheet} from 'react-native';
+import {searchByName} from '../../../../domain/roster/searchByName';
 import {spacing} from '../../../styles/tokens';
 import {ListRow} from '../../ui/ListRow';
 import {Sheet, type SheetProps} from '../../ui/Sheet';
@@ -24,6 +23,7 @@ interface PersonOption {
 
 interface PersonOptionsProps {
   searchLabel: string;
+  /** Shown when there is nobody to choose from. */
   emptyMessage: string;
   options: PersonOption[];
   onClose(): void;
@@ -37,18 +37,17 @@ function PersonOptions({
 }: PersonOptionsProps) {
   const {t} = useTranslation();
   const [query, setQuery] = useState('');
-  const matches = query.trim()
-    ? new Fuse(options, {...NAME_SEARCH_OPTIONS, keys: ['title', 'subtitle']})
-        .search(query.trim())
-        .map(({item}) => item)
-    : options;
+  const matches = searchByName(options, query, ['title', 'subtitle']);
 
   return (
     <>
       {options.length >= MIN_SEARCHABLE_COUNT && (
-        <View style={styles.block}>
-          <SearchField label={searchLabel} query={query} onChange={setQuery} />
-        </View>
+        <SearchField
+          label={searchLabel}
+          query={query}
+          onChange={setQuery}
+          style={styles.block}
+        />
       )}
       {matches.slice(0, MAX_ROW_COUNT).map(({id, onPress, ...rowProps}) => (
         <ListRow
@@ -63,7 +62,7 @@ function PersonOptions({
       ))}
       {matches.length === 0 && (
         <Typography color="textSecondary" style={styles.block}>
-          {emptyMessage}
+          {options.length === 0 ? emptyMessage : t('roster.noPersonMatch')}
         </Typography>
       )}
       {matches.length > MAX_ROW_COUNT && (

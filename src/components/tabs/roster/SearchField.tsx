@@ -2,11 +2,12 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import {useTranslation} from 'react-i18next';
 import {IconButton} from '../../ui/Button';
-import {TextField} from '../../ui/TextField';
+import {TextField, type TextFieldProps} from '../../ui/TextField';
 
-interface SearchFieldProps {
-  label: string;
-  placeholder?: string;
+interface SearchFieldProps extends Pick<
+  TextFieldProps,
+  'label' | 'placeholder' | 'hint' | 'style'
+> {
   query: string;
   onChange(query: string): void;
 }
@@ -16,10 +17,12 @@ export function SearchField({
   placeholder = label,
   query,
   onChange,
+  ...fieldProps
 }: SearchFieldProps) {
   const {t} = useTranslation();
   return (
     <TextField
+      {...fieldProps}
       label={label}
       isLabelHidden
       placeholder={placeholder}

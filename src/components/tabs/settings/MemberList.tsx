@@ -1,13 +1,14 @@
 import {FlashList} from '@shopify/flash-list';
 import MailX from 'lucide-react-native/icons/mail-x';
 import Search from 'lucide-react-native/icons/search';
-import {useCallback, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
-  useMemberListItems,
+  buildMemberList,
   type MemberListItem,
-} from '../../../hooks/teams/useMemberListItems';
+} from '../../../../domain/teams/memberList';
+import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useMembers} from '../../../hooks/teams/useMembers';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
@@ -16,7 +17,7 @@ import {GroupedRow} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
 import {QueryBoundary} from '../../ui/QueryBoundary';
 import {SectionLabel} from '../../ui/SectionLabel';
-import {TextField} from '../../ui/TextField';
+import {SearchField} from '../roster/SearchField';
 import {MemberRow} from './MemberRow';
 import {MemberSheet} from './MemberSheet';
 
@@ -27,7 +28,11 @@ export function MemberList() {
   const [searchText, setSearchText] = useState('');
   // The selection outlives the sheet, so that its content remains while it closes.
   const [selection, setSelection] = useState({userId: '', isOpen: false});
-  const items = useMemberListItems(members, searchText);
+  const {players} = usePlayers();
+  const items = useMemo(
+    () => buildMemberList(members, players, searchText),
+    [members, players, searchText],
+  );
   const selectedMember = memberByUserId.get(selection.userId);
   const unreachableCount = members.filter(
     member => !member.isEmailVerified,
@@ -65,15 +70,10 @@ export function MemberList() {
 
   return (
     <QueryBoundary query={membersQuery}>
-      <TextField
+      <SearchField
         label={t('teams.members.search')}
-        placeholder={t('teams.members.search')}
-        isLabelHidden
-        icon={Search}
-        value={searchText}
-        autoCorrect={false}
-        enterKeyHint="search"
-        onChangeText={setSearchText}
+        query={searchText}
+        onChange={setSearchText}
       />
       <FlashList
         data={items}
