@@ -4,11 +4,16 @@ import {
   createIncorrectCode,
   readLatestCode,
 } from '../../tests/support/oneTimeCodes';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  selectOption,
+} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createApiUser} from '../apiClient';
 import {TEST_PASSWORD} from '../testLogins';
 import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
-import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 test('introduction and sign-in', async ({openApp}) => {
   const page = await openApp();
@@ -19,6 +24,8 @@ test('introduction and sign-in', async ({openApp}) => {
   await pressButton(page, 'Next');
   await captureScreen(page, 'introduction', 'game-day');
   await pressButton(page, 'Get started');
+  await captureScreen(page, 'sign-up', 'empty');
+  await selectOption(page, 'Sign in');
   await captureScreen(page, 'sign-in', 'empty', ALL_SIZE_NAMES);
 
   await enterText(page, 'E-mail address', 'dana@example.com');
@@ -34,7 +41,7 @@ test('introduction and sign-in', async ({openApp}) => {
   await captureScreen(page, 'forgot-password', 'default');
   await pressButton(page, 'Back');
 
-  await page.getByRole('radio', {name: 'Sign up'}).click();
+  await selectOption(page, 'Sign up');
   await page.context().setOffline(true);
   await pressButton(page, 'Create account');
   await expect(page.getByText('Internet connection required.')).toBeVisible();
@@ -77,6 +84,7 @@ test('account', async ({openApp}) => {
   await captureScreen(page, 'account', 'unverified');
 
   await pressButton(page, /^Verify your e-mail/);
+  await expect(page.getByText('Check your e-mail')).toBeVisible();
   await captureScreen(page, 'verify-email', 'default');
   await pressButton(page, 'Back');
   await pressButton(page, /^Name/);

@@ -1,16 +1,24 @@
-import type {Page} from '@playwright/test';
 import sharp from 'sharp';
 import {writeTeamDocuments} from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
 import {buildPlayer} from '../../tests/support/factories';
+import {
+  openTab,
+  pressButton,
+  waitForText,
+} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {
   createEmptyTeamFixture,
   createTeamFixture,
 } from '../../tests/support/teamFixture';
 import {buildLargeRoster} from './buildLargeRoster';
-import {captureScreen, failQueries, suspendRequests} from './captureScreen';
-import {pressButton} from '../../tests/support/pageActions';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 
 const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height="512">
   <rect width="512" height="512" fill="skyblue"/><rect y="300" width="512" height="212" fill="seagreen"/>
@@ -18,34 +26,30 @@ const PORTRAIT_SVG = `<svg xmlns="http://www.w3.org/2000/svg" width="512" height
   <rect x="226" y="290" width="60" height="80" rx="30" fill="tan"/><ellipse cx="256" cy="230" rx="82" ry="92" fill="burlywood"/>
   <circle cx="225" cy="222" r="8"/><circle cx="287" cy="222" r="8"/><path d="M224 266q32 36 64 0z" fill="white"/></svg>`;
 
-const openRoster = (page: Page) =>
-  page.getByRole('tab', {name: 'Roster'}).click();
-const waitForText = (page: Page, text: string) =>
-  page.getByText(text).last().waitFor();
-
 test('roster of a coach', async ({openApp}) => {
   const {coach, unlinkedFamily, teamId, players} = await createSeasonFixture();
-  await unlinkedFamily.callFunction('requestPlayerLink', {
-    teamId,
-    playerId: players[1]?.id ?? '',
-  });
+  for (const {id: playerId} of players.slice(1, 3)) {
+    await unlinkedFamily.callFunction('requestPlayerLink', {teamId, playerId});
+  }
   const page = await openApp({user: coach, teamId});
-  await openRoster(page);
-  await waitForText(page, '1 family to confirm');
+  await openTab(page, 'Roster');
+  await waitForText(page, '2 requests to confirm');
   await captureScreen(page, 'roster', 'coach');
-
-  await pressButton(page, 'Link a family member');
-  await captureScreen(page, 'roster', 'link-family', ['tablet']);
-  await pressButton(page, 'Close');
 
   await page.getByLabel('Search players').fill('xyz');
   await captureScreen(page, 'roster', 'no-match');
+  await pressButton(page, 'Clear search');
+
+  await pressButton(page, /^Noor Haddad · Number/);
+  await captureScreen(page, 'player-profile', 'coach', ALL_SIZE_NAMES);
+  await pressButton(page, 'Link a family member');
+  await captureScreen(page, 'player-profile', 'link-family');
 });
 
 test('roster of a family without a player', async ({openApp}) => {
   const {unlinkedFamily, teamId} = await createSeasonFixture();
   const page = await openApp({user: unlinkedFamily, teamId});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await waitForText(page, 'Which player is yours?');
   await captureScreen(page, 'roster', 'unlinked-family');
 
@@ -60,9 +64,9 @@ test('roster of a family without a player', async ({openApp}) => {
 test('roster that fails to load', async ({openApp}) => {
   const {coach, teamId} = await createTeamFixture();
   const page = await openApp({user: coach, teamId});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await failQueries(page, 'players');
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await waitForText(page, 'Try again');
   await captureScreen(page, 'roster', 'error');
 
@@ -74,7 +78,7 @@ test('roster that fails to load', async ({openApp}) => {
 test('empty roster and new player', async ({openApp}) => {
   const {coach, teamId} = await createEmptyTeamFixture();
   const page = await openApp({user: coach, teamId});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await waitForText(page, 'No players yet.');
   await captureScreen(page, 'roster', 'empty');
 
@@ -108,7 +112,7 @@ test('large roster with the longest text', async ({openApp}) => {
     ],
   });
   const page = await openApp({user: coach, teamId});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await waitForText(page, '200 players');
   await captureScreen(page, 'roster', 'large-team');
 });
@@ -116,13 +120,14 @@ test('large roster with the longest text', async ({openApp}) => {
 test('player profile of a family', async ({openApp}) => {
   const {family, teamId} = await createSeasonFixture();
   const page = await openApp({user: family, teamId, windowSize: 'phone'});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await pressButton(page, /^Maya Chen · Number/);
   await waitForText(page, 'Dana Chen (you)');
   await captureScreen(page, 'player-profile', 'default');
 
   await page.context().setOffline(true);
   await pressButton(page, 'Add photo');
+  await captureScreen(page, 'player-profile', 'photo-menu');
   const fileChooser = page.waitForEvent('filechooser');
   await pressButton(page, 'Choose from library');
   const buffer = await sharp(Buffer.from(PORTRAIT_SVG)).png().toBuffer();
@@ -146,7 +151,7 @@ test('player profile of a family', async ({openApp}) => {
 test('player who is removed while the form is open', async ({openApp}) => {
   const {coach, manager, teamId, otherPlayer} = await createTeamFixture();
   const page = await openApp({user: coach, teamId});
-  await openRoster(page);
+  await openTab(page, 'Roster');
   await pressButton(page, 'Edit player');
   await captureScreen(page, 'player-form', 'edit');
 

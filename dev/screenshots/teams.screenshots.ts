@@ -3,36 +3,20 @@ import {writeTeamDocuments} from '../../tests/support/adminDatabase';
 import {expect, test} from '../../tests/support/browserTest';
 import {buildCreateTeamRequest} from '../../tests/support/createJoinableTeam';
 import {buildMembership} from '../../tests/support/factories';
+import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
-import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {createApiUser} from '../apiClient';
 import {captureScreen, failQueries, suspendRequests} from './captureScreen';
-import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 const LONGEST_TEAM_TEXT = {
   name: 'North Riverside and Eastern Lakeview United Athletic Academy',
   seasonLabel: 'Under-12 Premier League Spring 2027/2028',
 };
 
-/** A section is a pane on a wide window and a screen of its own on the others. */
 async function captureSection(page: Page, title: string, stateName: string) {
   await pressButton(page, title);
-  await captureScreen(page, 'team-settings', stateName, ['tablet']);
-  await page.setViewportSize(WINDOW_SIZES.phone);
-  await expect(
-    page.getByRole('button', {name: title, exact: true}),
-  ).toHaveAttribute('aria-selected', 'false');
-  await pressButton(page, title);
-  await captureScreen(page, 'team-settings', stateName, [
-    'tabletPortrait',
-    'phone',
-  ]);
-  await pressButton(page, 'Back');
-  await page.setViewportSize(WINDOW_SIZES.tablet);
-  await expect(
-    page.getByRole('button', {name: title, exact: true}),
-  ).toHaveAttribute('aria-selected', 'true');
+  await captureScreen(page, 'team-settings', stateName);
 }
 
 test('a new team', async ({openApp}) => {
@@ -65,6 +49,10 @@ test('a new team', async ({openApp}) => {
   await pressButton(page, 'Create team');
   await expect(page.getByText('Get your team ready')).toBeVisible();
   await captureScreen(page, 'schedule', 'new-team');
+
+  await openTab(page, 'Team settings');
+  await pressButton(page, /First make someone else a coach/);
+  await captureScreen(page, 'team-settings', 'last-coach');
 });
 
 test('team picker', async ({openApp}) => {
@@ -111,9 +99,6 @@ test('team settings of a coach', async ({openApp}) => {
   await captureScreen(page, 'team-settings', 'confirm-deletion');
   await pressButton(page, 'Close');
 
-  await page.setViewportSize(WINDOW_SIZES.phone);
-  await expect(page.getByText('Dana Chen').first()).toBeHidden();
-  await pressButton(page, 'Members and roles');
   await pressButton(page, /^Dana Chen/);
   await captureScreen(page, 'team-settings', 'member');
 });

@@ -19,6 +19,8 @@ export type PasswordPromptReason = 'forgotten' | 'removed';
 interface AuthState {
   user: SignedInUser | null;
   isIntroductionComplete: boolean;
+  /** True from the introduction until someone signs in or the app restarts. */
+  isFirstRun: boolean;
   /** Why the user is offered a new password after signing in by code. */
   passwordPromptReason: PasswordPromptReason | null;
   isDeletingAccount: boolean;
@@ -59,6 +61,7 @@ export async function loadAuthStore(
   const store = createStore<AuthState>(() => ({
     user: storedUser,
     isIntroductionComplete: isIntroductionComplete ?? false,
+    isFirstRun: !isIntroductionComplete,
     passwordPromptReason: null,
     isDeletingAccount: false,
   }));
@@ -75,7 +78,9 @@ export async function loadAuthStore(
     if (isEqual(user, store.getState().user)) {
       return;
     }
-    store.setState(user ? {user} : {user, passwordPromptReason: null});
+    store.setState(
+      user ? {user, isFirstRun: false} : {user, passwordPromptReason: null},
+    );
     storage.writeRecord(USER_KEY, user).catch(crashReporter.recordError);
     // A device that has had a user needs no introduction.
     completeIntroduction();

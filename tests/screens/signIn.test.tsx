@@ -1,5 +1,5 @@
 import {signInWithEmailAndPassword} from 'firebase/auth';
-import {Linking} from 'react-native';
+import {BackHandler, Linking} from 'react-native';
 import {createApiClient, createApiUser} from '../../dev/apiClient';
 import {TEST_PASSWORD} from '../../dev/testLogins';
 import {SECOND_MS} from '../../domain/common/time';
@@ -18,6 +18,7 @@ import {enterMailedCode, signInByPassword} from '../support/signInActions';
 async function openSignIn() {
   const app = await renderApp();
   await app.pressControl('Skip');
+  await app.pressControl('Sign in', 'radio');
   return app;
 }
 
@@ -39,6 +40,25 @@ test('the introduction is not shown again after a restart', async () => {
   expect(
     await restartedApp.findByLabelText('E-mail address'),
   ).toBeOnTheScreen();
+});
+
+test('the introduction leads to Sign up', async () => {
+  const app = await renderApp();
+
+  await app.pressControl('Skip');
+
+  expect(await app.findByRole('radio', {name: 'Sign up'})).toBeChecked();
+});
+
+test("Android's back button returns to the introduction's previous step", async () => {
+  const addBackListener = jest.spyOn(BackHandler, 'addEventListener');
+  const app = await renderApp();
+  await app.pressControl('Next');
+  await app.findByLabelText('Step 2 of 3');
+
+  addBackListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0});
+
+  expect(await app.findByLabelText('Step 1 of 3')).toBeOnTheScreen();
 });
 
 test('an incorrect password shows on its field and keeps the typed text', async () => {

@@ -2,14 +2,20 @@ import {fireEvent, waitFor} from '@testing-library/react-native';
 import {getTeamPath} from '../../domain/paths';
 import {getStreamKeySecretName} from '../../src/services/streaming/savedStreamKey';
 import {readDocument, writeTeamDocuments} from '../support/adminDatabase';
-import {renderApp} from '../support/renderApp';
+import {createJoinableTeam} from '../support/createJoinableTeam';
+import {renderApp, setWindowSize} from '../support/renderApp';
 import {createEmptyTeamFixture, type MemberName} from '../support/teamFixture';
+import type {WindowSizeName} from '../support/windowSizes';
 
-async function openSettings(memberName: MemberName) {
+async function openSettings(
+  memberName: MemberName,
+  windowSize?: WindowSizeName,
+) {
   const fixture = await createEmptyTeamFixture();
   const app = await renderApp({
     user: fixture[memberName],
     teamId: fixture.teamId,
+    windowSize,
   });
   await app.openTab('Team settings');
   return {...fixture, app};
@@ -55,6 +61,47 @@ test('a manager changes the colour, time zone and period count', async () => {
     color: 'maroon',
     periodsPerGame: 3,
     timeZone: 'America/New_York',
+  });
+});
+
+test("saving the team keeps another person's change to a different field", async () => {
+  const {app, coach, teamId} = await openSettings('manager');
+  await app.pressControl('Team details');
+  await app.pressControl('Edit team');
+  await app.pressControl('Maroon', 'radio');
+  await coach.callFunction('updateTeam', {teamId, name: 'Riverside Falcons'});
+
+  await app.pressControl('Save');
+
+  await app.findByText('Team saved');
+  expect(await readDocument(getTeamPath(teamId))).toMatchObject({
+    name: 'Riverside Falcons',
+    color: 'maroon',
+  });
+});
+
+describe('a section that is open when a tablet turns to portrait', () => {
+  async function searchMembersAndRotate() {
+    const {app} = await openSettings('family', 'tablet');
+    await app.pressControl('Members and roles');
+    await app.enterText('Search members', 'dana');
+    setWindowSize('tabletPortrait');
+    await app.findByLabelText('Back');
+    return app;
+  }
+
+  test('keeps its typed text', async () => {
+    const app = await searchMembersAndRotate();
+
+    expect(app.getByLabelText('Search members')).toHaveDisplayValue('dana');
+  });
+
+  test('leads back to the menu', async () => {
+    const app = await searchMembersAndRotate();
+
+    await app.pressControl('Back');
+
+    expect(await app.findByText('Leave team')).toBeOnTheScreen();
   });
 });
 
@@ -135,6 +182,17 @@ test('leaving the team returns to the Team picker', async () => {
   await app.pressControl('Leave');
 
   expect(await app.findByText('Create or join a team.')).toBeOnTheScreen();
+});
+
+test('Leave team takes the only coach to Members and roles', async () => {
+  const {coach, teamId} = await createJoinableTeam();
+  const app = await renderApp({user: coach, teamId});
+  await app.openTab('Team settings');
+
+  await app.pressControl(/First make someone else a coach/);
+  await app.pressControl('Choose a coach');
+
+  expect(await app.findByText('Coaches · 1')).toBeOnTheScreen();
 });
 
 test("leaving the team removes only that team's saved stream keys", async () => {

@@ -31,8 +31,10 @@ const MODE_DEFINITIONS = {
 export function useSignInForm() {
   const navigation = useNavigation();
   const {auth} = useServices().firebase;
-  const {callFunction} = useRuntime();
-  const [mode, setMode] = useState<SignInMode>('signIn');
+  const {authStore, callFunction} = useRuntime();
+  const [mode, setMode] = useState<SignInMode>(
+    authStore.getState().isFirstRun ? 'signUp' : 'signIn',
+  );
   const {schema, sendCredentials} = MODE_DEFINITIONS[mode];
   const {form, ...formState} = useValidatedForm({
     schema,

@@ -100,8 +100,6 @@ export const accounts = {
   },
   verification: {
     title: 'Verify your e-mail',
-    message:
-      "We'll send a code to {{email}}. Once it's verified, cancellations and changes reach you by e-mail too.",
     reason: 'Get cancellations and changes even when the app is closed.',
     verify: 'Verify e-mail',
     dismiss: 'Verify later',
@@ -133,6 +131,10 @@ export const accounts = {
   deletion: {
     action: 'Delete account',
     subtitle: 'Erase your personal data for good',
+    lastCoachSubtitle: 'First hand over or delete {{teamName}}',
+    lastCoachMessage:
+      'Every team needs a coach. In its Team settings, make someone else a coach or delete the team.',
+    openTeam: 'Open team',
     title: 'Delete your account?',
     message:
       "You leave all of your teams, and your name, e-mail address and messages are erased. Players stay on their rosters. This can't be undone.",

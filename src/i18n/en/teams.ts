@@ -190,6 +190,13 @@ export const teams = {
       "You'll be unlinked from your players, and you'll need an invite code to come back.",
     confirm: 'Leave',
   },
+  lastCoach: {
+    subtitle: 'First make someone else a coach',
+    title: "You're the only coach of {{teamName}}",
+    message:
+      'Every team needs a coach. Make someone else a coach in Members and roles, or delete the team.',
+    chooseCoach: 'Choose a coach',
+  },
   deletion: {
     action: 'Delete team',
     title: 'Delete {{teamName}}?',

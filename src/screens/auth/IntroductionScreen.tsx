@@ -14,6 +14,7 @@ import {Screen} from '../../components/ui/Screen';
 import {ScrollContent} from '../../components/ui/ScrollContent';
 import {Typography} from '../../components/ui/Typography';
 import {useRuntime} from '../../hooks/contexts';
+import {useHardwareBack} from '../../hooks/useHardwareBack';
 import {useLayout} from '../../hooks/useLayout';
 import {sizes, spacing} from '../../styles/tokens';
 
@@ -31,6 +32,8 @@ export function IntroductionScreen() {
   const {key, Illustration} = STEPS[stepIndex] ?? STEPS[0];
   const isLastStep = stepIndex === STEPS.length - 1;
   const isTablet = !isCompact && !isShort;
+  const showPreviousStep = () => setStepIndex(stepIndex - 1);
+  useHardwareBack(stepIndex > 0, showPreviousStep);
 
   return (
     <Screen>
@@ -84,7 +87,7 @@ export function IntroductionScreen() {
                 <IconButton
                   label={t('common.back')}
                   icon={ChevronLeft}
-                  onPress={() => setStepIndex(stepIndex - 1)}
+                  onPress={showPreviousStep}
                 />
               )}
               <Button

@@ -4,11 +4,11 @@ import LogOut from 'lucide-react-native/icons/log-out';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import MailWarning from 'lucide-react-native/icons/mail-warning';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import {useTranslation} from 'react-i18next';
 import {SupportRow} from '../../components/auth/SupportRow';
 import {ColumnPair} from '../../components/setup/ColumnPair';
+import {DeleteAccountRow} from '../../components/setup/DeleteAccountRow';
 import {IdentityCard} from '../../components/setup/IdentityCard';
 import {Avatar} from '../../components/ui/Avatar';
 import {RowGroup} from '../../components/ui/Card';
@@ -20,6 +20,7 @@ import {ScreenHeader} from '../../components/ui/ScreenHeader';
 import {ScrollContent} from '../../components/ui/ScrollContent';
 import {SectionLabel} from '../../components/ui/SectionLabel';
 import {useAccountExit} from '../../hooks/auth/useAccountExit';
+import {useStartEmailVerification} from '../../hooks/auth/useEmailVerification';
 import {useSignedInUser} from '../../hooks/contexts';
 import {useLayout} from '../../hooks/useLayout';
 import type {ScreenProps} from '../../navigation/routeTypes';
@@ -58,7 +59,8 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
   const {t} = useTranslation();
   const {isCompact} = useLayout();
   const user = useSignedInUser();
-  const {confirmSignOut, confirmAccountDeletion} = useAccountExit();
+  const {confirmSignOut} = useAccountExit();
+  const [startVerification, isSendingCode] = useStartEmailVerification();
 
   const profileRows = (
     <>
@@ -70,7 +72,8 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
             title={t('accounts.verification.title')}
             subtitle={t('accounts.verification.reason')}
             hasChevron
-            onPress={() => navigation.navigate('VerifyEmail')}
+            isLoading={isSendingCode}
+            onPress={startVerification}
           />
         )}
         <ListRow
@@ -108,13 +111,7 @@ export function AccountScreen({navigation}: ScreenProps<'Account'>) {
           onPress={() => navigation.navigate('Privacy')}
         />
         <SupportRow />
-        <ListRow
-          icon={Trash}
-          title={t('accounts.deletion.action')}
-          subtitle={t('accounts.deletion.subtitle')}
-          isDestructive
-          onPress={confirmAccountDeletion}
-        />
+        <DeleteAccountRow />
       </RowGroup>
     </>
   );

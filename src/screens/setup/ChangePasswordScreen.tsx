@@ -7,17 +7,23 @@ import {CodeForm} from '../../components/auth/CodeForm';
 import {PasswordForm} from '../../components/auth/PasswordForm';
 import {SubmitButton} from '../../components/auth/SubmitButton';
 import {useEmailVerification} from '../../hooks/auth/useEmailVerification';
+import {useAction} from '../../hooks/useAction';
 import type {ScreenProps} from '../../navigation/routeTypes';
 
 export function ChangePasswordScreen({
   navigation,
 }: ScreenProps<'ChangePassword'>) {
   const {t} = useTranslation();
-  const [isCodeAccepted, setIsCodeAccepted] = useState(false);
-  const {isCodeSent, isSending, startVerification, codeFormProps} =
-    useEmailVerification(() => setIsCodeAccepted(true));
+  const [step, setStep] = useState<'currentPassword' | 'code' | 'newPassword'>(
+    'currentPassword',
+  );
+  const codeFormProps = useEmailVerification(() => setStep('newPassword'));
+  const [requestCode, isSending] = useAction(async () => {
+    await codeFormProps.sendCode();
+    setStep('code');
+  });
 
-  if (isCodeAccepted) {
+  if (step === 'newPassword') {
     return (
       <AuthLayout
         icon={KeyRound}
@@ -30,7 +36,7 @@ export function ChangePasswordScreen({
       </AuthLayout>
     );
   }
-  if (isCodeSent) {
+  if (step === 'code') {
     return <CodeForm {...codeFormProps} />;
   }
   return (
@@ -44,7 +50,7 @@ export function ChangePasswordScreen({
         variant="secondary"
         icon={Mail}
         isLoading={isSending}
-        onPress={startVerification}
+        onPress={requestCode}
       />
     </AuthLayout>
   );

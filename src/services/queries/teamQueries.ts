@@ -34,6 +34,14 @@ export function createFirstMembersQuery(teamId: string) {
   return createTeamQuery(teamId, 'memberships', 'first', {limit: 2});
 }
 
+/** Enough coaches to tell whether a coach is the team's only one. */
+export function createFirstCoachesQuery(teamId: string) {
+  return createTeamQuery(teamId, 'memberships', 'coaches', {
+    filters: [['role', '==', 'coach']],
+    limit: 2,
+  });
+}
+
 /** Enough events to tell whether the team has a schedule. */
 export function createFirstEventQuery(teamId: string) {
   return createTeamQuery(teamId, 'events', 'first', {limit: 1});

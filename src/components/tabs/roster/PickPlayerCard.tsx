@@ -4,6 +4,8 @@ import {StyleSheet, View} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
 import {getPlayerName} from '../../../../domain/roster/players';
 import {useOwnLinkRequests} from '../../../hooks/roster/useOwnLinkRequests';
+import {usePlayers} from '../../../hooks/roster/usePlayers';
+import {useDismissibleCard} from '../../../hooks/teams/useDismissibleCard';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {joinDetails} from '../../../i18n/textFormat';
 import {spacing} from '../../../styles/tokens';
@@ -15,32 +17,32 @@ import {PendingLinkRow} from './PendingLinkRow';
 import {PersonPickerSheet} from './PersonPickerSheet';
 import {PlayerAvatar} from './PlayerAvatar';
 
-interface PickPlayerCardProps {
-  players: Player[];
-  onDismiss(): void;
-}
-
-/** Asks a family without a player to pick theirs, and then shows that the request is waiting. */
-export function PickPlayerCard({players, onDismiss}: PickPlayerCardProps) {
+/** Asks a family without a player to pick theirs, and then shows each request until it is resolved. */
+export function PickPlayerCard() {
   const {t} = useTranslation();
   const teamColor = useTeamColor();
+  const {players, ownPlayers} = usePlayers();
+  const prompt = useDismissibleCard('pickPlayer');
   const {requestedPlayerIds, isLoading, requestLink, isRequesting} =
     useOwnLinkRequests();
   const [isPickerVisible, setIsPickerVisible] = useState(false);
-  if (isLoading) {
+  const isRequested = ({id}: Player) => requestedPlayerIds.includes(id);
+  const requestedPlayers = players.filter(isRequested);
+  const shouldPrompt =
+    prompt.isVisible && players.length > 0 && ownPlayers.length === 0;
+  if (isLoading || (!shouldPrompt && requestedPlayers.length === 0)) {
     return null;
   }
 
-  const isRequested = ({id}: Player) => requestedPlayerIds.includes(id);
   const pickButtonProps = {
     isLoading: isRequesting,
     onPress: () => setIsPickerVisible(true),
   };
   return (
     <>
-      {players.some(isRequested) ? (
+      {requestedPlayers.length > 0 ? (
         <RowGroup>
-          {players.filter(isRequested).map(player => (
+          {requestedPlayers.map(player => (
             <PendingLinkRow key={player.id} player={player} />
           ))}
           <Button
@@ -64,7 +66,7 @@ export function PickPlayerCard({players, onDismiss}: PickPlayerCardProps) {
             <Button
               label={t('roster.linkRequests.dismiss')}
               variant="translucent"
-              onPress={onDismiss}
+              onPress={prompt.dismissCard}
               style={styles.button}
             />
             <Button

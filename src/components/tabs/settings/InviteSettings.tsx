@@ -1,11 +1,10 @@
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import {useSession, useTeam} from '../../../hooks/contexts';
 import {useAction} from '../../../hooks/useAction';
 import {useConfirmation} from '../../../hooks/useConfirmation';
 import {usePermission} from '../../../hooks/usePermission';
-import {colors} from '../../../styles/tokens';
 import {Card, RowGroup} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
 import {SectionLabel} from '../../ui/SectionLabel';
@@ -40,9 +39,7 @@ function RegenerateCodeCard() {
         icon={RefreshCw}
         title={t('teams.invite.regenerate')}
         subtitle={t('teams.invite.regenerateHint')}
-        trailing={
-          isRegenerating && <ActivityIndicator color={colors.textSecondary} />
-        }
+        isLoading={isRegenerating}
         onPress={confirmRegeneration}
       />
     </Card>

@@ -3,7 +3,6 @@ import MailX from 'lucide-react-native/icons/mail-x';
 import Radio from 'lucide-react-native/icons/radio';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator} from 'react-native';
 import {canRemoveMember} from '../../../../domain/teams/membershipRules';
 import {MEMBER_FLAGS, type Membership} from '../../../../domain/teams/models';
 import {useSession, useTeam} from '../../../hooks/contexts';
@@ -11,7 +10,6 @@ import {showToast} from '../../../hooks/showToast';
 import {useAction} from '../../../hooks/useAction';
 import {useConfirmation} from '../../../hooks/useConfirmation';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
-import {colors} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
 import {Card, RowGroup} from '../../ui/Card';
 import {ListRow} from '../../ui/ListRow';
@@ -87,11 +85,9 @@ export function MemberSheet({member, isVisible, onClose}: MemberSheetProps) {
           <ListRow
             icon={UserMinus}
             title={t('teams.members.remove')}
-            trailing={
-              isRemoving && <ActivityIndicator color={colors.textSecondary} />
-            }
+            isLoading={isRemoving}
             isDestructive
-            onPress={isRemoving ? undefined : confirmRemoval}
+            onPress={confirmRemoval}
           />
         </Card>
       )}

@@ -2,18 +2,21 @@ import {useNavigation} from '@react-navigation/native';
 import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import Flag from 'lucide-react-native/icons/flag';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {hasPermission} from '../../../../domain/teams/permissions';
 import {useSignedInUser, useTeam} from '../../../hooks/contexts';
 import {useLayout} from '../../../hooks/useLayout';
+import {spacing} from '../../../styles/tokens';
 import {ColumnPair} from '../../setup/ColumnPair';
 import {RowGroup} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
 import {ListRow} from '../../ui/ListRow';
 import {ScrollContent} from '../../ui/ScrollContent';
 import {SectionLabel} from '../../ui/SectionLabel';
+import {DeleteTeamRow} from './DeleteTeamRow';
 import {InviteCodeCard} from './InviteCodeCard';
+import {LeaveTeamRow} from './LeaveTeamRow';
 import {SETTINGS_SECTIONS, type SettingsSectionName} from './settingsSections';
-import {TeamExitRows} from './TeamExitRows';
 
 interface SettingsMenuProps {
   /** `null` while no detail pane is shown. */
@@ -93,7 +96,10 @@ export function SettingsMenu({selectedSection, onSelect}: SettingsMenuProps) {
           onPress={() => navigation.navigate('Account')}
         />
       </RowGroup>
-      <TeamExitRows />
+      <RowGroup style={styles.exitRows}>
+        <LeaveTeamRow onOpenMembers={() => onSelect('members')} />
+        {hasPermission(access, 'deleteTeam') && <DeleteTeamRow />}
+      </RowGroup>
     </>
   );
 
@@ -104,3 +110,7 @@ export function SettingsMenu({selectedSection, onSelect}: SettingsMenuProps) {
     </ScrollContent>
   );
 }
+
+const styles = StyleSheet.create({
+  exitRows: {marginTop: spacing.xl},
+});

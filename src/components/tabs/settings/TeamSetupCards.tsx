@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import MailCheck from 'lucide-react-native/icons/mail-check';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useStartEmailVerification} from '../../../hooks/auth/useEmailVerification';
 import {useTeam} from '../../../hooks/contexts';
 import {useDismissibleCard} from '../../../hooks/teams/useDismissibleCard';
 import {useTeamSetupProgress} from '../../../hooks/teams/useTeamSetupProgress';
@@ -13,7 +13,7 @@ import {TeamChecklist} from './TeamChecklist';
 
 function VerificationCard({onDismiss}: {onDismiss(): void}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const [startVerification, isSendingCode] = useStartEmailVerification();
   return (
     <PromptCard
       title={t('accounts.verification.title')}
@@ -24,7 +24,8 @@ function VerificationCard({onDismiss}: {onDismiss(): void}) {
         label={t('accounts.verification.verify')}
         variant="translucent"
         icon={MailCheck}
-        onPress={() => navigation.navigate('VerifyEmail')}
+        isLoading={isSendingCode}
+        onPress={startVerification}
         style={styles.button}
       />
     </PromptCard>
