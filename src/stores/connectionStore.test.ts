@@ -43,6 +43,15 @@ test('a network that passes no traffic is offline', async () => {
   expect(store.getState().isOnline).toBe(false);
 });
 
+test('one failed request is not an outage', async () => {
+  const {store} = setUpStore();
+  fetchMock.mockRejectedValueOnce(new TypeError('connection reset'));
+
+  await store.probeConnection();
+
+  expect(store.getState().isOnline).toBe(true);
+});
+
 test('the end of an outage is reported once, although earlier probes time out after it', async () => {
   const {store} = setUpStore();
   ignoreProbes();

@@ -7,7 +7,8 @@ import type {
 } from '../services/deviceServices';
 
 const PROBE_TIMEOUT_MS = 5 * SECOND_MS;
-const ONLINE_PROBE_INTERVAL_MS = 10 * SECOND_MS;
+const FIRST_REQUEST_TIMEOUT_MS = 2 * SECOND_MS;
+const ONLINE_PROBE_INTERVAL_MS = 8 * SECOND_MS;
 const OFFLINE_PROBE_INTERVAL_MS = 0.5 * SECOND_MS;
 
 export interface ConnectionStore extends StoreApi<{isOnline: boolean}> {
@@ -48,15 +49,23 @@ export function createConnectionStore(
     }
   }
 
+  /** One lost request is not an outage, so an online device sends a second one. */
+  async function isBackendReachable() {
+    if (
+      store.getState().isOnline &&
+      (await checkReachability(reachabilityUrl, FIRST_REQUEST_TIMEOUT_MS))
+    ) {
+      return true;
+    }
+    return checkReachability(reachabilityUrl, PROBE_TIMEOUT_MS);
+  }
+
   async function probeConnection() {
     if (!isNetworkAvailable || !isProbingEnabled) {
       return;
     }
     const probeNumber = ++probeCount;
-    const isReachable = await checkReachability(
-      reachabilityUrl,
-      PROBE_TIMEOUT_MS,
-    );
+    const isReachable = await isBackendReachable();
     // Probes overlap during an outage, and an earlier one can time out after a later one succeeded.
     if (probeNumber > lastAppliedProbeNumber && isProbingEnabled) {
       lastAppliedProbeNumber = probeNumber;
