@@ -2,7 +2,7 @@ import type {EpochMs} from '../../domain/common/time';
 import type {CrashReporter} from './deviceServices';
 import type {RecordStorage} from './recordStorage';
 
-const MAX_STORED_DOCUMENTS_PER_QUERY = 500;
+export const MAX_STORED_DOCUMENTS_PER_QUERY = 500;
 
 export interface QueryResult {
   /** The path of the queried document or collection. */
@@ -29,10 +29,15 @@ export function createQueryResultStorage(
   const storage = userStorage.getNamespace('cache');
   return {
     async readResults(): Promise<[key: string, result: QueryResult][]> {
-      const records = await storage
-        .readAllRecords<QueryResult>()
-        .catch(recordError);
-      return [...(records ?? [])].filter(([, result]) => isQueryResult(result));
+      try {
+        const records = await storage.readAllRecords<QueryResult>();
+        return [...records].filter(([, result]) => isQueryResult(result));
+      } catch (error) {
+        // One unreadable record fails the whole read, and would fail it again at each start.
+        recordError(error);
+        await storage.clearRecords().catch(recordError);
+        return [];
+      }
     },
     writeResult(key: string, result: QueryResult): void {
       const documents = result.documents.slice(

@@ -33,6 +33,10 @@ export type Write<Kind extends WriteKind = WriteKind> = {
   };
 }[Kind];
 
+interface SignInState extends Pick<Auth, 'authStateReady'> {
+  currentUser: {uid: string} | null;
+}
+
 export function writeMessage(
   database: Database,
   fields: Pick<Message, 'teamId' | 'authorId' | 'clientId' | 'body'>,
@@ -47,9 +51,9 @@ export function writeMessage(
 }
 
 export function createWriteSender(
-  {userId, database, callFunction}: UserContext,
-  auth: Auth,
-  mediaStore: MediaStore,
+  {userId, database, callFunction}: Pick<UserContext, 'userId' | 'database' | 'callFunction'>,
+  auth: SignInState,
+  mediaStore: Pick<MediaStore, 'put'>,
 ) {
   async function canRead(path: string) {
     try {
@@ -87,6 +91,10 @@ export function createWriteSender(
     try {
       await writeMessage(database, {teamId, authorId: userId, clientId, body});
     } catch (error) {
+      if (hasErrorCode(error, 'offline')) {
+        // A change of network can leave the SDK's stream dead while new connections, and so the probes, succeed.
+        await database.resetConnection();
+      }
       if (!hasErrorCode(error, 'notPermitted')) {
         throw error;
       }

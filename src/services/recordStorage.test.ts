@@ -23,6 +23,23 @@ test('reads a record of format version 1', async () => {
   ).toBe('hawks');
 });
 
+test('writes a record with its format version', async () => {
+  const {deviceStorage, storage} = setUpStorage();
+
+  await storage.writeRecord('key', 'hawks');
+
+  expect(await deviceStorage.getItem('fieldlight/key')).toBe(
+    '{"formatVersion":1,"data":"hawks"}',
+  );
+});
+
+test('a record of an unknown format version reads as missing', async () => {
+  const {deviceStorage, storage} = setUpStorage();
+  await deviceStorage.setItem('fieldlight/key', '{"formatVersion":2,"data":"hawks"}');
+
+  expect(await storage.readRecord('key')).toBeNull();
+});
+
 test('readAllRecords skips a corrupt record and keeps the others', async () => {
   const {deviceStorage, storage} = setUpStorage();
   await storage.writeRecord('valid', 1);

@@ -5,6 +5,7 @@ import {
   createTeamQuery,
   type QueryDescriptor,
 } from '../services/firebase/queryDescriptor';
+import {MAX_STORED_DOCUMENTS_PER_QUERY} from '../services/queryResultStorage';
 import {createRecordStorage} from '../services/recordStorage';
 import {loadQueryCache, MAX_CACHE_ENTRY_COUNT} from './queryCache';
 
@@ -107,6 +108,17 @@ test.each([
   },
 );
 
+test('a cache that cannot be read is cleared', async () => {
+  const {cache, emitDocuments, deviceStorage} = await setUpCache();
+  cache.subscribeToQuery(QUERY);
+  await emitDocuments({id: 'maya'});
+  jest.spyOn(deviceStorage, 'getMany').mockRejectedValue(new Error('row is too big'));
+
+  await setUpCache(deviceStorage);
+
+  expect(await deviceStorage.getAllKeys()).toEqual([]);
+});
+
 test('a transient result is not stored', async () => {
   const {cache, emitDocuments, deviceStorage} = await setUpCache();
   cache.subscribeToQuery({...QUERY, isTransient: true});
@@ -165,4 +177,16 @@ test('the number of stored results is bounded', async () => {
   }
 
   expect(await deviceStorage.getAllKeys()).toHaveLength(MAX_CACHE_ENTRY_COUNT);
+});
+
+test('the number of stored documents per result is bounded', async () => {
+  const {cache, emitDocuments, deviceStorage} = await setUpCache();
+  cache.subscribeToQuery(QUERY);
+  await emitDocuments(
+    ...Array.from({length: MAX_STORED_DOCUMENTS_PER_QUERY + 1}, (_, id) => ({id})),
+  );
+
+  const {getDocuments} = await setUpCache(deviceStorage);
+
+  expect(getDocuments()).toHaveLength(MAX_STORED_DOCUMENTS_PER_QUERY);
 });

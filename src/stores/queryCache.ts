@@ -26,6 +26,8 @@ export interface QueryCache extends StoreApi<CacheEntries> {
   loadMore(key: string): void;
   retryQuery(key: string): void;
   removeEntries(shouldRemove: (key: string) => boolean): void;
+  /** Calls `listener` whenever a running listener changes or confirms an entry. */
+  onServerResult(listener: () => void): Unsubscribe;
   dispose(): void;
 }
 
@@ -186,6 +188,15 @@ export async function loadQueryCache({
   return {
     ...store,
     removeEntries,
+    onServerResult: listener =>
+      store.subscribe((entries, previousEntries) => {
+        const hasServerResult = Object.entries(entries).some(
+          ([key, entry]) => entry.isSynced && entry !== previousEntries[key],
+        );
+        if (hasServerResult) {
+          listener();
+        }
+      }),
     subscribeToQuery(descriptor) {
       const subscription = subscriptions.get(descriptor.key) ?? {
         descriptor,

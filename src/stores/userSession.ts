@@ -129,6 +129,7 @@ export async function loadUserSession(
   ]);
 
   const scoreChangeQueue = await loadScoreChangeQueue(context, connectionStore);
+  queryCache.onServerResult(writeQueue.expireDeliveredItems);
   const unsubscribeFromReconnect = connectionStore.onReconnect(() => {
     database.resetConnection().catch(crashReporter.recordError);
     writeQueue.flushQueue();

@@ -1,9 +1,10 @@
 import {createMemoryStorage} from '../../dev/fakes/deviceFakes';
 import {DomainError} from '../../domain/common/errors';
+import {HOUR_MS} from '../../domain/common/time';
 import type {AvailabilityStatus} from '../../domain/availability/models';
 import type {Write} from '../services/queuedWrites';
 import {createRecordStorage} from '../services/recordStorage';
-import {loadWriteQueue, MAX_QUEUE_LENGTH} from './writeQueue';
+import {DELIVERED_RETENTION_MS, loadWriteQueue, MAX_ATTEMPT_COUNT, MAX_QUEUE_LENGTH} from './writeQueue';
 
 jest.useFakeTimers();
 
@@ -88,14 +89,56 @@ test('an item of format version 1 is sent', async () => {
   );
 });
 
-test('a delivered write is not sent again after a restart', async () => {
-  const {queue, deviceStorage} = await setUpQueue();
-  await queue.enqueueWrite(buildMessageWrite('first'));
-  await jest.advanceTimersByTimeAsync(0);
+test.each([
+  ['truncated JSON', '{"formatVersion":1,"data":{"kind":"mess'],
+  [
+    'no payload',
+    '{"formatVersion":1,"data":{"kind":"message","teamId":"hawks","id":"a1","sequence":0,"enqueuedAt":1,"status":"pending"}}',
+  ],
+])('a stored item with %s is skipped', async (_title, json) => {
+  const {queue, deviceStorage} = await setUpQueue({isOnline: false});
+  await queue.enqueueWrite(buildMessageWrite('valid'));
+  await deviceStorage.setItem('fieldlight/queue/message/hawks/a1', json);
 
   const {listSentTargets} = await setUpQueue({deviceStorage});
 
-  expect(await listSentTargets()).toEqual([]);
+  expect(await listSentTargets()).toEqual(['valid']);
+});
+
+describe('a delivered write', () => {
+  async function setUpDeliveredWrite() {
+    const context = await setUpQueue();
+    await context.queue.enqueueWrite(buildAvailabilityWrite('going'));
+    await jest.advanceTimersByTimeAsync(0);
+    return context;
+  }
+
+  test('is not sent again after a restart', async () => {
+    const {deviceStorage} = await setUpDeliveredWrite();
+
+    const {listSentTargets} = await setUpQueue({deviceStorage});
+
+    expect(await listSentTargets()).toEqual([]);
+  });
+
+  test('stays across a restart while no server result arrives', async () => {
+    const {deviceStorage} = await setUpDeliveredWrite();
+    await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+    const {queue} = await setUpQueue({deviceStorage});
+
+    expect(queue.getState().items).toMatchObject([{status: 'delivered'}]);
+  });
+
+  test('does not remove its replacement when it expires', async () => {
+    const {queue} = await setUpDeliveredWrite();
+    queue.expireDeliveredItems();
+
+    await queue.enqueueWrite(buildAvailabilityWrite('maybe'));
+    await jest.advanceTimersByTimeAsync(DELIVERED_RETENTION_MS);
+
+    expect(queue.getState().items).toMatchObject([{payload: {status: 'maybe'}}]);
+  });
 });
 
 test('a later write to the same target replaces the queued one', async () => {
@@ -131,6 +174,32 @@ test.each(['offline', 'unauthenticated', 'unexpected'] as const)(
     expect(await listSentTargets(1000)).toEqual(['first', 'first', 'second']);
   },
 );
+
+test('a write that gets no response is never given up', async () => {
+  const {queue, sendWrite} = await setUpQueue();
+  sendWrite.mockRejectedValue(new DomainError('offline', 'injected failure'));
+
+  await queue.enqueueWrite(buildMessageWrite('first'));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(queue.getState().items).toMatchObject([{status: 'pending'}]);
+});
+
+test('a write that always causes a server error stops blocking later ones', async () => {
+  const {queue, sendWrite} = await setUpQueue();
+  for (let index = 0; index < MAX_ATTEMPT_COUNT; index += 1) {
+    sendWrite.mockRejectedValueOnce(new Error('injected failure'));
+  }
+
+  await queue.enqueueWrite(buildMessageWrite('first'));
+  await queue.enqueueWrite(buildMessageWrite('second'));
+  await jest.advanceTimersByTimeAsync(HOUR_MS);
+
+  expect(queue.getState().items).toMatchObject([
+    {status: 'rejected', payload: {body: 'first'}},
+    {status: 'delivered'},
+  ]);
+});
 
 test('flushQueue resends a write whose attempt has not settled', async () => {
   const {queue, sendWrite, listSentTargets} = await setUpQueue();

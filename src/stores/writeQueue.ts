@@ -8,14 +8,18 @@ import {SECOND_MS, type EpochMs} from '../../domain/common/time';
 import type {CrashReporter} from '../services/deviceServices';
 import type {Write, WriteKind} from '../services/queuedWrites';
 import type {RecordStorage} from '../services/recordStorage';
+import {readQueueItems} from './readQueueItems';
 
 export const MAX_QUEUE_LENGTH = 2000;
 
 const FIRST_RETRY_DELAY_MS = 0.5 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
 
-/** A delivered item stays in memory this long, so that it is shown until a listener reports the change. */
-const DELIVERED_RETENTION_MS = 5 * SECOND_MS;
+/** From this attempt, about two minutes in, an unexpected error rejects the item so that later ones are sent. */
+export const MAX_ATTEMPT_COUNT = 10;
+
+/** After one listener has a server result, the others have theirs within this time. */
+export const DELIVERED_RETENTION_MS = 5 * SECOND_MS;
 
 export type QueueItem<Kind extends WriteKind = WriteKind> = Write<Kind> & {
   id: string;
@@ -34,6 +38,11 @@ export interface WriteQueue extends StoreApi<{items: QueueItem[]}> {
   flushQueue(): void;
   retryItem(itemId: string): void;
   discardItem(itemId: string): void;
+  /**
+   * Call it on each server result. A delivered item is shown from the queue until then, because the
+   * connection can drop between a write's response and the listener's report of it.
+   */
+  expireDeliveredItems(): void;
   dispose(): void;
 }
 
@@ -44,9 +53,11 @@ interface WriteQueueDependencies {
   sendWrite(write: Write): Promise<void>;
 }
 
+type Timer = ReturnType<typeof setTimeout>;
+
 /** A send that is in flight or is waiting for its retry. */
 interface Attempt {
-  retryTimer?: ReturnType<typeof setTimeout>;
+  retryTimer?: Timer;
 }
 
 export function getQueueItemId({
@@ -57,6 +68,19 @@ export function getQueueItemId({
   return `${kind}/${teamId}/${targetId}`;
 }
 
+function shouldRetry({code}: ErrorDetails, attemptNumber: number): boolean {
+  return code === 'unexpected'
+    ? attemptNumber < MAX_ATTEMPT_COUNT
+    : RETRYABLE_ERROR_CODES.includes(code);
+}
+
+function getRetryDelayMs(attemptNumber: number): number {
+  return Math.min(
+    FIRST_RETRY_DELAY_MS * 2 ** (attemptNumber - 1),
+    MAX_RETRY_DELAY_MS,
+  );
+}
+
 export async function loadWriteQueue({
   storage: userStorage,
   crashReporter,
@@ -64,22 +88,25 @@ export async function loadWriteQueue({
   sendWrite,
 }: WriteQueueDependencies): Promise<WriteQueue> {
   const storage = userStorage.getNamespace('queue');
-  const storedItems = [...(await storage.readAllRecords<QueueItem>()).values()];
-  storedItems.sort((first, second) => first.sequence - second.sequence);
+  const storedItems = await readQueueItems(storage, crashReporter);
 
   const store = createStore(() => ({items: storedItems}));
   const attemptByKind = new Map<WriteKind, Attempt>();
-  const retentionTimers = new Set<ReturnType<typeof setTimeout>>();
+  const expiryTimerByItem = new Map<QueueItem, Timer>();
   let lastSequence = storedItems.at(-1)?.sequence ?? 0;
   let isDisposed = false;
 
   const findItem = (itemId: string) =>
     store.getState().items.find(item => item.id === itemId);
 
-  function removeFromState({sequence}: QueueItem) {
+  const isReplacedOrRemoved = (item: QueueItem) =>
+    findItem(item.id)?.sequence !== item.sequence;
+
+  function removeItem(itemId: string) {
     store.setState(({items}) => ({
-      items: items.filter(item => item.sequence !== sequence),
+      items: items.filter(item => item.id !== itemId),
     }));
+    storage.removeRecords([itemId]).catch(crashReporter.recordError);
   }
 
   function setItemStatus(
@@ -87,28 +114,32 @@ export async function loadWriteQueue({
     status: QueueItem['status'],
     rejection: ErrorDetails | null = null,
   ) {
-    const isReplacedOrDiscarded = findItem(item.id)?.sequence !== item.sequence;
-    if (isReplacedOrDiscarded) {
+    if (isReplacedOrRemoved(item)) {
       return;
     }
     const updatedItem = {...item, status, rejection};
     store.setState(({items}) => ({
       items: items.map(other => (other.id === item.id ? updatedItem : other)),
     }));
-    const storageUpdate =
-      status === 'delivered'
-        ? storage.removeRecords([item.id])
-        : storage.writeRecord(item.id, updatedItem);
-    storageUpdate.catch(crashReporter.recordError);
+    storage.writeRecord(item.id, updatedItem).catch(crashReporter.recordError);
   }
 
-  function markDelivered(item: QueueItem) {
-    setItemStatus(item, 'delivered');
-    const timer = setTimeout(() => {
-      retentionTimers.delete(timer);
-      removeFromState(item);
-    }, DELIVERED_RETENTION_MS);
-    retentionTimers.add(timer);
+  function expireDeliveredItems() {
+    for (const item of store.getState().items) {
+      if (item.status === 'delivered' && !expiryTimerByItem.has(item)) {
+        expiryTimerByItem.set(
+          item,
+          setTimeout(() => expireItem(item), DELIVERED_RETENTION_MS),
+        );
+      }
+    }
+  }
+
+  function expireItem(item: QueueItem) {
+    expiryTimerByItem.delete(item);
+    if (!isReplacedOrRemoved(item)) {
+      removeItem(item.id);
+    }
   }
 
   async function attemptSend(item: QueueItem): Promise<ErrorDetails | null> {
@@ -125,10 +156,7 @@ export async function loadWriteQueue({
     }
   }
 
-  async function sendNextItem(
-    kind: WriteKind,
-    retryDelayMs = FIRST_RETRY_DELAY_MS,
-  ) {
+  async function sendNextItem(kind: WriteKind, attemptNumber = 1) {
     clearTimeout(attemptByKind.get(kind)?.retryTimer);
     attemptByKind.delete(kind);
     const item = store
@@ -145,19 +173,14 @@ export async function loadWriteQueue({
       return;
     }
 
-    if (failure && RETRYABLE_ERROR_CODES.includes(failure.code)) {
-      const nextDelayMs = Math.min(retryDelayMs * 2, MAX_RETRY_DELAY_MS);
+    if (failure && shouldRetry(failure, attemptNumber)) {
       attempt.retryTimer = setTimeout(
-        () => sendNextItem(kind, nextDelayMs),
-        retryDelayMs,
+        () => sendNextItem(kind, attemptNumber + 1),
+        getRetryDelayMs(attemptNumber),
       );
       return;
     }
-    if (failure) {
-      setItemStatus(item, 'rejected', failure);
-    } else {
-      markDelivered(item);
-    }
+    setItemStatus(item, failure ? 'rejected' : 'delivered', failure);
     void sendNextItem(kind);
   }
 
@@ -171,6 +194,8 @@ export async function loadWriteQueue({
   return {
     ...store,
     flushQueue,
+    expireDeliveredItems,
+    discardItem: removeItem,
     async enqueueWrite(write) {
       const id = getQueueItemId(write);
       const otherItems = store.getState().items.filter(item => item.id !== id);
@@ -203,18 +228,11 @@ export async function loadWriteQueue({
         void sendNextItem(item.kind);
       }
     },
-    discardItem(itemId) {
-      const item = findItem(itemId);
-      if (item) {
-        removeFromState(item);
-        storage.removeRecords([itemId]).catch(crashReporter.recordError);
-      }
-    },
     dispose() {
       isDisposed = true;
       attemptByKind.forEach(attempt => clearTimeout(attempt.retryTimer));
       attemptByKind.clear();
-      retentionTimers.forEach(timer => clearTimeout(timer));
+      expiryTimerByItem.forEach(timer => clearTimeout(timer));
     },
   };
 }

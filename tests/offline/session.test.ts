@@ -1,4 +1,6 @@
+import {signOut} from 'firebase/auth';
 import {getTeamDocumentPath, getTeamPath} from '../../domain/paths';
+import {createLatestMessagesQuery} from '../../src/services/queries/chatQueries';
 import {createPlayersQuery} from '../../src/services/queries/rosterQueries';
 import {createOwnMembershipsQuery} from '../../src/services/queries/teamQueries';
 import type {Write} from '../../src/services/queuedWrites';
@@ -8,11 +10,12 @@ import {
   writeDocuments,
   writeTeamDocuments,
 } from '../support/adminDatabase';
+import {getErrorCode} from '../support/getErrorCode';
 import {startHeadlessApp, type HeadlessApp} from '../support/headlessApp';
+import {readDeviceStorage} from '../support/readDeviceStorage';
 import {createTeamFixture, type TeamFixture} from '../support/teamFixture';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
 import {waitUntil} from '../support/waitUntil';
-import {getErrorCode} from '../support/getErrorCode';
 
 let fixture: TeamFixture;
 let device: TestDevice;
@@ -44,6 +47,10 @@ function buildMessageWrite(): Write {
     targetId: 'first',
     payload: {clientId: 'first', body: 'On our way'},
   };
+}
+
+async function listStorageKeys(substring: string) {
+  return (await device.storage.getAllKeys()).filter(key => key.includes(substring));
 }
 
 function removeMembership() {
@@ -114,6 +121,17 @@ test('a resend of a delivered message is reported as delivered', async () => {
   expect(await readTeamCollection(fixture.teamId, 'messages')).toHaveLength(1);
 });
 
+test('a delivered write leaves the device after the next server result', async () => {
+  await app.session.writeQueue.enqueueWrite(buildMessageWrite());
+  await waitUntil(() => app.listUnsentItems().length === 0);
+
+  app.session.queryCache.subscribeToQuery(createLatestMessagesQuery(fixture.teamId));
+
+  await expect(
+    waitUntil(async () => (await listStorageKeys('/queue/')).length === 0),
+  ).resolves.toBe(true);
+});
+
 test('the empty snapshot of an offline start does not erase the cache', async () => {
   const query = createPlayersQuery(fixture.teamId);
   await app.stopApp();
@@ -134,10 +152,7 @@ test('the empty snapshot of an offline start does not erase the cache', async ()
 });
 
 test('a removal while offline clears the team from the device at the next connection', async () => {
-  const listTeamKeys = async () =>
-    (await device.storage.getAllKeys()).filter(key =>
-      key.includes(fixture.teamId),
-    );
+  const listTeamKeys = () => listStorageKeys(fixture.teamId);
   device.setAirplaneMode(true);
   await removeMembership();
   expect(await listTeamKeys()).not.toEqual([]);
@@ -149,20 +164,45 @@ test('a removal while offline clears the team from the device at the next connec
   ).resolves.toBe(true);
 });
 
-test('a corrupt cache does not affect the stored queue', async () => {
+describe('a corrupt cache', () => {
+  async function restartWithCorruptCache() {
+    await app.stopApp();
+    const cacheKeys = await listStorageKeys('/cache/');
+    await Promise.all(
+      cacheKeys.map(key => device.storage.setItem(key, '{"formatVersion":1,"da')),
+    );
+    app = await startHeadlessApp(device, fixture.family);
+  }
+
+  test('does not affect the stored queue', async () => {
+    device.setAirplaneMode(true);
+    await app.session.writeQueue.enqueueWrite(buildMessageWrite());
+
+    await restartWithCorruptCache();
+
+    expect(app.listUnsentItems()).toMatchObject([{payload: {body: 'On our way'}}]);
+  });
+
+  test('is rebuilt from the server', async () => {
+    await restartWithCorruptCache();
+
+    app.session.queryCache.subscribeToQuery(createPlayersQuery(fixture.teamId));
+
+    await expect(
+      waitUntil(async () => (await readDeviceStorage(device)).includes('Maya')),
+    ).resolves.toBe(true);
+  });
+});
+
+test("the next user's session has neither the cache nor the queue of a user whose sign-in expired", async () => {
   device.setAirplaneMode(true);
   await app.session.writeQueue.enqueueWrite(buildMessageWrite());
+  await signOut(app.runtime.services.firebase.auth);
   await app.stopApp();
-  const cacheKeys = (await device.storage.getAllKeys()).filter(key =>
-    key.includes('/cache/'),
-  );
-  await Promise.all(
-    cacheKeys.map(key => device.storage.setItem(key, '{"formatVersion":1,"da')),
-  );
+  device.setAirplaneMode(false);
 
-  app = await startHeadlessApp(device, fixture.family);
+  app = await startHeadlessApp(device, fixture.coach);
 
-  expect(app.listUnsentItems()).toMatchObject([
-    {payload: {body: 'On our way'}},
-  ]);
+  expect(app.session.writeQueue.getState().items).toEqual([]);
+  expect(app.session.queryCache.getState()).toEqual({});
 });

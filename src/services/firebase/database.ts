@@ -39,7 +39,10 @@ const ERROR_CODE_BY_STATUS: Partial<Record<FirestoreError['code'], ErrorCode>> =
 
 /** One user's access to Firestore. Every failure is a DomainError. */
 export interface Database {
-  /** Reports only results that the server confirmed. A document query gives zero documents or one. */
+  /**
+   * Reports only results that the server confirmed, with this device's unacknowledged writes applied.
+   * A document query gives zero documents or one.
+   */
   subscribeToQuery<Document>(
     descriptor: QueryDescriptor<Document>,
     onDocuments: (documents: Document[]) => void,
