@@ -15,6 +15,7 @@ export interface ThreadMessage extends Message {
 }
 
 export interface ThreadRow {
+  id: Message['id'];
   message: ThreadMessage;
   isFirstOfDay: boolean;
   /** A group is a run of messages from one author. */
@@ -74,12 +75,13 @@ export function buildThreadRows(
   return messages.map((message, index) => {
     const previousMessage = messages[index - 1];
     if (!previousMessage) {
-      return {message, isFirstOfDay: true, isFirstOfGroup: true};
+      return {id: message.id, message, isFirstOfDay: true, isFirstOfGroup: true};
     }
     // The gap is negative for an unsent message that was written before the last sent one.
     const gapMs = message.sentAt - previousMessage.sentAt;
     const isFirstOfDay = gapMs > 0 && dayKeys[index] !== dayKeys[index - 1];
     return {
+      id: message.id,
       message,
       isFirstOfDay,
       isFirstOfGroup:

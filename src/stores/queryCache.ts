@@ -8,6 +8,7 @@ import {
   type QueryResult,
 } from '../services/queryResultStorage';
 import type {UserContext} from '../services/UserContext';
+import {reuseUnchangedItems} from './reuseUnchangedItems';
 
 export const MAX_CACHE_ENTRY_COUNT = 150;
 
@@ -36,24 +37,6 @@ interface Subscription {
   limit: number | undefined;
   subscriberCount: number;
   stopListener?: Unsubscribe;
-}
-
-/** Reuses each previous document that did not change, so that memoized rows do not render again. */
-function reuseUnchangedDocuments(
-  previousDocuments: unknown[],
-  documents: unknown[],
-): unknown[] {
-  const getId = (item: unknown) => (item as {id?: string}).id;
-  const previousById = new Map(
-    previousDocuments.map(item => [getId(item), item]),
-  );
-  const mergedDocuments = documents.map(item => {
-    const previousItem = previousById.get(getId(item));
-    return isEqual(previousItem, item) ? previousItem : item;
-  });
-  return isEqual(previousDocuments, mergedDocuments)
-    ? previousDocuments
-    : mergedDocuments;
 }
 
 export async function loadQueryCache({
@@ -104,7 +87,7 @@ export async function loadQueryCache({
     receivedDocuments: unknown[],
   ) {
     const previousEntry = store.getState()[descriptor.key];
-    const documents = reuseUnchangedDocuments(
+    const documents = reuseUnchangedItems(
       previousEntry?.documents ?? [],
       receivedDocuments,
     );

@@ -4,7 +4,7 @@ import {
   type ListRenderItem,
 } from '@shopify/flash-list';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import {useCallback, useEffect, useRef, useState} from 'react';
+import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   StyleSheet,
@@ -13,6 +13,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import type {ThreadMessage, ThreadRow} from '../../../../domain/chat/thread';
+import type {EpochMs} from '../../../../domain/common/time';
 import {useAuthors} from '../../../hooks/chat/useAuthors';
 import {useSession} from '../../../hooks/contexts';
 import {useIsOnline} from '../../../hooks/useIsOnline';
@@ -33,12 +34,14 @@ const SCROLL_POSITION_OPTIONS = {
 interface MessageListProps {
   rows: ThreadRow[];
   hasMore: boolean;
+  /** Scrolling back to a message of this time calls `onLoadMore`. */
+  oldestQueriedAt: EpochMs;
   onLoadMore(): void;
   onSelectMessage(message: ThreadMessage): void;
 }
 
-function getRowKey({message}: ThreadRow) {
-  return message.clientId;
+function getRowKey({id}: ThreadRow) {
+  return id;
 }
 
 function EarlierMessagesControl({onPress}: {onPress(): void}) {
@@ -61,9 +64,10 @@ function EarlierMessagesControl({onPress}: {onPress(): void}) {
   );
 }
 
-export function MessageList({
+function MessageListContent({
   rows,
   hasMore,
+  oldestQueriedAt,
   onLoadMore,
   onSelectMessage,
 }: MessageListProps) {
@@ -114,6 +118,10 @@ export function MessageList({
     setIsAtEnd(
       distanceToEnd <= layoutMeasurement.height * AUTOSCROLL_THRESHOLD,
     );
+    const topRow = rows[listRef.current?.getFirstVisibleIndex() ?? -1];
+    if (topRow && topRow.message.sentAt <= oldestQueriedAt) {
+      onLoadMore();
+    }
   }
 
   return (
@@ -130,6 +138,7 @@ export function MessageList({
         onStartReached={onLoadMore}
         onScroll={handleScroll}
         keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />
       {!isAtEnd && (
@@ -143,6 +152,9 @@ export function MessageList({
     </View>
   );
 }
+
+/** FlashList measures every mounted row on each of its renders. */
+export const MessageList = memo(MessageListContent);
 
 const styles = StyleSheet.create({
   container: {flex: 1},

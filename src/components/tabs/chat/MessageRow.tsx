@@ -61,7 +61,7 @@ function MessageRowContent({
   );
 }
 
-/** Rows are rebuilt on each change of the thread, so their props are compared by value. */
+/** `author` is rebuilt on each change of the member list, so the props are compared by value. */
 export const MessageRow = memo(MessageRowContent, isEqual);
 
 const styles = StyleSheet.create({

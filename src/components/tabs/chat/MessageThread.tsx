@@ -34,6 +34,7 @@ export function MessageThread() {
         <MessageList
           rows={thread.rows}
           hasMore={thread.hasMore}
+          oldestQueriedAt={thread.oldestQueriedAt}
           onLoadMore={thread.loadMore}
           onSelectMessage={selectMessage}
         />
