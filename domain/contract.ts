@@ -30,7 +30,7 @@ import {
   type CalendarErrorCode,
   type CalendarResponses,
 } from './calendar/contract';
-import {chatRequestSchemas, type ChatErrorCode} from './chat/contract';
+import {chatRequestSchemas} from './chat/contract';
 import {scoringRequestSchemas, type ScoringErrorCode} from './scoring/contract';
 import {
   destinationRequestSchemas,
@@ -77,7 +77,6 @@ export type ErrorCode =
   | AvailabilityErrorCode
   | ImportErrorCode
   | CalendarErrorCode
-  | ChatErrorCode
   | ScoringErrorCode
   | DestinationErrorCode
   | BroadcastErrorCode

@@ -20,5 +20,3 @@ export const chatRequestSchemas = {
   removeMessage: createTeamRequestSchema({messageId: idSchema}),
   dismissMessageReports: createTeamRequestSchema({messageId: idSchema}),
 };
-
-export type ChatErrorCode = never;

@@ -1,5 +1,3 @@
-import type {ChatErrorCode} from '../../../domain/chat/contract';
-
 export const chat = {
   offlineBanner: "You're offline. Messages send when you're back.",
   empty: {
@@ -114,5 +112,3 @@ export const chat = {
     showAll: 'Show all members',
   },
 } as const;
-
-export const chatErrors: Record<ChatErrorCode, string> = {};

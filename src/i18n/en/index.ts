@@ -6,7 +6,7 @@ import {schedule, scheduleErrors} from './schedule';
 import {availability, availabilityErrors} from './availability';
 import {fileImport, importErrors} from './fileImport';
 import {calendar, calendarErrors} from './calendar';
-import {chat, chatErrors} from './chat';
+import {chat} from './chat';
 import {notifications} from './notifications';
 import {scoring, scoringErrors} from './scoring';
 import {destinations, destinationErrors} from './destinations';
@@ -38,7 +38,6 @@ export const en = {
     ...availabilityErrors,
     ...importErrors,
     ...calendarErrors,
-    ...chatErrors,
     ...scoringErrors,
     ...destinationErrors,
     ...broadcastErrors,
