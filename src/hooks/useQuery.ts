@@ -105,6 +105,16 @@ function findNewerCopy(entries: CacheEntries, documentPath: string): unknown {
     .find(({id}) => id === documentId);
 }
 
+/** The device's copy of a document, if it has one. It starts no listener. */
+export function useCachedDocument<Document>({
+  path,
+}: QueryDescriptor<Document>): Document | undefined {
+  return useStore(
+    useSession().queryCache,
+    entries => findNewerCopy(entries, path) ?? entries[path]?.documents[0],
+  ) as Document | undefined;
+}
+
 /** One document. Until the server responds, a cached list that holds the document supplies it. */
 export function useDocument<Document>(
   descriptor: QueryDescriptor<Document> | null,
