@@ -7,6 +7,7 @@ import {
 import {useDisposable} from '../../hooks/useDisposable';
 import type {SignedInUser} from '../../stores/authStore';
 import {loadUserSession} from '../../stores/userSession';
+import {CacheResetBoundary} from './CacheResetBoundary';
 
 interface SessionProviderProps {
   user: SignedInUser;
@@ -23,7 +24,8 @@ export function SessionProvider({user, children}: SessionProviderProps) {
   }
   return (
     <SignedInUserContext value={user}>
-      <SessionContext value={session}>{children}</SessionContext>
+      <SessionContext value={session}>
+<CacheResetBoundary queryCache={session.queryCache} connectionStore={runtime.connectionStore}>{children}</CacheResetBoundary></SessionContext>
     </SignedInUserContext>
   );
 }
