@@ -13,18 +13,19 @@ import {useAnnouncement} from '../../../hooks/chat/useAnnouncement';
 import {useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
 import {useMembers} from '../../../hooks/teams/useMembers';
+import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import type {ScreenProps} from '../../../navigation/routeTypes';
 import {createId} from '../../../services/createId';
 
 export function AnnouncementFormScreen({
-  navigation,
   route,
 }: ScreenProps<'AnnouncementForm'>) {
   const {t} = useTranslation();
   const {userId, callFunction} = useSession();
   const {team} = useTeam();
+  const closeScreen = useCloseScreen();
   const pinnedAnnouncement = useAnnouncement();
   const [announcementId] = useState(createId);
   const unreachableCount = useMembers().members.filter(
@@ -42,7 +43,7 @@ export function AnnouncementFormScreen({
           body,
         });
         showToast(t('chat.announcement.submitted'));
-        navigation.goBack();
+        closeScreen();
       },
     });
   useUnsavedChangesGuard(isDirty && !isSubmitting);
