@@ -12,11 +12,14 @@ import {
   buildMessageReport,
 } from '../../tests/support/chatFactories';
 import {buildMembership} from '../../tests/support/factories';
+import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
-import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
+import {
+  createEmptyTeamFixture,
+  createTeamFixture,
+} from '../../tests/support/teamFixture';
 import {createMessage, writeMessages} from '../../tests/support/writeMessages';
 import {captureScreen, failQueries, suspendRequests} from './captureScreen';
-import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 
 async function closeSheet(page: Page, buttonName = 'Close') {
   await pressButton(page, buttonName);
@@ -51,6 +54,27 @@ test('chat thread', async ({openApp}) => {
   await openTab(page, 'Chat');
   await expect(page.getByText(/^Not sent\./)).toBeVisible();
   await captureScreen(page, 'chat', 'refused');
+});
+
+test('refused writes', async ({openApp}) => {
+  const {family, teamId, game} = await createTeamFixture();
+  const page = await openApp({user: family, teamId});
+  const answer = page.getByRole('radio', {name: 'Maya Chen: Going'});
+  await expect(answer).toBeVisible();
+  await page.context().setOffline(true);
+  await answer.click();
+  await openTab(page, 'Chat');
+  await enterText(page, 'Message', 'We can take two more players on Saturday.');
+  await pressButton(page, 'Send');
+  await writeTeamDocuments(teamId, {
+    events: [{id: game.id, status: 'cancelled'}],
+  });
+  await writeDocuments({[getTeamPath(teamId)]: {features: {chat: false}}});
+  await page.context().setOffline(false);
+  await expect(page.getByRole('tab', {name: /^Chat/})).toBeHidden();
+  await expect(page.getByText("2 changes couldn't be sent.")).toBeVisible();
+  await pressButton(page, 'Review');
+  await captureScreen(page, 'not-sent', 'list');
 });
 
 test('chat sheets', async ({openApp}) => {

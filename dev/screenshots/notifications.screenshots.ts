@@ -1,7 +1,7 @@
 import {expect, test} from '../../tests/support/browserTest';
+import {openTab, pressButton} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {captureScreen} from './captureScreen';
-import {openTab, pressButton} from '../../tests/support/pageActions';
 
 test('notification permission and settings', async ({openApp}) => {
   const {family, teamId} = await createSeasonFixture();

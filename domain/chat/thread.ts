@@ -75,7 +75,12 @@ export function buildThreadRows(
   return messages.map((message, index) => {
     const previousMessage = messages[index - 1];
     if (!previousMessage) {
-      return {id: message.id, message, isFirstOfDay: true, isFirstOfGroup: true};
+      return {
+        id: message.id,
+        message,
+        isFirstOfDay: true,
+        isFirstOfGroup: true,
+      };
     }
     // The gap is negative for an unsent message that was written before the last sent one.
     const gapMs = message.sentAt - previousMessage.sentAt;

@@ -9,9 +9,8 @@ import TvMinimalPlay from 'lucide-react-native/icons/tv-minimal-play';
 import Users from 'lucide-react-native/icons/users';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {ChatTabButton} from '../components/tabs/chat/ChatTabButton';
 import {TabButton} from '../components/tabs/TabButton';
-import {useLatestAuthorsPrefetch} from '../hooks/chat/useLatestAuthors';
-import {useUnreadMessageCount} from '../hooks/chat/useUnreadMessageCount';
 import {usePermission} from '../hooks/usePermission';
 import {ChatScreen} from '../screens/tabs/chat/ChatScreen';
 import {RosterScreen} from '../screens/tabs/roster/RosterScreen';
@@ -33,8 +32,6 @@ const TAB_ICONS = {
 
 function TeamTabBar({state, navigation, insets}: BottomTabBarProps) {
   const {t} = useTranslation();
-  const unreadMessageCount = useUnreadMessageCount();
-  useLatestAuthorsPrefetch();
   return (
     <View
       style={[
@@ -48,13 +45,14 @@ function TeamTabBar({state, navigation, insets}: BottomTabBarProps) {
       <View role="tablist" style={styles.tabs}>
         {state.routes.map((route, index) => {
           const tabName = route.name as keyof TabRoutes;
+          const ButtonComponent =
+            tabName === 'Chat' ? ChatTabButton : TabButton;
           return (
-            <TabButton
+            <ButtonComponent
               key={route.key}
               label={t(`common.tabs.${tabName}`)}
               icon={TAB_ICONS[tabName]}
               isSelected={index === state.index}
-              unreadCount={tabName === 'Chat' ? unreadMessageCount : 0}
               onPress={() => navigation.navigate(tabName)}
             />
           );

@@ -51,7 +51,11 @@ export function writeMessage(
 }
 
 export function createWriteSender(
-  {userId, database, callFunction}: Pick<UserContext, 'userId' | 'database' | 'callFunction'>,
+  {
+    userId,
+    database,
+    callFunction,
+  }: Pick<UserContext, 'userId' | 'database' | 'callFunction'>,
   auth: SignInState,
   mediaStore: Pick<MediaStore, 'put'>,
 ) {

@@ -35,7 +35,10 @@ test('writes a record with its format version', async () => {
 
 test('a record of an unknown format version reads as missing', async () => {
   const {deviceStorage, storage} = setUpStorage();
-  await deviceStorage.setItem('fieldlight/key', '{"formatVersion":2,"data":"hawks"}');
+  await deviceStorage.setItem(
+    'fieldlight/key',
+    '{"formatVersion":2,"data":"hawks"}',
+  );
 
   expect(await storage.readRecord('key')).toBeNull();
 });

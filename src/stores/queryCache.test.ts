@@ -112,7 +112,9 @@ test('a cache that cannot be read is cleared', async () => {
   const {cache, emitDocuments, deviceStorage} = await setUpCache();
   cache.subscribeToQuery(QUERY);
   await emitDocuments({id: 'maya'});
-  jest.spyOn(deviceStorage, 'getMany').mockRejectedValue(new Error('row is too big'));
+  jest
+    .spyOn(deviceStorage, 'getMany')
+    .mockRejectedValue(new Error('row is too big'));
 
   await setUpCache(deviceStorage);
 
@@ -183,7 +185,9 @@ test('the number of stored documents per result is bounded', async () => {
   const {cache, emitDocuments, deviceStorage} = await setUpCache();
   cache.subscribeToQuery(QUERY);
   await emitDocuments(
-    ...Array.from({length: MAX_STORED_DOCUMENTS_PER_QUERY + 1}, (_, id) => ({id})),
+    ...Array.from({length: MAX_STORED_DOCUMENTS_PER_QUERY + 1}, (_, id) => ({
+      id,
+    })),
   );
 
   const {getDocuments} = await setUpCache(deviceStorage);

@@ -32,7 +32,8 @@ const itemSchema = z
     status: z.enum(['pending', 'delivered', 'rejected']),
   })
   .refine(
-    ({kind, payload}) => payloadByKindSchema.shape[kind].safeParse(payload).success,
+    ({kind, payload}) =>
+      payloadByKindSchema.shape[kind].safeParse(payload).success,
   );
 
 /** The stored items, oldest first. A malformed record is skipped, so that it affects no other item. */

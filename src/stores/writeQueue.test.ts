@@ -4,7 +4,12 @@ import {HOUR_MS} from '../../domain/common/time';
 import type {AvailabilityStatus} from '../../domain/availability/models';
 import type {Write} from '../services/queuedWrites';
 import {createRecordStorage} from '../services/recordStorage';
-import {DELIVERED_RETENTION_MS, loadWriteQueue, MAX_ATTEMPT_COUNT, MAX_QUEUE_LENGTH} from './writeQueue';
+import {
+  DELIVERED_RETENTION_MS,
+  loadWriteQueue,
+  MAX_ATTEMPT_COUNT,
+  MAX_QUEUE_LENGTH,
+} from './writeQueue';
 
 jest.useFakeTimers();
 
@@ -137,7 +142,9 @@ describe('a delivered write', () => {
     await queue.enqueueWrite(buildAvailabilityWrite('maybe'));
     await jest.advanceTimersByTimeAsync(DELIVERED_RETENTION_MS);
 
-    expect(queue.getState().items).toMatchObject([{payload: {status: 'maybe'}}]);
+    expect(queue.getState().items).toMatchObject([
+      {payload: {status: 'maybe'}},
+    ]);
   });
 });
 

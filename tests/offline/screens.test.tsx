@@ -29,7 +29,11 @@ function setChatEnabled(chat: boolean) {
   return writeDocuments({[getTeamPath(fixture.teamId)]: {features: {chat}}});
 }
 
-async function replaceStoredText({storage}: TestDevice, text: string, replacement: string) {
+async function replaceStoredText(
+  {storage}: TestDevice,
+  text: string,
+  replacement: string,
+) {
   for (const key of await storage.getAllKeys()) {
     const json = (await storage.getItem(key)) ?? '';
     await storage.setItem(key, json.replace(text, replacement));
@@ -52,7 +56,9 @@ test('a message that is refused because chat is off gives the reason and can be 
   await app.waitForTextRemoval('Chat');
   await setChatEnabled(true);
   await app.openTab('Chat');
-  await app.findByText('Not sent. A coach or manager has turned this off for the team.');
+  await app.findByText(
+    'Not sent. A coach or manager has turned this off for the team.',
+  );
 
   await app.pressControl('Retry');
 
@@ -82,7 +88,10 @@ test('a reload rebuilds a cached document that crashes the app, and keeps the qu
   device.setAirplaneMode(false);
   // React logs each error that a boundary catches.
   jest.spyOn(console, 'error').mockImplementation();
-  const app = await renderApp({device, services: {crashReporter: {recordError: jest.fn()}}});
+  const app = await renderApp({
+    device,
+    services: {crashReporter: {recordError: jest.fn()}},
+  });
 
   await app.pressControl('Reload Fieldlight');
 

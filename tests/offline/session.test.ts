@@ -50,7 +50,9 @@ function buildMessageWrite(): Write {
 }
 
 async function listStorageKeys(substring: string) {
-  return (await device.storage.getAllKeys()).filter(key => key.includes(substring));
+  return (await device.storage.getAllKeys()).filter(key =>
+    key.includes(substring),
+  );
 }
 
 function removeMembership() {
@@ -121,11 +123,28 @@ test('a resend of a delivered message is reported as delivered', async () => {
   expect(await readTeamCollection(fixture.teamId, 'messages')).toHaveLength(1);
 });
 
+test('a refused message never enters the cache', async () => {
+  const {queryCache, writeQueue} = app.session;
+  const query = createLatestMessagesQuery(fixture.teamId);
+  await writeDocuments({
+    [getTeamPath(fixture.teamId)]: {features: {chat: false}},
+  });
+  queryCache.subscribeToQuery(query);
+  const entry = await waitUntil(() => queryCache.getState()[query.key]);
+
+  await writeQueue.enqueueWrite(buildMessageWrite());
+  await waitUntil(() => app.listUnsentItems()[0]?.status === 'rejected');
+
+  expect(queryCache.getState()[query.key]).toBe(entry);
+});
+
 test('a delivered write leaves the device after the next server result', async () => {
   await app.session.writeQueue.enqueueWrite(buildMessageWrite());
   await waitUntil(() => app.listUnsentItems().length === 0);
 
-  app.session.queryCache.subscribeToQuery(createLatestMessagesQuery(fixture.teamId));
+  app.session.queryCache.subscribeToQuery(
+    createLatestMessagesQuery(fixture.teamId),
+  );
 
   await expect(
     waitUntil(async () => (await listStorageKeys('/queue/')).length === 0),
@@ -169,7 +188,9 @@ describe('a corrupt cache', () => {
     await app.stopApp();
     const cacheKeys = await listStorageKeys('/cache/');
     await Promise.all(
-      cacheKeys.map(key => device.storage.setItem(key, '{"formatVersion":1,"da')),
+      cacheKeys.map(key =>
+        device.storage.setItem(key, '{"formatVersion":1,"da'),
+      ),
     );
     app = await startHeadlessApp(device, fixture.family);
   }
@@ -180,7 +201,9 @@ describe('a corrupt cache', () => {
 
     await restartWithCorruptCache();
 
-    expect(app.listUnsentItems()).toMatchObject([{payload: {body: 'On our way'}}]);
+    expect(app.listUnsentItems()).toMatchObject([
+      {payload: {body: 'On our way'}},
+    ]);
   });
 
   test('is rebuilt from the server', async () => {
@@ -195,11 +218,9 @@ describe('a corrupt cache', () => {
 });
 
 test("the next user's session has neither the cache nor the queue of a user whose sign-in expired", async () => {
-  device.setAirplaneMode(true);
-  await app.session.writeQueue.enqueueWrite(buildMessageWrite());
   await signOut(app.runtime.services.firebase.auth);
+  await app.session.writeQueue.enqueueWrite(buildMessageWrite());
   await app.stopApp();
-  device.setAirplaneMode(false);
 
   app = await startHeadlessApp(device, fixture.coach);
 

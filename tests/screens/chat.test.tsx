@@ -103,6 +103,25 @@ describe('thread', () => {
     await app.waitForTextRemoval('Show earlier messages');
   });
 
+  test('a new message does not remove the oldest loaded one', async () => {
+    await writeMoreThanOnePage();
+    const app = await openChat(fixture.family);
+    await waitForStoredText(app, 'Update 10');
+    await postMessage(fixture.coach, 'Bring water.');
+    const newMessage = await app.findByText('Bring water.');
+    app.device.setAirplaneMode(true);
+
+    fireEvent.scroll(newMessage, {
+      nativeEvent: {
+        contentOffset: {y: 0},
+        contentSize: {height: 5000},
+        layoutMeasurement: {height: 900},
+      },
+    });
+
+    expect(await app.findByText('Update 5')).toBeOnTheScreen();
+  });
+
   test('a new message does not render the earlier rows again', async () => {
     await writeMoreThanOnePage();
     await postMessage(fixture.manager, 'Bring water.');

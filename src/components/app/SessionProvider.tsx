@@ -25,7 +25,12 @@ export function SessionProvider({user, children}: SessionProviderProps) {
   return (
     <SignedInUserContext value={user}>
       <SessionContext value={session}>
-<CacheResetBoundary queryCache={session.queryCache} connectionStore={runtime.connectionStore}>{children}</CacheResetBoundary></SessionContext>
+        <CacheResetBoundary
+          queryCache={session.queryCache}
+          connectionStore={runtime.connectionStore}>
+          {children}
+        </CacheResetBoundary>
+      </SessionContext>
     </SignedInUserContext>
   );
 }

@@ -12,8 +12,12 @@ interface TeamNotificationSyncProps {
   sessionStartedAt: EpochMs;
 }
 
-function DeviceNotifications({sessionStartedAt}: {sessionStartedAt: EpochMs}) {
+function ChatAlertSync({sessionStartedAt}: {sessionStartedAt: EpochMs}) {
   useChatAlert(sessionStartedAt);
+  return null;
+}
+
+function ReminderSync() {
   useReminders();
   return null;
 }
@@ -28,7 +32,8 @@ export function TeamNotificationSync({
   return (
     access && (
       <TeamContext value={access}>
-        <DeviceNotifications sessionStartedAt={sessionStartedAt} />
+        <ChatAlertSync sessionStartedAt={sessionStartedAt} />
+        <ReminderSync />
       </TeamContext>
     )
   );

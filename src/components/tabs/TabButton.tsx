@@ -9,11 +9,11 @@ import {Typography} from '../ui/Typography';
 
 const MAX_BADGE_COUNT = 9;
 
-interface TabButtonProps {
+export interface TabButtonProps {
   label: string;
   icon: LucideIcon;
   isSelected: boolean;
-  unreadCount: number;
+  unreadCount?: number;
   onPress(): void;
 }
 
@@ -21,7 +21,7 @@ export function TabButton({
   label,
   icon: Icon,
   isSelected,
-  unreadCount,
+  unreadCount = 0,
   onPress,
 }: TabButtonProps) {
   const {t} = useTranslation();

@@ -52,7 +52,11 @@ function PhotoSummary({item}: {item: QueueItem<'photo'>}) {
   const playerName = usePlayerName(item) ?? '';
   return (
     <View style={styles.photo}>
-      <Avatar name={playerName} size={64} imageUri={getImageUri(item.payload.imageBase64)} />
+      <Avatar
+        name={playerName}
+        size={64}
+        imageUri={getImageUri(item.payload.imageBase64)}
+      />
       <Typography variant="bodyStrong" style={styles.flexible}>
         {playerName}
       </Typography>

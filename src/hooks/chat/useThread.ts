@@ -36,7 +36,8 @@ function useDayKeys() {
   return useMemo(() => {
     const dayKeyByInstant = new Map<EpochMs, string>();
     return (instant: EpochMs) => {
-      const dayKey = dayKeyByInstant.get(instant) ?? formatDate(instant, 'dateWithYear');
+      const dayKey =
+        dayKeyByInstant.get(instant) ?? formatDate(instant, 'dateWithYear');
       dayKeyByInstant.set(instant, dayKey);
       return dayKey;
     };

@@ -40,7 +40,7 @@ const ERROR_CODE_BY_STATUS: Partial<Record<FirestoreError['code'], ErrorCode>> =
 /** One user's access to Firestore. Every failure is a DomainError. */
 export interface Database {
   /**
-   * Reports only results that the server confirmed, with this device's unacknowledged writes applied.
+   * Reports only while the listener is in sync with the server. A result can include unacknowledged writes.
    * A document query gives zero documents or one.
    */
   subscribeToQuery<Document>(
@@ -87,6 +87,18 @@ function applyDocumentChanges<Document>(
       documents.splice(change.newIndex, 0, convertSnapshot(change.doc));
     }
   }
+}
+
+/** Whether the snapshot only adds this device's unacknowledged documents, which the write queue shows already. */
+function isLocalAddition(snapshot: QuerySnapshot): boolean {
+  // An addition to a result at its limit also removes the last document.
+  const changes = snapshot.docChanges().filter(({type}) => type !== 'removed');
+  return (
+    changes.length > 0 &&
+    changes.every(
+      change => change.type === 'added' && change.doc.metadata.hasPendingWrites,
+    )
+  );
 }
 
 function awaitRequest<Result>(request: Promise<Result>): Promise<Result> {
@@ -145,7 +157,7 @@ export function createDatabase(firestore: Firestore): Database {
         LISTEN_OPTIONS,
         snapshot => {
           applyDocumentChanges(documents, snapshot);
-          if (!snapshot.metadata.fromCache) {
+          if (!snapshot.metadata.fromCache && !isLocalAddition(snapshot)) {
             onDocuments([...documents]);
           }
         },

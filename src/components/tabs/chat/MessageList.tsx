@@ -7,6 +7,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import {memo, useCallback, useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
+  Keyboard,
   StyleSheet,
   View,
   type NativeScrollEvent,
@@ -137,7 +138,7 @@ function MessageListContent({
         maintainVisibleContentPosition={SCROLL_POSITION_OPTIONS}
         onStartReached={onLoadMore}
         onScroll={handleScroll}
-        keyboardDismissMode="on-drag"
+        onScrollBeginDrag={Keyboard.dismiss}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       />

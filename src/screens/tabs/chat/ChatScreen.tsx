@@ -30,12 +30,12 @@ export function ChatScreen() {
       <View style={[styles.panes, {paddingHorizontal: gutter}]}>
         <View style={styles.threadPane}>
           <View style={areBannersHidden && styles.hidden}>
-<NotificationOfferBanner style={styles.banner} />
-          <ReportsBanner style={styles.banner} />
-          {announcement && !isSplit && (
-            <AnnouncementBar announcement={announcement} />
-          )}
-</View>
+            <NotificationOfferBanner style={styles.banner} />
+            <ReportsBanner style={styles.banner} />
+            {announcement && !isSplit && (
+              <AnnouncementBar announcement={announcement} />
+            )}
+          </View>
           <MessageThread />
           <MessageComposer />
         </View>

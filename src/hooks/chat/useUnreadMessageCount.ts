@@ -1,5 +1,0 @@
-import {useUnreadMessages} from './useUnreadMessages';
-
-export function useUnreadMessageCount(): number {
-  return useUnreadMessages().length;
-}
