@@ -25,21 +25,24 @@ function formatMail(content: NotificationContent) {
 test.each<[NotificationContent, string]>([
   [
     {kind: 'eventMoved', event, previousEvent: event, eventCount: 1},
-    'Hawks: vs Oak Park has moved',
+    'Hawks: Moved: vs Oak Park, Sat, Mar 13',
   ],
   [
     {kind: 'eventCancelled', event, eventCount: 1},
-    'Hawks: vs Oak Park is cancelled',
+    'Hawks: Cancelled: vs Oak Park, Sat, Mar 13',
   ],
   [
     {kind: 'eventRestored', event, eventCount: 1},
-    'Hawks: vs Oak Park is back on',
+    'Hawks: Back on: vs Oak Park, Sat, Mar 13',
   ],
-  [{kind: 'replyNeeded', event}, 'Hawks: Reply needed for vs Oak Park'],
+  [
+    {kind: 'replyNeeded', event},
+    'Hawks: Reply needed: vs Oak Park, Sat, Mar 13',
+  ],
   [{kind: 'announcement', body: 'Bring water.'}, 'Hawks: New announcement'],
   [
     {kind: 'liveNow', event, broadcastId: 'broadcast'},
-    'Hawks: vs Oak Park is live now',
+    'Hawks: Live now: vs Oak Park, Sat, Mar 13',
   ],
 ])('subject %# names the team and the topic', (content, expectedSubject) => {
   expect(formatMail(content).subject).toBe(expectedSubject);
@@ -56,6 +59,17 @@ test("a move gives the new and the old time in the team's zone", () => {
   expect(text).toContain(
     'Now: Sunday, March 14, 10:00 AM PDT · Field 2\nWas: Saturday, March 13, 6:00 PM PST · Field 2',
   );
+});
+
+test('a move names both the time and the location when both changed', () => {
+  const {text} = formatMail({
+    kind: 'eventMoved',
+    previousEvent: event,
+    event: {...event, timing: 'allDay', location: 'Field 4'},
+    eventCount: 1,
+  });
+
+  expect(text).toContain('"vs Oak Park" has a new time and location.');
 });
 
 test('an event without a time states no clock time', () => {

@@ -43,6 +43,29 @@ function formatTimeAndLocation(event: EventSummary, timeZone: string) {
     .join(' · ');
 }
 
+/** The day keeps a mail client from joining the e-mails about a weekly event into one conversation. */
+function formatEventTopic(
+  label: string,
+  {title, start}: EventSummary,
+  timeZone: string,
+) {
+  const day = new Date(start).toLocaleDateString('en-US', {
+    timeZone,
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+  });
+  return `${label}: ${title}, ${day}`;
+}
+
+function describeMove(previousEvent: EventSummary, event: EventSummary) {
+  const changes = [
+    hasTimeChanged(previousEvent, event) && 'time',
+    previousEvent.location !== event.location && 'location',
+  ].filter(Boolean);
+  return `"${event.title}" has a new ${changes.join(' and ')}.`;
+}
+
 function describeOtherEvents(eventCount: number, participle: string) {
   const subject =
     eventCount === 2
@@ -68,11 +91,10 @@ function getMailContent(
   switch (content.kind) {
     case 'eventMoved': {
       const {event, previousEvent, eventCount} = content;
-      const change = hasTimeChanged(previousEvent, event) ? 'time' : 'location';
       return {
-        topic: `${event.title} has moved`,
+        topic: formatEventTopic('Moved', event, timeZone),
         paragraphs: [
-          `"${event.title}" has a new ${change}.`,
+          describeMove(previousEvent, event),
           `Now: ${formatTimeAndLocation(event, timeZone)}\nWas: ${formatTimeAndLocation(previousEvent, timeZone)}`,
           describeOtherEvents(eventCount, 'moved'),
           ...describeOtherChanges(content.otherChanges),
@@ -82,7 +104,7 @@ function getMailContent(
     }
     case 'eventCancelled':
       return {
-        topic: `${content.event.title} is cancelled`,
+        topic: formatEventTopic('Cancelled', content.event, timeZone),
         paragraphs: [
           `"${content.event.title}" is cancelled.`,
           `Was: ${formatTimeAndLocation(content.event, timeZone)}`,
@@ -93,7 +115,7 @@ function getMailContent(
       };
     case 'eventRestored':
       return {
-        topic: `${content.event.title} is back on`,
+        topic: formatEventTopic('Back on', content.event, timeZone),
         paragraphs: [
           `"${content.event.title}" is no longer cancelled.`,
           formatTimeAndLocation(content.event, timeZone),
@@ -103,7 +125,7 @@ function getMailContent(
       };
     case 'replyNeeded':
       return {
-        topic: `Reply needed for ${content.event.title}`,
+        topic: formatEventTopic('Reply needed', content.event, timeZone),
         paragraphs: [
           `Your team is waiting for your answer for "${content.event.title}".`,
           formatTimeAndLocation(content.event, timeZone),
@@ -114,7 +136,7 @@ function getMailContent(
       return {topic: 'New announcement', paragraphs: [content.body]};
     case 'liveNow':
       return {
-        topic: `${content.event.title} is live now`,
+        topic: formatEventTopic('Live now', content.event, timeZone),
         paragraphs: [
           `"${content.event.title}" is live now.`,
           'Open Fieldlight and go to Watch.',
