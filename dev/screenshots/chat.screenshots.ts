@@ -119,16 +119,23 @@ test('empty chat and announcement form', async ({openApp}) => {
   await page
     .getByRole('textbox')
     .fill('Saturday is on Field 4, behind the school.');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Pin and notify the team');
+  await expect(page.getByText('Internet connection required.')).toBeVisible();
+  await captureScreen(page, 'announcement-form', 'offline');
+
+  await page.context().setOffline(false);
+  await expect(page.getByText(/^You're offline/)).toHaveCount(0);
   await suspendRequests(page, 'functions');
   await pressButton(page, 'Pin and notify the team');
   await captureScreen(page, 'announcement-form', 'saving');
 });
 
-test('loading chat', async ({openApp}) => {
-  const {family, teamId} = await createEmptyTeamFixture({
+test('loading chat and reports', async ({openApp}) => {
+  const {coach, teamId} = await createEmptyTeamFixture({
     features: {chat: false, streaming: true, scorekeeping: true},
   });
-  const page = await openApp({user: family, teamId});
+  const page = await openApp({user: coach, teamId});
   await expect(page.getByRole('tab', {name: 'Schedule'})).toBeVisible();
   // Only the request that starts the messages listener stays unanswered, so the feature toggle arrives.
   await page.route(/Firestore\/Listen/, async route => {
@@ -139,6 +146,13 @@ test('loading chat', async ({openApp}) => {
   await writeDocuments({[getTeamPath(teamId)]: {features: {chat: true}}});
   await openTab(page, 'Chat');
   await captureScreen(page, 'chat', 'loading');
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Reported messages');
+  await captureScreen(page, 'message-reports', 'loading');
+
+  await page.context().setOffline(true);
+  await captureScreen(page, 'message-reports', 'offline');
 });
 
 test('chat of a large team with the longest text', async ({openApp}) => {
@@ -202,7 +216,7 @@ test('chat of a large team with the longest text', async ({openApp}) => {
     await page.mouse.wheel(0, -400);
     expect(await page.getByText('Update 160').count()).toBe(1);
   }).toPass({intervals: [200], timeout: 30_000});
-  await captureScreen(page, 'chat', 'history', ['tablet']);
+  await captureScreen(page, 'chat', 'history');
   await pressButton(page, 'Go to the latest message');
   await expect(page.getByRole('link')).toBeInViewport();
 });

@@ -8,7 +8,6 @@ test('notification permission and settings', async ({openApp}) => {
   const page = await openApp({
     user: family,
     teamId,
-    windowSize: 'phone',
     parameters: {denyNotifications: ''},
   });
   await expect(page.getByText("Don't miss a change")).toBeVisible();
@@ -23,4 +22,13 @@ test('notification permission and settings', async ({openApp}) => {
   await page.getByRole('switch').first().click();
   await expect(page.getByText('Open settings')).toBeVisible();
   await captureScreen(page, 'notification-settings', 'permission-denied');
+});
+
+test("a coach's notification settings", async ({openApp}) => {
+  const {coach, teamId} = await createSeasonFixture();
+  const page = await openApp({user: coach, teamId});
+  await openTab(page, 'Team settings');
+  await pressButton(page, /^Notifications/);
+  await expect(page.getByRole('switch').first()).toBeEnabled();
+  await captureScreen(page, 'notification-settings', 'coach');
 });

@@ -1,12 +1,11 @@
-import type {Announcement} from '../../../domain/chat/models';
 import {createAnnouncementQuery} from '../../services/queries/chatQueries';
 import {useTeam} from '../contexts';
 import {useQuery} from '../useQuery';
 
-export function useAnnouncement(): Announcement | null {
+export function useAnnouncement() {
   const {team} = useTeam();
-  const {documents} = useQuery(
+  const {documents, isLoading} = useQuery(
     team.features.chat ? createAnnouncementQuery(team.id) : null,
   );
-  return documents[0] ?? null;
+  return {announcement: documents[0] ?? null, isLoading};
 }

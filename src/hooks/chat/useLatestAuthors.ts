@@ -22,7 +22,7 @@ function useCachedMemberships({key}: {key: string}) {
 export function useLatestAuthorsPrefetch(): void {
   const teamId = useTeam().team.id;
   const {documents: messages} = useLatestMessages();
-  const announcement = useAnnouncement();
+  const {announcement} = useAnnouncement();
   const posts = announcement ? [...messages, announcement] : messages;
   const members = useCachedMemberships(createMembersQuery(teamId));
   const authorIds = [...new Set(posts.map(({authorId}) => authorId))]

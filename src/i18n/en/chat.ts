@@ -63,7 +63,7 @@ export const chat = {
     count_one: '1 reported message',
     count_other: '{{count}} reported messages',
     review: 'Review',
-    reportedBy: 'Reported by {{name}}',
+    reportedBy: 'From {{name}}',
     alreadyDeleted: 'This message has already been deleted.',
     keep: 'Keep',
     dismiss: 'Dismiss',
@@ -89,8 +89,8 @@ export const chat = {
     unpin: 'Unpin',
     unpinTitle: 'Unpin this announcement?',
     unpinMessage: 'It disappears from the chat for everyone.',
-    empty:
-      'Nothing is pinned. News from a coach or manager stays here until it is replaced.',
+    emptyTitle: 'Nothing is pinned',
+    emptyMessage: 'News from a coach or manager stays here.',
     formTitle: 'New announcement',
     label: 'What should everyone know?',
     placeholder: 'Team photos are on Sunday. Wear the blue kit.',
@@ -107,6 +107,7 @@ export const chat = {
       "{{count}} members haven't verified their address and won't get the e-mail.",
   },
   members: {
+    loadingTitle: 'Members',
     title_one: '1 member',
     title_other: '{{count}} members',
     showAll: 'Show all members',

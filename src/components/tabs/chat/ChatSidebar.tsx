@@ -1,11 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
+import Pin from 'lucide-react-native/icons/pin';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import type {Announcement} from '../../../../domain/chat/models';
 import {compareText} from '../../../../domain/common/compareText';
 import {ROLES, type Membership} from '../../../../domain/teams/models';
 import {isStaff} from '../../../../domain/teams/permissions';
+import {useAnnouncement} from '../../../hooks/chat/useAnnouncement';
 import {useMembers} from '../../../hooks/teams/useMembers';
+import {useIsOnline} from '../../../hooks/useIsOnline';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {Avatar} from '../../ui/Avatar';
 import {Card, RowGroup} from '../../ui/Card';
@@ -14,7 +16,7 @@ import {Gradient} from '../../ui/Gradient';
 import {ListRow} from '../../ui/ListRow';
 import {ScrollContent} from '../../ui/ScrollContent';
 import {SectionLabel} from '../../ui/SectionLabel';
-import {Typography} from '../../ui/Typography';
+import {ListSkeleton} from '../../ui/Skeleton';
 import {AnnouncementDetails} from './AnnouncementDetails';
 
 const MAX_LISTED_MEMBER_COUNT = 6;
@@ -29,7 +31,16 @@ function compareMembers(first: Membership, second: Membership) {
 function MemberSummary() {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {members} = useMembers();
+  const isOnline = useIsOnline();
+  const {members, isLoading} = useMembers();
+  if (isLoading && isOnline) {
+    return (
+      <>
+        <SectionLabel>{t('chat.members.loadingTitle')}</SectionLabel>
+        <ListSkeleton rowCount={4} />
+      </>
+    );
+  }
   if (members.length === 0) {
     return null;
   }
@@ -68,30 +79,37 @@ function MemberSummary() {
   );
 }
 
-/** The pinned announcement and the members, beside the thread in a wide window. */
-export function ChatSidebar({
-  announcement,
-}: {
-  announcement: Announcement | null;
-}) {
+function AnnouncementCard() {
   const {t} = useTranslation();
   const teamColor = useTeamColor();
+  const {announcement, isLoading} = useAnnouncement();
+  if (isLoading) {
+    return <ListSkeleton rowCount={1} />;
+  }
+  return announcement ? (
+    <Card isPadded>
+      <Gradient color={teamColor} />
+      <AnnouncementDetails announcement={announcement} />
+    </Card>
+  ) : (
+    <Card>
+      <ListRow
+        icon={Pin}
+        title={t('chat.announcement.emptyTitle')}
+        subtitle={t('chat.announcement.emptyMessage')}
+      />
+    </Card>
+  );
+}
+
+/** The pinned announcement and the members, beside the thread in a wide window. */
+export function ChatSidebar() {
+  const {t} = useTranslation();
   return (
     <View style={styles.sidebar}>
       <ScrollContent hasGutter={false} gap={0}>
         <SectionLabel>{t('chat.announcement.title')}</SectionLabel>
-        <Card isPadded>
-          {announcement ? (
-            <>
-              <Gradient color={teamColor} />
-              <AnnouncementDetails announcement={announcement} />
-            </>
-          ) : (
-            <Typography variant="secondary" color="textSecondary">
-              {t('chat.announcement.empty')}
-            </Typography>
-          )}
-        </Card>
+        <AnnouncementCard />
         <MemberSummary />
       </ScrollContent>
     </View>

@@ -49,47 +49,55 @@ export function DeliveryStatus({message, timeText}: DeliveryStatusProps) {
     teamId: message.teamId,
     targetId: message.clientId,
   });
+  const retryAction = (
+    <InlineAction
+      label={t('common.retry')}
+      onPress={() => writeQueue.retryItem(itemId)}
+    />
+  );
+  if (!message.rejection) {
+    return (
+      <View style={styles.line}>
+        <Clock size={13} color={colors.textSecondary} />
+        <Typography variant="secondary" size={12} color="textSecondary">
+          {t('chat.status.pending')}
+        </Typography>
+        <View style={styles.pendingAction}>{retryAction}</View>
+      </View>
+    );
+  }
+
   return (
-    <View style={styles.line}>
-      {message.rejection ? (
-        <>
-          <View>
-            <CircleAlert size={14} color={colors.error} />
-          </View>
-          <Typography
-            role="alert"
-            variant="secondary"
-            size={12}
-            color="error"
-            style={styles.reason}>
-            {t('chat.status.rejected', {
-              reason: formatErrorDetails(t, message.rejection),
-            })}
-          </Typography>
-          <InlineAction
-            label={t('common.discard')}
-            onPress={() => writeQueue.discardItem(itemId)}
-          />
-        </>
-      ) : (
-        <>
-          <Clock size={13} color={colors.textSecondary} />
-          <Typography variant="secondary" size={12} color="textSecondary">
-            {t('chat.status.pending')}
-          </Typography>
-        </>
-      )}
-      <InlineAction
-        label={t('common.retry')}
-        onPress={() => writeQueue.retryItem(itemId)}
-      />
-    </View>
+    <>
+      <View style={styles.line}>
+        <View>
+          <CircleAlert size={14} color={colors.error} />
+        </View>
+        <Typography
+          role="alert"
+          variant="secondary"
+          size={12}
+          color="error"
+          style={styles.reason}>
+          {t('chat.status.rejected', {
+            reason: formatErrorDetails(t, message.rejection),
+          })}
+        </Typography>
+      </View>
+      <View style={styles.rejectedActions}>
+        <InlineAction
+          label={t('common.discard')}
+          onPress={() => writeQueue.discardItem(itemId)}
+        />
+        {retryAction}
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
   line: {
-    maxWidth: '100%',
+    maxWidth: '80%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.xs,
@@ -97,10 +105,11 @@ const styles = StyleSheet.create({
   },
   reason: {flexShrink: 1},
   // The negative margin keeps the line's height the same when the message changes from pending to sent.
+  pendingAction: {marginVertical: -14},
+  rejectedActions: {flexDirection: 'row', gap: spacing.xl},
   action: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,
-    marginVertical: -14,
     alignItems: 'center',
     justifyContent: 'center',
   },

@@ -9,12 +9,12 @@ import {useSession, useTeam} from '../../../hooks/contexts';
 import {useAction} from '../../../hooks/useAction';
 import {useDocument} from '../../../hooks/useQuery';
 import {createReportedMessageQuery} from '../../../services/queries/chatQueries';
-import {spacing} from '../../../styles/tokens';
+import {radii, sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {Card, Divider} from '../../ui/Card';
 import {Chip} from '../../ui/Chip';
 import {QueryBoundary} from '../../ui/QueryBoundary';
-import {ListSkeleton} from '../../ui/Skeleton';
+import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
 import {Typography} from '../../ui/Typography';
 import {AuthorLine} from './AuthorLine';
 
@@ -22,7 +22,7 @@ function ReportLine({report}: {report: MessageReport}) {
   const {t} = useTranslation();
   const {displayName} = useAuthors()(report.submittedBy);
   return (
-    <View style={styles.report}>
+    <View style={styles.line}>
       <Chip
         label={t(`chat.report.reasons.${report.reason}`)}
         tone="warning"
@@ -32,6 +32,22 @@ function ReportLine({report}: {report: MessageReport}) {
         {t('chat.reports.reportedBy', {name: displayName})}
       </Typography>
     </View>
+  );
+}
+
+export function ReportCardSkeleton() {
+  return (
+    <Card isPadded>
+      <Skeleton>
+        <View style={styles.line}>
+          <SkeletonBlock width={36} height={36} radius={radii.full} />
+          <SkeletonBlock width="40%" height={14} />
+        </View>
+        <SkeletonBlock width="90%" height={14} />
+        <SkeletonBlock width="55%" height={14} />
+        <SkeletonBlock height={sizes.control} />
+      </Skeleton>
+    </Card>
   );
 }
 
@@ -47,8 +63,8 @@ export function ReportCard({messageId, reports}: ReportGroup) {
   );
 
   return (
-    <Card isPadded>
-      <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />}>
+    <QueryBoundary query={query} skeleton={<ReportCardSkeleton />}>
+      <Card isPadded>
         {message && (
           <AuthorLine authorId={message.authorId} instant={message.sentAt} />
         )}
@@ -77,13 +93,18 @@ export function ReportCard({messageId, reports}: ReportGroup) {
             />
           )}
         </View>
-      </QueryBoundary>
-    </Card>
+      </Card>
+    </QueryBoundary>
   );
 }
 
 const styles = StyleSheet.create({
-  report: {alignItems: 'flex-start', gap: spacing.xs},
+  line: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   actions: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
   action: {flexGrow: 1, minWidth: '40%'},
 });

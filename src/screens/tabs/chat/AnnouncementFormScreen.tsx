@@ -26,7 +26,7 @@ export function AnnouncementFormScreen({
   const {userId, callFunction} = useSession();
   const {team} = useTeam();
   const closeScreen = useCloseScreen();
-  const pinnedAnnouncement = useAnnouncement();
+  const {announcement: pinnedAnnouncement} = useAnnouncement();
   const [announcementId] = useState(createId);
   const unreachableCount = useMembers().members.filter(
     member => !member.isEmailVerified && member.userId !== userId,

@@ -19,7 +19,7 @@ const MIN_HEIGHT_WITH_BANNERS = 640;
 export function ChatScreen() {
   const {t} = useTranslation();
   const {isSplit, gutter, height} = useLayout();
-  const announcement = useAnnouncement();
+  const {announcement} = useAnnouncement();
   const keyboardHeight = useKeyboardHeight();
   const areBannersHidden =
     keyboardHeight > 0 && height - keyboardHeight < MIN_HEIGHT_WITH_BANNERS;
@@ -39,7 +39,7 @@ export function ChatScreen() {
           <MessageThread />
           <MessageComposer />
         </View>
-        {isSplit && <ChatSidebar announcement={announcement} />}
+        {isSplit && <ChatSidebar />}
       </View>
     </TabScreen>
   );

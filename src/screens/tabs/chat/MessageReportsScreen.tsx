@@ -1,6 +1,9 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import {useTranslation} from 'react-i18next';
-import {ReportCard} from '../../../components/tabs/chat/ReportCard';
+import {
+  ReportCard,
+  ReportCardSkeleton,
+} from '../../../components/tabs/chat/ReportCard';
 import {EmptyState} from '../../../components/ui/EmptyState';
 import {OfflineBanner} from '../../../components/ui/OfflineBanner';
 import {QueryBoundary} from '../../../components/ui/QueryBoundary';
@@ -21,7 +24,7 @@ export function MessageReportsScreen() {
       <ScreenHeader title={t('chat.reports.title')} subtitle={team.name} />
       <OfflineBanner />
       <ScrollContent maxWidth={sizes.formWidth}>
-        <QueryBoundary query={query}>
+        <QueryBoundary query={query} skeleton={<ReportCardSkeleton />}>
           {reportGroups.length === 0 && (
             <EmptyState
               icon={ShieldCheck}
