@@ -1,5 +1,4 @@
-import {useEffect, useEffectEvent, useRef} from 'react';
-import {AppState} from 'react-native';
+import {useEffect, useRef} from 'react';
 import {NodePublisher} from 'react-native-nodemediaclient';
 import type {PublisherViewProps} from '../../streaming/StreamPublisher';
 import {removeTrailingSlash} from './removeTrailingSlash';
@@ -15,23 +14,8 @@ const EVENT_CODES = {
 /** The library takes a fraction of the camera's zoom range, but does not report that range. */
 const ASSUMED_MAX_ZOOM_FACTOR = 10;
 
-/** The library reports no interruptions, and both platforms stop the camera in the background. */
-function useBackgroundInterruptions(onEvent: PublisherViewProps['onEvent']) {
-  const emitEvent = useEffectEvent(onEvent);
-  useEffect(() => {
-    let isInterrupted = false;
-    const subscription = AppState.addEventListener('change', appState => {
-      if (appState === 'background') {
-        isInterrupted = true;
-        emitEvent({type: 'captureInterrupted'});
-      } else if (appState === 'active' && isInterrupted) {
-        isInterrupted = false;
-        emitEvent({type: 'captureResumed'});
-      }
-    });
-    return () => subscription.remove();
-  }, []);
-}
+/** `start` reads the `url` prop, and Android runs a view command before the prop updates of the same frame. */
+const START_DELAY_MS = 100;
 
 export function NodeMediaPublisherView({
   style,
@@ -48,7 +32,10 @@ export function NodeMediaPublisherView({
     ? `${removeTrailingSlash(target.ingestUrl)}/${target.streamKey}`
     : '';
 
-  useBackgroundInterruptions(onEvent);
+  function startPublishing() {
+    isPublishingRef.current = true;
+    publisherRef.current?.start();
+  }
 
   function stopPublishing() {
     if (isPublishingRef.current) {
@@ -58,11 +45,14 @@ export function NodeMediaPublisherView({
   }
 
   useEffect(() => {
-    if (publishUrl) {
-      isPublishingRef.current = true;
-      publisherRef.current?.start();
+    if (!publishUrl) {
+      return;
     }
-    return stopPublishing;
+    const timer = setTimeout(startPublishing, START_DELAY_MS);
+    return () => {
+      clearTimeout(timer);
+      stopPublishing();
+    };
   }, [publishUrl]);
 
   function handleEvent(code: number) {
