@@ -1,12 +1,17 @@
 import {act, fireEvent, waitFor} from '@testing-library/react-native';
+import {AppState} from 'react-native';
 import {createFakeDevicePermissions} from '../../dev/fakes/deviceFakes';
 import {getTeamPath} from '../../domain/paths';
-import type {PublisherEvent} from '../../src/services/streaming/StreamPublisher';
 import {
   readTeamCollection,
   writeDocuments,
   writeTeamDocuments,
 } from '../support/adminDatabase';
+import {
+  openGoLive,
+  startBroadcast,
+  waitForBroadcast,
+} from '../support/goLiveScreen';
 import {renderApp} from '../support/renderApp';
 import {createScoringClient} from '../support/scoringClient';
 import {
@@ -14,49 +19,8 @@ import {
   createLiveFixture,
   createStreamingFixture,
   expireHeartbeat,
-  type StreamingFixture,
 } from '../support/streamingFixture';
 import {createTeamFixture} from '../support/teamFixture';
-import {
-  createTestPublisher,
-  createTestStreamingServices,
-} from '../support/testStreamingServices';
-
-async function openGoLive({broadcaster, teamId}: StreamingFixture) {
-  const overlayPublisher = createTestPublisher(true);
-  const cameraOnlyPublisher = createTestPublisher(false);
-  const streaming = createTestStreamingServices([
-    overlayPublisher,
-    cameraOnlyPublisher,
-  ]);
-  const app = await renderApp({
-    user: broadcaster,
-    teamId,
-    windowSize: 'tablet',
-    services: {streaming},
-  });
-  await app.pressControl('Go live');
-  await app.findByLabelText('Title');
-  const emitEvent = (publisherEvent: PublisherEvent) =>
-    act(() => overlayPublisher.props?.onEvent(publisherEvent));
-  return {app, overlayPublisher, cameraOnlyPublisher, emitEvent};
-}
-
-function waitForBroadcast(teamId: string, expectedFields: object) {
-  return waitFor(async () => {
-    const [broadcast] = await readTeamCollection(teamId, 'broadcasts');
-    expect(broadcast).toMatchObject(expectedFields);
-    return String(broadcast?.id);
-  });
-}
-
-async function goLive() {
-  const fixture = await createStreamingFixture();
-  const screen = await openGoLive(fixture);
-  await screen.app.pressControl('Start');
-  const broadcastId = await waitForBroadcast(fixture.teamId, {state: 'live'});
-  return {...fixture, ...screen, broadcastId};
-}
 
 describe('before Start', () => {
   test('Start is disabled without a connection', async () => {
@@ -133,6 +97,20 @@ describe('before Start', () => {
     expect(await app.findByText(/^ON AIR/)).toBeOnTheScreen();
   });
 
+  test('the overlay is captured again on return from another screen', async () => {
+    const {app, overlayPublisher} = await openGoLive(
+      await createStreamingFixture(),
+    );
+    const getOverlay = () => overlayPublisher.props?.overlayPngBase64;
+    await waitFor(() => expect(getOverlay()).toMatch(/^capture/));
+    await app.pressControl('Manage destinations');
+    await waitFor(() => expect(getOverlay()).toBeNull());
+
+    await app.pressControl('Back');
+
+    await waitFor(() => expect(getOverlay()).toMatch(/^capture/));
+  });
+
   test('the last destination is chosen again', async () => {
     const fixture = await createStreamingFixture();
     await addFacebookPage(fixture.broadcaster, fixture.teamId);
@@ -196,7 +174,7 @@ describe('before Start', () => {
 
 describe('on air', () => {
   test("the overlay's banner has the scorer's number and no name", async () => {
-    const {app, overlayPublisher, ...fixture} = await goLive();
+    const {app, overlayPublisher, ...fixture} = await startBroadcast();
     await waitFor(() =>
       expect(overlayPublisher.props?.overlayPngBase64).toMatch(/^capture/),
     );
@@ -213,7 +191,7 @@ describe('on air', () => {
   });
 
   test('turning the score off for the team removes the overlay and keeps the publisher', async () => {
-    const {teamId, overlayPublisher} = await goLive();
+    const {teamId, overlayPublisher} = await startBroadcast();
     await waitFor(() =>
       expect(overlayPublisher.props?.overlayPngBase64).toMatch(/^capture/),
     );
@@ -231,7 +209,7 @@ describe('on air', () => {
   });
 
   test('a phone call resumes the same broadcast and records its gap', async () => {
-    const {app, teamId, broadcastId, emitEvent} = await goLive();
+    const {app, teamId, broadcastId, emitEvent} = await startBroadcast();
 
     emitEvent({type: 'captureInterrupted'});
     await app.findByText('Reconnecting…');
@@ -244,8 +222,19 @@ describe('on air', () => {
     });
   });
 
+  test('the device stops publishing while the app is in the background', async () => {
+    const addListener = jest.mocked(AppState.addEventListener).mockClear();
+    const {overlayPublisher} = await startBroadcast();
+
+    act(() =>
+      addListener.mock.calls.forEach(([, listener]) => listener('background')),
+    );
+
+    expect(overlayPublisher.props?.target).toBeNull();
+  });
+
   test('Restart after a failure starts a second broadcast', async () => {
-    const {app, teamId, coach, broadcastId} = await goLive();
+    const {app, teamId, coach, broadcastId} = await startBroadcast();
     await coach.callFunction('endBroadcast', {
       teamId,
       broadcastId,
@@ -259,7 +248,8 @@ describe('on air', () => {
   });
 
   test('the device stops publishing when a coach ends the broadcast', async () => {
-    const {app, teamId, coach, broadcastId, overlayPublisher} = await goLive();
+    const {app, teamId, coach, broadcastId, overlayPublisher} =
+      await startBroadcast();
 
     await coach.callFunction('endBroadcast', {teamId, broadcastId});
 
@@ -268,7 +258,7 @@ describe('on air', () => {
   });
 
   test('Highlight marks the moment on the broadcast', async () => {
-    const {app, teamId} = await goLive();
+    const {app, teamId} = await startBroadcast();
 
     await app.pressControl('Highlight');
 
@@ -276,7 +266,7 @@ describe('on air', () => {
   });
 
   test('leaving asks first, and then ends the broadcast', async () => {
-    const {app, teamId} = await goLive();
+    const {app, teamId} = await startBroadcast();
 
     await app.pressControl('Back');
     await app.findByText('Stop the stream and leave?');

@@ -1,3 +1,4 @@
+import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -18,7 +19,7 @@ interface CameraPreviewProps {
   store: BroadcastStore;
   event: TeamEvent;
   camera: CameraSettings;
-  /** Takes the free height and centres the picture in it. Otherwise the width decides the height. */
+  /** Takes the free height and fits the picture into it. Otherwise the width decides the height. */
   shouldFillHeight: boolean;
   /** Drawn over the picture on this device only. */
   children: ReactNode;
@@ -59,6 +60,8 @@ export function CameraPreview({
   );
   const [overlayPngBase64, setOverlayPngBase64] = useState<string | null>(null);
   const [maxWidth, setMaxWidth] = useState<number>();
+  // A view under another screen cannot be captured.
+  const isFocused = useIsFocused();
   const videoSettings = VIDEO_SETTINGS[camera.resolution];
   return (
     <View
@@ -69,7 +72,7 @@ export function CameraPreview({
         styles.container,
         shouldFillHeight ? styles.filling : styles.proportional,
       ]}>
-      {camera.shouldDrawScore && publisher?.canDrawOverlay && (
+      {isFocused && camera.shouldDrawScore && publisher?.canDrawOverlay && (
         <OverlayCapture
           event={event}
           videoSettings={videoSettings}
@@ -103,7 +106,7 @@ export function CameraPreview({
 }
 
 const styles = StyleSheet.create({
-  container: {alignItems: 'center', justifyContent: 'center'},
+  container: {alignItems: 'center'},
   filling: {flex: 1},
   proportional: {width: '100%', aspectRatio: VIDEO_ASPECT_RATIO},
   frame: {
