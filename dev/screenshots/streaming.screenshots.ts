@@ -11,6 +11,7 @@ import {
   pressButton,
   waitForText,
 } from '../../tests/support/pageActions';
+import {createScoringClient} from '../../tests/support/scoringClient';
 import {buildGameState} from '../../tests/support/scoringFactories';
 import {buildDestination} from '../../tests/support/streamingFactories';
 import {
@@ -43,14 +44,19 @@ async function captureGoLive(
 }
 
 test('Go live on YouTube', async ({openApp}) => {
-  const {coach, teamId, game, linkedPlayer} = await createStreamingFixture();
+  const fixture = await createStreamingFixture();
+  const {coach, teamId, linkedPlayer, otherPlayer} = fixture;
   await addFacebookPage(coach, teamId);
   await writeTeamDocuments(teamId, {
     players: [{id: linkedPlayer.id, isFilmingDeclined: true}],
-    gameStates: [
-      buildGameState({eventId: game.id, homeScore: 2, awayScore: 1}),
-    ],
   });
+  await createScoringClient(fixture).sendChanges(
+    {type: 'playerScore', playerId: linkedPlayer.id, points: 1},
+    {type: 'score', side: 'away', points: 1},
+    {type: 'period', step: 1},
+    {type: 'playerAction', playerId: otherPlayer.id, actionType: 'save'},
+    {type: 'playerScore', playerId: linkedPlayer.id, points: 1},
+  );
   const page = await openApp({user: coach, teamId});
   await pressButton(page, 'Go live');
   await captureGoLive(page, 'setup', 'Who can watch');
@@ -157,6 +163,17 @@ test('Destinations that have not loaded', async ({openApp}) => {
   await captureScreen(page, 'destinations', 'offline');
 });
 
+test('Go live with destinations that have not loaded', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId});
+  await failQueries(page, 'destinations');
+  await pressButton(page, 'Go live');
+  await captureGoLive(page, 'load-error', 'Try again');
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'Try again');
+  await captureScreen(page, 'go-live', 'loading', ALL_SIZE_NAMES);
+});
+
 test('Go live while another device is live', async ({openApp}) => {
   const {coach, teamId} = await createLiveFixture();
   const page = await openApp({user: coach, teamId});
@@ -202,10 +219,35 @@ test('Destinations', async ({openApp}) => {
   });
   await page.getByText('Awaiting approval').waitFor();
   await captureScreen(page, 'destinations', 'filled');
+});
 
+test('Facebook Page form', async ({openApp}) => {
+  const {broadcaster, teamId} = await createTeamFixture();
+  const destinationId = await addFacebookPage(broadcaster, teamId);
+  const page = await openApp({user: broadcaster, teamId});
+  await pressButton(page, 'Go live');
+  await pressButton(page, 'Manage destinations');
+  await pressButton(page, 'Edit Hawks Families');
+  await page.getByLabel('Page link').waitFor();
+  await captureScreen(page, 'facebook-page-form', 'filled');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Internet connection required.');
+  await captureScreen(page, 'facebook-page-form', 'offline');
+  await page.context().setOffline(false);
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Save');
+  await captureScreen(page, 'facebook-page-form', 'saving');
+  await deleteDocument(
+    getTeamDocumentPath(teamId, 'destinations', destinationId),
+  );
+  await page.getByLabel('Page link').waitFor({state: 'detached'});
+  await captureScreen(page, 'facebook-page-form', 'deleted');
+
+  await pressButton(page, 'Back to Destinations');
   await pressButton(page, 'Add Facebook Page');
   await page.getByLabel('Page link').fill('instagram.com/hawks');
   await pressButton(page, 'Save');
-  await page.getByText('Fill this in.').waitFor();
+  await waitForText(page, 'Fill this in.');
   await captureScreen(page, 'facebook-page-form', 'invalid');
 });

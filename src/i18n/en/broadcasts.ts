@@ -66,7 +66,6 @@ export const broadcasts = {
       "Don't film {{players}}. Their family asked to keep them off camera.",
     doNotFilm_other:
       "Don't film {{players}}. Their families asked to keep them off camera.",
-    rotateDevice: 'Turn your device sideways for a full picture.',
     start: 'Start',
     nextSteps: {
       alreadyLive:
@@ -102,6 +101,7 @@ export const broadcasts = {
     mute: 'Mute',
     unmute: 'Unmute',
     muted: 'Muted',
+    rotateDevice: 'Turn sideways',
     switchCamera: 'Switch camera',
     zoom: 'Zoom',
     zoomFactor: '{{factor}}×',

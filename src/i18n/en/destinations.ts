@@ -69,7 +69,8 @@ export const destinations = {
       'A saved key is never shown. Leave this empty to keep it, or paste a new one.',
     saved: 'Facebook Page saved',
     deletedTitle: 'This Page has been disconnected.',
-    deletedMessage: 'Go back to Destinations to add it again.',
+    deletedMessage: 'You can add it again in Destinations.',
+    backToDestinations: 'Back to Destinations',
   },
 } as const;
 

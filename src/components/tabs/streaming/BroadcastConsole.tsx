@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useStore} from 'zustand';
 import {isPublishingPhase} from '../../../../domain/broadcasts/recoveryState';
 import type {TeamEvent} from '../../../../domain/schedule/models';
-import {useServices} from '../../../hooks/contexts';
+import {useServices, useTeam} from '../../../hooks/contexts';
 import {useBroadcastForm} from '../../../hooks/streaming/useBroadcastForm';
 import {useCameraSettings} from '../../../hooks/streaming/useCameraSettings';
 import {useServerBroadcast} from '../../../hooks/streaming/useServerBroadcast';
@@ -13,6 +13,7 @@ import type {BroadcastPreferences} from '../../../services/streaming/broadcastPr
 import type {BroadcastStore} from '../../../stores/streaming/broadcastStore';
 import {Screen} from '../../ui/Screen';
 import {ScreenHeader} from '../../ui/ScreenHeader';
+import {ScrollContent} from '../../ui/ScrollContent';
 import {BroadcastStatus} from './BroadcastStatus';
 import {BroadcastVideoLinkButton} from './BroadcastVideoLinkButton';
 import {CameraButtons} from './CameraButtons';
@@ -22,7 +23,7 @@ import {GoLiveLayout} from './GoLiveLayout';
 import {LiveControls} from './LiveControls';
 import {OnAirFooter} from './OnAirFooter';
 import {OnAirHeader} from './OnAirHeader';
-import {OnAirPortraitContent} from './OnAirPortraitContent';
+import {OnAirPlays} from './OnAirPlays';
 import {OutcomePanel} from './OutcomePanel';
 import {PreviewControls} from './PreviewControls';
 import {SetupPanel} from './SetupPanel';
@@ -43,6 +44,7 @@ export function BroadcastConsole({
 }: BroadcastConsoleProps) {
   const {t} = useTranslation();
   const {display} = useServices();
+  const {team} = useTeam();
   const {width, height, isCompact, isShort} = useLayout();
   const recovery = useStore(store, state => state.recovery);
   const broadcast = useStore(store, state =>
@@ -127,12 +129,16 @@ export function BroadcastConsole({
             />
           )}
         </CameraPreview>
-        {!broadcast && isTabletLandscape && videoFields}
+        {!broadcast && isTabletLandscape && (
+          <ScrollContent hasGutter={false}>{videoFields}</ScrollContent>
+        )}
         {/* In a short window, the fields need all of the panel's height above the keyboard. */}
         {!broadcast && !recovery.result && isShort && (
           <StartControls form={form} />
         )}
-        {broadcast && width <= height && <OnAirPortraitContent event={event} />}
+        {broadcast && width <= height && team.features.scorekeeping && (
+          <OnAirPlays event={event} />
+        )}
       </GoLiveLayout>
     </Screen>
   );

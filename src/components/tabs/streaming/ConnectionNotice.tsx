@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {ActivityIndicator, ScrollView, StyleSheet, View} from 'react-native';
 import type {RecoveryState} from '../../../../domain/broadcasts/recoveryState';
 import {SECOND_MS} from '../../../../domain/common/time';
 import type {StreamPlatform} from '../../../../domain/destinations/models';
@@ -26,22 +26,26 @@ export function ConnectionNotice({
     Math.ceil(((deadline ?? now) - now) / SECOND_MS),
   );
   return (
-    <View style={[StyleSheet.absoluteFill, styles.notice]}>
-      <ActivityIndicator
-        size="large"
-        color={isReconnecting ? colors.warning : colors.textPrimary}
-      />
-      <Typography
-        role="alert"
-        aria-live="polite"
-        variant="title"
-        align="center">
-        {t(
-          isReconnecting
-            ? 'broadcasts.status.reconnecting'
-            : 'broadcasts.status.connecting',
-        )}
-      </Typography>
+    <ScrollView
+      alwaysBounceVertical={false}
+      style={[StyleSheet.absoluteFill, styles.backdrop]}
+      contentContainerStyle={styles.content}>
+      <View style={styles.heading}>
+        <ActivityIndicator
+          color={isReconnecting ? colors.warning : colors.textPrimary}
+        />
+        <Typography
+          role="alert"
+          aria-live="polite"
+          variant="title"
+          style={styles.title}>
+          {t(
+            isReconnecting
+              ? 'broadcasts.status.reconnecting'
+              : 'broadcasts.status.connecting',
+          )}
+        </Typography>
+      </View>
       {interruption && (
         <Typography color="warning" align="center">
           {t(`broadcasts.status.interruptions.${interruption}`)}
@@ -54,16 +58,19 @@ export function ConnectionNotice({
               platform: t(`common.platforms.${platform}`),
             })}
       </Typography>
-    </View>
+    </ScrollView>
   );
 }
 
 const styles = StyleSheet.create({
-  notice: {
+  backdrop: {backgroundColor: colors.backdrop},
+  content: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
     padding: spacing.lg,
-    backgroundColor: colors.backdrop,
   },
+  heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.sm},
+  title: {flexShrink: 1},
 });

@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import RadioTower from 'lucide-react-native/icons/radio-tower';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import type {Destination} from '../../../../domain/destinations/models';
 import {useConnectYouTube} from '../../../hooks/streaming/useConnectYouTube';
 import {useDestinations} from '../../../hooks/streaming/useDestinations';
 import {usePermission} from '../../../hooks/usePermission';
-import {colors, spacing} from '../../../styles/tokens';
+import {spacing} from '../../../styles/tokens';
 import {RowGroup} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
 import {ListRow} from '../../ui/ListRow';
@@ -51,11 +51,9 @@ function AddDestinationSection() {
           accessibilityLabel={t('destinations.connectYouTube')}
           subtitle={t('destinations.connectYouTubeHint')}
           leading={<PlatformIcon platform="youtube" />}
-          trailing={
-            isConnecting && <ActivityIndicator color={colors.textSecondary} />
-          }
-          hasChevron={!isConnecting}
-          onPress={isConnecting ? undefined : connectYouTube}
+          hasChevron
+          isLoading={isConnecting}
+          onPress={connectYouTube}
         />
         <ListRow
           title={t('destinations.addFacebookPage')}

@@ -21,9 +21,9 @@ export function GoLiveLayout({
   sideControls,
   footer,
 }: GoLiveLayoutProps) {
-  const {width, height, gutter, isShort} = useLayout();
+  const {width, height, gutter, isCompact, isShort} = useLayout();
   const isLandscape = width > height;
-  const gap = isShort ? spacing.sm : spacing.lg;
+  const gap = isCompact || isShort ? spacing.sm : spacing.lg;
   const {left, right} = useSafeAreaInsets();
   // Safe-area insets replace the footer's gutter, so that the score buttons keep their width.
   const bodyMargin = Math.min(left, right, gutter);

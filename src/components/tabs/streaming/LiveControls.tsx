@@ -7,6 +7,7 @@ import {MAX_HIGHLIGHT_MARK_COUNT} from '../../../../domain/broadcasts/timeline';
 import {useServices} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
 import type {CameraSettings} from '../../../hooks/streaming/useCameraSettings';
+import {useLayout} from '../../../hooks/useLayout';
 import type {BroadcastStore} from '../../../stores/streaming/broadcastStore';
 import {sizes, spacing} from '../../../styles/tokens';
 import {Button} from '../../ui/Button';
@@ -31,6 +32,7 @@ export function LiveControls({
   const {t} = useTranslation();
   const {haptics} = useServices();
   const {phase, timeline} = useStore(store, state => state.recovery);
+  const {isCompact} = useLayout();
   const isRow = direction === 'row';
 
   function markHighlight() {
@@ -48,7 +50,11 @@ export function LiveControls({
     showToast(t('broadcasts.controls.highlightMarked'));
   }
 
-  const buttonStyle = [styles.growing, isRow && styles.rowButton];
+  const buttonStyle = [
+    styles.growing,
+    isRow && styles.rowButton,
+    isRow && !isCompact && styles.tallButton,
+  ];
   return (
     <View style={isRow ? styles.row : styles.column}>
       <Button
@@ -78,5 +84,6 @@ const styles = StyleSheet.create({
   column: {minWidth: 148, gap: spacing.sm},
   cameraButtons: {flexDirection: 'row', gap: spacing.sm},
   growing: {flexGrow: 1},
-  rowButton: {minWidth: MIN_BUTTON_WIDTH, minHeight: sizes.scoringTouchTarget},
+  rowButton: {minWidth: MIN_BUTTON_WIDTH},
+  tallButton: {minHeight: sizes.scoringTouchTarget},
 });

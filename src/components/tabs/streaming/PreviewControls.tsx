@@ -1,15 +1,17 @@
 import MicOff from 'lucide-react-native/icons/mic-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CameraSettings} from '../../../hooks/streaming/useCameraSettings';
+import {useLayout} from '../../../hooks/useLayout';
 import {sizes, spacing} from '../../../styles/tokens';
-import {Chip} from '../../ui/Chip';
+import {Chip, ChipGroup} from '../../ui/Chip';
 import {SegmentedControl} from '../../ui/SegmentedControl';
 
 const ZOOM_FACTORS = [1, 2, 3];
 
-/** The zoom and the mute indicator over the camera preview. `children` stand opposite the zoom. */
+/** The zoom and the status chips over the camera preview. `children` stand opposite the zoom. */
 export function PreviewControls({
   camera,
   isHidden,
@@ -21,6 +23,7 @@ export function PreviewControls({
   children: ReactNode;
 }) {
   const {t} = useTranslation();
+  const {width, height} = useLayout();
   return (
     <View
       style={[
@@ -28,7 +31,14 @@ export function PreviewControls({
         styles.layer,
         isHidden && styles.hidden,
       ]}>
-      <View style={styles.indicator}>
+      <ChipGroup>
+        {width <= height && (
+          <Chip
+            label={t('broadcasts.controls.rotateDevice')}
+            icon={RotateCw}
+            tone="info"
+          />
+        )}
         {camera.isMuted && (
           <Chip
             label={t('broadcasts.controls.muted')}
@@ -36,7 +46,7 @@ export function PreviewControls({
             tone="warning"
           />
         )}
-      </View>
+      </ChipGroup>
       <View style={styles.row}>
         <SegmentedControl
           label={t('broadcasts.controls.zoom')}
@@ -57,7 +67,6 @@ export function PreviewControls({
 const styles = StyleSheet.create({
   layer: {justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md},
   hidden: {display: 'none'},
-  indicator: {alignItems: 'flex-start'},
   row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
   zoom: {width: ZOOM_FACTORS.length * sizes.control, marginRight: 'auto'},
 });

@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import Info from 'lucide-react-native/icons/info';
 import Unplug from 'lucide-react-native/icons/unplug';
 import {useState} from 'react';
@@ -20,6 +19,7 @@ import {QueryBoundary} from '../../../components/ui/QueryBoundary';
 import {FormTextField} from '../../../components/ui/TextField';
 import {useServices, useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
+import {useCloseScreen} from '../../../hooks/useCloseScreen';
 import {useQuery} from '../../../hooks/useQuery';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
@@ -30,7 +30,7 @@ import {getStreamKeySecretName} from '../../../services/streaming/savedStreamKey
 
 function FacebookPageForm({destination}: {destination?: Destination}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const teamId = useTeam().team.id;
   const {userId, callFunction} = useSession();
   const {secretStorage} = useServices();
@@ -58,9 +58,7 @@ function FacebookPageForm({destination}: {destination?: Destination}) {
           );
         }
         showToast(t('destinations.facebookForm.saved'));
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
+        closeScreen();
       },
     });
   useUnsavedChangesGuard(isDirty && !isSubmitting);
@@ -129,6 +127,7 @@ function FacebookPageForm({destination}: {destination?: Destination}) {
 
 export function FacebookPageFormScreen({
   route,
+  navigation,
 }: ScreenProps<'FacebookPageForm'>) {
   const {t} = useTranslation();
   const {teamId, userId} = useTeam().membership;
@@ -144,8 +143,12 @@ export function FacebookPageFormScreen({
         <EmptyState
           icon={Unplug}
           title={t('destinations.facebookForm.deletedTitle')}
-          message={t('destinations.facebookForm.deletedMessage')}
-        />
+          message={t('destinations.facebookForm.deletedMessage')}>
+          <Button
+            label={t('destinations.facebookForm.backToDestinations')}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
       </QueryBoundary>
     </FormScreen>
   );
