@@ -12,7 +12,7 @@ const STARTING_PERIOD_MS = MINUTE_MS;
 export const EMBED_ERRORS = ['removed', 'notEmbeddable', 'loadFailed'] as const;
 export type EmbedError = (typeof EMBED_ERRORS)[number];
 
-export type PlaybackProblem =
+type PlaybackProblem =
   EmbedError | 'starting' | 'processing' | 'expired' | 'linkMissing';
 
 /** What the player needs from a broadcast or a media item. */

@@ -77,7 +77,7 @@ export function getRangeAround(
   );
 }
 
-export interface Chapter<Play> {
+interface Chapter<Play> {
   play: Play;
   startSec: number;
 }

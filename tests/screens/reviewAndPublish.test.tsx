@@ -1,12 +1,15 @@
+import {act} from '@testing-library/react-native';
 import {DAY_MS} from '../../domain/common/time';
 import {writeTeamDocuments} from '../support/adminDatabase';
 import {FACEBOOK_VIDEO_URL} from '../support/mediaFactories';
-import {renderApp} from '../support/renderApp';
+import {renderApp, setWindowSize} from '../support/renderApp';
 import {
+  addReplay,
   addUnlinkedFacebookReplay,
   createReplayFixture,
 } from '../support/replayFixture';
 import {createTeamFixture, type TeamFixture} from '../support/teamFixture';
+import {TestVideoWebView} from '../support/TestVideoWebView';
 
 const LINK_LABEL = 'YouTube or Facebook link';
 
@@ -54,6 +57,17 @@ test('unpublishing a replay says what happens to its highlights and its video', 
   ).toBeOnTheScreen();
 });
 
+test('turning a tablet to portrait keeps the open part of the selected game', async () => {
+  const fixture = await createReplayFixture();
+  await addReplay(fixture, {partNumber: 2, title: 'Second half'});
+  const app = await openReview(fixture);
+  await app.pressControl('Part 2', 'radio');
+
+  act(() => setWindowSize('tabletPortrait'));
+
+  expect(app.getByText('Second half')).toBeOnTheScreen();
+});
+
 test('a coach shifts and trims a highlight', async () => {
   const app = await openReview(await createReplayFixture());
   await app.pressControl('1:40 – 2:05');
@@ -63,6 +77,17 @@ test('a coach shifts and trims a highlight', async () => {
   await app.pressControl('Save');
 
   expect(await app.findByText('1:45 – 2:09')).toBeOnTheScreen();
+});
+
+test("the highlight editor's embed can play past the highlight's end", async () => {
+  const app = await openReview(await createReplayFixture());
+
+  await app.pressControl('1:40 – 2:05');
+
+  await app.findByLabelText('Video');
+  expect(app.UNSAFE_getByType(TestVideoWebView).props.embedUrl).toMatch(
+    /\?start=100$/,
+  );
 });
 
 test("a coach moves a replay's highlights together", async () => {
@@ -89,6 +114,22 @@ test('a link to another site shows its error on the field and stays typed', asyn
   );
   expect(app.getByLabelText(LINK_LABEL)).toHaveDisplayValue(
     'https://example.test/game',
+  );
+});
+
+test('the Facebook link form opens with the saved link', async () => {
+  const app = await openReview(
+    await createReplayFixture({
+      platform: 'facebook_page',
+      playbackId: FACEBOOK_VIDEO_URL,
+    }),
+  );
+  await app.pressControl('Options for Hawks vs Oak Park United');
+
+  await app.pressControl('Facebook video link');
+
+  expect(await app.findByLabelText('Video link')).toHaveDisplayValue(
+    FACEBOOK_VIDEO_URL,
   );
 });
 

@@ -96,6 +96,27 @@ test('a chapter plays the replay from before its play', async () => {
   ).toBeOnTheScreen();
 });
 
+test("an away game's thumbnail shows the home score first, as its plays do", async () => {
+  const {family, teamId, game} = await createReplayFixture({published: true});
+  await writeTeamDocuments(teamId, {
+    events: [
+      {
+        id: game.id,
+        isHome: false,
+        status: 'final',
+        result: {teamScore: 3, opponentScore: 1},
+      },
+    ],
+  });
+  const app = await renderApp({user: family, teamId});
+
+  await app.openTab('Watch');
+
+  expect(
+    await app.findByText('1–3', {includeHiddenElements: true}),
+  ).toBeOnTheScreen();
+});
+
 test('Share sends the link of a highlight with its offset', async () => {
   const app = await openVideo(
     await createReplayFixture({published: true}),

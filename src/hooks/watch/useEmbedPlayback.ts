@@ -19,6 +19,8 @@ export interface PlaybackProgress {
 
 export interface EmbedPlaybackOptions {
   video: PlayableVideo;
+  /** It defaults to the start of `video.range`. */
+  startSec?: number;
   /** Playback pauses when it passes this offset. It defaults to the end of `video.range`. */
   stopSec?: number;
   onProgress?(progress: PlaybackProgress): void;
@@ -27,10 +29,12 @@ export interface EmbedPlaybackOptions {
   onLinkPress(): void;
 }
 
-function useEmbedUrl({platform, playbackId, range}: PlayableVideo) {
+function useEmbedUrl(
+  {platform, playbackId, range}: PlayableVideo,
+  startSec = range?.startSec,
+) {
   const {mediaStore, crashReporter} = useSession();
   const [embedUrl, setEmbedUrl] = useState<string | null>(null);
-  const startSec = range?.startSec;
   const endSec = range ? getEndSec(range) : undefined;
   useEffect(() => {
     if (playbackId) {
@@ -48,13 +52,14 @@ function useEmbedUrl({platform, playbackId, range}: PlayableVideo) {
  */
 export function useEmbedPlayback({
   video,
+  startSec,
   stopSec = video.range ? getEndSec(video.range) : Infinity,
   onProgress,
   onEnded,
   onError,
   onLinkPress,
 }: EmbedPlaybackOptions) {
-  const embedUrl = useEmbedUrl(video);
+  const embedUrl = useEmbedUrl(video, startSec);
   const isFocused = useIsFocused();
   const webViewRef = useRef<VideoWebViewHandle>(null);
   const previousPositionSecRef = useRef(0);

@@ -52,6 +52,7 @@ export const media = {
     noPlays: 'No plays were recorded during this video.',
     noLivePlays: 'Plays appear here as the scorekeeper records them.',
     noHighlights: 'This game has no highlights yet.',
+    noPlayers: 'The roster has no players yet.',
     moreReplays: 'More replays',
     gameHighlights: 'Highlights of this game',
     openOnPlatform: 'Open in {{platform}}',
@@ -118,6 +119,7 @@ export const media = {
     emptyMessage:
       'When a stream ends, its replay and highlights wait here until you publish them.',
     gameEmptyTitle: 'This game has no videos.',
+    gameEmptyMessage: 'Its replay and highlights have been deleted.',
     draftCount_one: '1 draft',
     draftCount_other: '{{count}} drafts',
     partCount: '{{count}} parts',
@@ -201,6 +203,8 @@ export const media = {
     offset: 'Move plays',
     align: 'The first score happens here',
     check: 'Check with the first score',
+    addedByLink:
+      'This video was added by link, so it has no plays. You can still cut highlights from it.',
     saved: 'Replay saved',
   },
   addVideo: {
@@ -220,7 +224,25 @@ export const media = {
   facebookLink: {
     title: 'Facebook video link',
     field: 'Video link',
-    hint: 'Open the video on your Page in a browser and copy the address. The video must be public.',
+    placeholder: 'facebook.com/yourpage/videos/123',
+    hint: 'With it, the replay and its highlights play in the app.',
+    needed: 'Link needed',
+    linked: 'Linked',
+    stepsLabel: 'Where to find the link',
+    steps: {
+      openPage: {
+        title: 'Open your Page in a browser',
+        subtitle: "The Facebook app shares short links, which don't work here.",
+      },
+      openVideo: {
+        title: "Open this game's video",
+        subtitle: 'It is under Live or Videos, and it must be public.',
+      },
+      copyAddress: {
+        title: 'Copy the address',
+        subtitle: 'Paste it above, then tap Save.',
+      },
+    },
     missing:
       'Add the Facebook link so that this replay and its highlights play in the app.',
     missingForBroadcast: 'The replay of {{title}} needs its Facebook link.',

@@ -25,7 +25,8 @@ export type WatchRoutes = {
     positionSec?: number;
   };
   AddVideo: undefined;
-  FacebookLink: {replayId: string};
+  /** A broadcaster cannot read a draft, so the parameters describe the replay. */
+  FacebookLink: {replayId: string; eventId: string; currentLink: string | null};
 };
 
 export const watchScreens: ScreenDefinitions<WatchRoutes> = {

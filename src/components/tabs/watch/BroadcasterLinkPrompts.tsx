@@ -23,10 +23,11 @@ export function BroadcasterLinkPrompts() {
           Date.now(),
         ),
     )
-    .map(({id, title}) => (
+    .map(({id, eventId, title}) => (
       <MissingLinkBanner
         key={id}
         replayId={id}
+        eventId={eventId}
         message={t('media.facebookLink.missingForBroadcast', {title})}
       />
     ));

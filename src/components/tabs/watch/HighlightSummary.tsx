@@ -1,22 +1,28 @@
 import Star from 'lucide-react-native/icons/star';
+import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {Highlight} from '../../../../domain/media/models';
 import {getPlayerName} from '../../../../domain/roster/players';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {getInitials} from '../../../i18n/textFormat';
-import {applyOpacity, colors, radii} from '../../../styles/tokens';
+import {applyOpacity, colors, radii, spacing} from '../../../styles/tokens';
 import {Gradient} from '../../ui/Gradient';
 import {Typography} from '../../ui/Typography';
+
+interface HighlightSummaryProps {
+  highlight: Highlight;
+  details: string;
+  /** Chips, which wrap under the text at a large font scale. */
+  children?: ReactNode;
+}
 
 /** The jersey tile and the text of a highlight, as children of a row. */
 export function HighlightSummary({
   highlight,
   details,
-}: {
-  highlight: Highlight;
-  details: string;
-}) {
+  children,
+}: HighlightSummaryProps) {
   const teamColor = useTeamColor();
   const player = usePlayers().playerById.get(highlight.playerIds[0] ?? '');
   return (
@@ -34,13 +40,19 @@ export function HighlightSummary({
           </View>
         )}
       </View>
-      <View style={styles.text}>
-        <Typography variant="bodyStrong" numberOfLines={2}>
-          {highlight.title}
-        </Typography>
-        <Typography variant="secondary" color="textSecondary" numberOfLines={1}>
-          {details}
-        </Typography>
+      <View style={styles.content}>
+        <View style={styles.text}>
+          <Typography variant="bodyStrong" numberOfLines={2}>
+            {highlight.title}
+          </Typography>
+          <Typography
+            variant="secondary"
+            color="textSecondary"
+            numberOfLines={1}>
+            {details}
+          </Typography>
+        </View>
+        {children}
       </View>
     </>
   );
@@ -55,5 +67,12 @@ const styles = StyleSheet.create({
     borderRadius: radii.input,
     overflow: 'hidden',
   },
-  text: {flex: 1, gap: 2},
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
+  text: {flexGrow: 1, flexBasis: 130, gap: 2},
 });

@@ -3,13 +3,17 @@ import Link from 'lucide-react-native/icons/link';
 import {useTranslation} from 'react-i18next';
 import {Banner} from '../../ui/Banner';
 
+interface MissingLinkBannerProps {
+  replayId: string;
+  eventId: string;
+  message: string;
+}
+
 export function MissingLinkBanner({
   replayId,
+  eventId,
   message,
-}: {
-  replayId: string;
-  message: string;
-}) {
+}: MissingLinkBannerProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -18,7 +22,12 @@ export function MissingLinkBanner({
       icon={Link}
       action={{
         label: t('media.facebookLink.add'),
-        onPress: () => navigation.navigate('FacebookLink', {replayId}),
+        onPress: () =>
+          navigation.navigate('FacebookLink', {
+            replayId,
+            eventId,
+            currentLink: null,
+          }),
       }}
     />
   );

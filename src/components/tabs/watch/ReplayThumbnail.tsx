@@ -3,7 +3,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Replay} from '../../../../domain/media/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
+import {convertToSideScores} from '../../../../domain/scoring/results';
+import {getTeamSide} from '../../../../domain/scoring/sides';
 import {useTeam} from '../../../hooks/contexts';
+import {useMatchup} from '../../../hooks/scoring/useMatchup';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {formatDuration} from '../../../i18n/textFormat';
 import {colors, spacing} from '../../../styles/tokens';
@@ -23,22 +26,26 @@ export function ReplayThumbnail({replay, game, isSmall}: ReplayThumbnailProps) {
   const {t} = useTranslation();
   const {team} = useTeam();
   const teamColor = useTeamColor();
-  const result = team.features.scorekeeping && game?.result;
-  const scoreText = result
-    ? `${result.teamScore}–${result.opponentScore}`
+  const {home, away} = useMatchup(game ?? {opponent: null, isHome: null});
+  const scores =
+    team.features.scorekeeping &&
+    game?.result &&
+    convertToSideScores(game.result, getTeamSide(game));
+  const scoreText = scores
+    ? `${scores.home}–${scores.away}`
     : t('scoring.versus');
   const crestSize = isSmall ? 30 : 40;
   return (
     <Card aria-hidden style={[styles.thumbnail, {gap: crestSize / 4}]}>
       <Gradient color={teamColor} />
-      <Crest name={team.name} color={team.color} size={crestSize} />
+      <Crest name={home.name} color={home.color} size={crestSize} />
       <Typography
         variant="numeral"
         size={crestSize * (scoreText.length > 4 ? 0.8 : 1.1)}
         allowFontScaling={false}>
         {scoreText}
       </Typography>
-      <Crest name={game?.opponent ?? t('scoring.opponent')} size={crestSize} />
+      <Crest name={away.name} color={away.color} size={crestSize} />
       <View style={styles.badge}>
         <Play size={9} color={colors.textPrimary} fill={colors.textPrimary} />
         <Typography

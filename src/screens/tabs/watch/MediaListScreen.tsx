@@ -20,6 +20,7 @@ import {Screen} from '../../../components/ui/Screen';
 import {ScreenHeader} from '../../../components/ui/ScreenHeader';
 import {Skeleton} from '../../../components/ui/Skeleton';
 import {useTeam} from '../../../hooks/contexts';
+import {useGridListRef} from '../../../hooks/useGridListRef';
 import {useLayout} from '../../../hooks/useLayout';
 import {useQuery} from '../../../hooks/useQuery';
 import {useMediaColumnCounts} from '../../../hooks/watch/useMediaColumnCounts';
@@ -30,6 +31,7 @@ import {
   createPublishedHighlightsQuery,
   createPublishedReplaysQuery,
 } from '../../../services/queries/mediaQueries';
+import {spacing} from '../../../styles/tokens';
 
 export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
   const {kind} = route.params;
@@ -38,12 +40,14 @@ export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
   const {gutter} = useLayout();
   const playMediaItems = usePlayMediaItems();
   const columnCount = useMediaColumnCounts()[kind];
+  const listRef = useGridListRef<MediaItem>(columnCount);
   const query = useQuery<MediaItem>(
     kind === 'replay'
       ? createPublishedReplaysQuery(team.id)
       : createPublishedHighlightsQuery(team.id),
   );
   const replays = query.documents.filter(isReplay);
+  const items = kind === 'replay' ? groupReplayParts(replays) : query.documents;
   const skeleton = (
     <Skeleton style={styles.cell}>
       <MediaGridPlaceholder kind={kind} rowCount={3} />
@@ -58,29 +62,31 @@ export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
       <OfflineBanner message={t('media.offlineBanner')} />
       <View style={[styles.list, {paddingHorizontal: gutter - CELL_PADDING}]}>
         <QueryBoundary query={query} skeleton={skeleton}>
-          <FlashList
-            // FlashList would keep the row heights of the previous column count.
-            key={columnCount}
-            data={
-              kind === 'replay' ? groupReplayParts(replays) : query.documents
-            }
-            numColumns={columnCount}
-            keyExtractor={({id}) => id}
-            onEndReached={query.loadMore}
-            ListEmptyComponent={WatchEmptyState}
-            renderItem={({item}) => (
-              <View style={styles.cell}>
-                {isReplay(item) ? (
-                  <ReplayCard
-                    replay={item}
-                    hasOtherParts={hasOtherParts(item, replays)}
-                  />
-                ) : (
-                  <HighlightCard highlight={item} onPress={playMediaItems} />
-                )}
-              </View>
-            )}
-          />
+          {items.length === 0 ? (
+            <WatchEmptyState />
+          ) : (
+            <FlashList
+              ref={listRef}
+              data={items}
+              numColumns={columnCount}
+              keyExtractor={({id}) => id}
+              onEndReached={query.loadMore}
+              maintainVisibleContentPosition={{disabled: true}}
+              contentContainerStyle={styles.content}
+              renderItem={({item}) => (
+                <View style={styles.cell}>
+                  {isReplay(item) ? (
+                    <ReplayCard
+                      replay={item}
+                      hasOtherParts={hasOtherParts(item, replays)}
+                    />
+                  ) : (
+                    <HighlightCard highlight={item} onPress={playMediaItems} />
+                  )}
+                </View>
+              )}
+            />
+          )}
         </QueryBoundary>
       </View>
     </Screen>
@@ -89,5 +95,6 @@ export function MediaListScreen({route}: ScreenProps<'MediaList'>) {
 
 const styles = StyleSheet.create({
   list: {flex: 1},
+  content: {paddingBottom: spacing.xxl},
   cell: {flexGrow: 1, padding: CELL_PADDING},
 });

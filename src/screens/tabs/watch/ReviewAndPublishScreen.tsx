@@ -1,12 +1,13 @@
-import {FlashList} from '@shopify/flash-list';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Plus from 'lucide-react-native/icons/plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {GameReview} from '../../../components/tabs/watch/review/GameReview';
-import {ReviewGameRow} from '../../../components/tabs/watch/review/ReviewGameRow';
+import {
+  HorizontalReviewGameList,
+  ReviewGameList,
+} from '../../../components/tabs/watch/review/ReviewGameList';
 import {Button} from '../../../components/ui/Button';
-import {GroupedRow} from '../../../components/ui/Card';
 import {EmptyState} from '../../../components/ui/EmptyState';
 import {OfflineBanner} from '../../../components/ui/OfflineBanner';
 import {QueryBoundary} from '../../../components/ui/QueryBoundary';
@@ -22,7 +23,9 @@ export function ReviewAndPublishScreen({
   navigation,
 }: ScreenProps<'ReviewAndPublish'>) {
   const {t} = useTranslation();
-  const {isSplit, isCompact} = useLayout();
+  const {isSplit, isCompact, isShort} = useLayout();
+  const isListAboveDetail = !isSplit && !isCompact && !isShort;
+  const isDetailVisible = isSplit || isListAboveDetail;
   const {games, ...query} = useReviewGames();
   const [selectedEventId, setSelectedEventId] = useState<string | null>(null);
   const selectedGame =
@@ -30,11 +33,18 @@ export function ReviewAndPublishScreen({
 
   function openGame(eventId: string) {
     setSelectedEventId(eventId);
-    if (!isSplit) {
+    if (!isDetailVisible) {
       navigation.navigate('GameReview', {eventId});
     }
   }
 
+  const listProps = {
+    games,
+    selectedEventId:
+      isDetailVisible && selectedGame ? selectedGame.eventId : null,
+    onSelect: openGame,
+    onEndReached: query.loadMore,
+  };
   const addVideoProps = {
     label: t('media.addVideo.title'),
     icon: Plus,
@@ -65,33 +75,19 @@ export function ReviewAndPublishScreen({
           />
         }>
         {selectedGame ? (
-          <SplitView
-            list={
-              <FlashList
-                data={games}
-                keyExtractor={({eventId}) => eventId}
-                maintainVisibleContentPosition={{disabled: true}}
-                onEndReached={query.loadMore}
-                renderItem={({item: game, index}) => (
-                  <GroupedRow
-                    isFirst={index === 0}
-                    isLast={index === games.length - 1}>
-                    <ReviewGameRow
-                      reviewGame={game}
-                      isSelected={isSplit && game === selectedGame}
-                      onPress={() => openGame(game.eventId)}
-                    />
-                  </GroupedRow>
-                )}
-              />
-            }
-            detail={
-              <GameReview
-                key={selectedGame.eventId}
-                eventId={selectedGame.eventId}
-              />
-            }
-          />
+          <>
+            {isListAboveDetail && <HorizontalReviewGameList {...listProps} />}
+            <SplitView
+              isListCovered={isListAboveDetail}
+              list={!isListAboveDetail && <ReviewGameList {...listProps} />}
+              detail={
+                <GameReview
+                  key={selectedGame.eventId}
+                  eventId={selectedGame.eventId}
+                />
+              }
+            />
+          </>
         ) : (
           <EmptyState
             icon={Clapperboard}

@@ -1,5 +1,5 @@
 import Timer from 'lucide-react-native/icons/timer';
-import {useCallback, useMemo, type ReactNode} from 'react';
+import {useCallback, useMemo} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {Replay} from '../../../../../domain/media/models';
 import {listChapters} from '../../../../../domain/media/replayTimeline';
@@ -11,10 +11,9 @@ import {formatDuration} from '../../../../i18n/textFormat';
 import {GroupedRow} from '../../../ui/Card';
 import {PlayRow} from '../../scoring/PlayRow';
 import {PanelList} from './PanelList';
+import type {PanelSlots} from './VideoLayout';
 
-interface ChapterListProps {
-  header: ReactNode;
-  footer?: ReactNode;
+interface ChapterListProps extends PanelSlots {
   replay: Replay;
   game: TeamEvent;
   positionSec: number;

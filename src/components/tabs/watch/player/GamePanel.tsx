@@ -1,5 +1,5 @@
 import Play from 'lucide-react-native/icons/play';
-import {useMemo, useState, type ReactNode} from 'react';
+import {useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
@@ -18,12 +18,11 @@ import {MediaSection} from '../MediaSection';
 import {PartSelector} from '../PartSelector';
 import {ChapterList} from './ChapterList';
 import {HighlightList} from './HighlightList';
+import type {PanelSlots} from './VideoLayout';
 
 type ListName = 'plays' | 'highlights';
 
-interface GamePanelProps {
-  header: ReactNode;
-  footer: ReactNode;
+interface GamePanelProps extends PanelSlots {
   item: MediaItem;
   positionSec: number;
   onSeek(positionSec: number): void;

@@ -1,5 +1,4 @@
 import Star from 'lucide-react-native/icons/star';
-import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {QueryStatus} from '../../../../hooks/useQuery';
@@ -8,6 +7,7 @@ import {spacing} from '../../../../styles/tokens';
 import {SkeletonBlock} from '../../../ui/Skeleton';
 import {HighlightCard} from '../HighlightCard';
 import {PanelList} from './PanelList';
+import type {PanelSlots} from './VideoLayout';
 
 interface HighlightListRowProps {
   highlightId: string;
@@ -28,9 +28,7 @@ function HighlightListRow({highlightId, ...cardProps}: HighlightListRowProps) {
   );
 }
 
-interface HighlightListProps {
-  header: ReactNode;
-  footer: ReactNode;
+interface HighlightListProps extends PanelSlots {
   query: QueryStatus;
   highlightIds: string[];
   playingId: string;

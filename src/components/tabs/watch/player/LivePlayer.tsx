@@ -1,21 +1,19 @@
 import Radio from 'lucide-react-native/icons/radio';
-import {useState, type ReactNode} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getLiveVideo,
   getPlatformUrl,
 } from '../../../../../domain/media/playback';
-import {useTeam} from '../../../../hooks/contexts';
 import {useEvent} from '../../../../hooks/schedule/useEvent';
 import {useLiveBroadcast} from '../../../../hooks/watch/useLiveBroadcast';
 import {useScoreHiding} from '../../../../hooks/watch/useScoreHiding';
 import {joinDetails} from '../../../../i18n/textFormat';
-import {LiveBadge} from '../../../ui/LiveBadge';
 import {Chip} from '../../../ui/Chip';
-import {ScrollContent} from '../../../ui/ScrollContent';
+import {LiveBadge} from '../../../ui/LiveBadge';
 import {BroadcastVideoLinkButton} from '../../streaming/BroadcastVideoLinkButton';
 import {EndBroadcastButton} from '../../streaming/EndBroadcastButton';
-import {HiddenScorePanel, LiveScorePanel} from './LiveScorePanel';
+import {LivePanel} from './LivePanel';
 import {VideoDetails} from './VideoDetails';
 import {VideoNotice} from './VideoNotice';
 import {VideoSurface} from './VideoSurface';
@@ -24,7 +22,6 @@ import {ViewerLayout} from './ViewerLayout';
 
 export function LivePlayer({broadcastId}: {broadcastId: string}) {
   const {t} = useTranslation();
-  const {team} = useTeam();
   const {broadcast, isActive, query, finishPlayback} =
     useLiveBroadcast(broadcastId);
   const {data: game} = useEvent(broadcast?.eventId ?? null);
@@ -32,31 +29,6 @@ export function LivePlayer({broadcastId}: {broadcastId: string}) {
   useScoreHiding(broadcast && !isScoreShown ? broadcast.eventId : null);
   if (!broadcast) {
     return <VideoUnavailable query={query} reason="streamEnded" />;
-  }
-
-  function renderPanel(header: ReactNode, footer: ReactNode) {
-    if (!team.features.scorekeeping) {
-      return (
-        <ScrollContent hasGutter={false}>
-          {header}
-          {footer}
-        </ScrollContent>
-      );
-    }
-    return isScoreShown && game ? (
-      <LiveScorePanel
-        header={header}
-        footer={footer}
-        game={game}
-        onHide={() => setIsScoreShown(false)}
-      />
-    ) : (
-      <HiddenScorePanel
-        header={header}
-        footer={footer}
-        onShow={() => setIsScoreShown(true)}
-      />
-    );
   }
 
   const video = getLiveVideo(broadcast);
@@ -106,7 +78,14 @@ export function LivePlayer({broadcastId}: {broadcastId: string}) {
           )}
         </VideoDetails>
       }
-      renderPanel={renderPanel}
+      renderPanel={slots => (
+        <LivePanel
+          {...slots}
+          game={game}
+          isScoreShown={isScoreShown}
+          onScoreShownChange={setIsScoreShown}
+        />
+      )}
     />
   );
 }

@@ -1,6 +1,5 @@
 import {FlashList, type FlashListProps} from '@shopify/flash-list';
 import type {LucideIcon} from 'lucide-react-native';
-import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import type {QueryStatus} from '../../../../hooks/useQuery';
 import {colors, spacing} from '../../../../styles/tokens';
@@ -8,16 +7,15 @@ import {Card} from '../../../ui/Card';
 import {QueryBoundary} from '../../../ui/QueryBoundary';
 import {ListSkeleton} from '../../../ui/Skeleton';
 import {Typography} from '../../../ui/Typography';
+import type {PanelSlots} from './VideoLayout';
 
 /** A new first row must appear, rather than be inserted above the scroll position. */
 const SCROLL_ANCHORING = {disabled: true};
 
-interface PanelListProps<Item> extends Pick<
-  FlashListProps<Item>,
-  'data' | 'renderItem' | 'keyExtractor'
-> {
-  header: ReactNode;
-  footer?: ReactNode;
+interface PanelListProps<Item>
+  extends
+    PanelSlots,
+    Pick<FlashListProps<Item>, 'data' | 'renderItem' | 'keyExtractor'> {
   query: QueryStatus;
   emptyIcon: LucideIcon;
   emptyText: string;

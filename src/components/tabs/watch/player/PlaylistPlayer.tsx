@@ -1,4 +1,3 @@
-import {useCallback, useRef, useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {
   getPlatformUrl,
@@ -6,12 +5,13 @@ import {
   isExpired,
 } from '../../../../../domain/media/playback';
 import {useMediaItem} from '../../../../hooks/watch/useMediaItem';
+import {useVideoControls} from '../../../../hooks/watch/useVideoControls';
 import type {Playlist} from '../../../../navigation/routes/watchRoutes';
 import {MediaSection} from '../MediaSection';
 import {GamePanel} from './GamePanel';
 import {HighlightList} from './HighlightList';
 import {MediaItemDetails} from './MediaItemDetails';
-import type {VideoHandle} from './VideoEmbed';
+import type {PanelSlots} from './VideoLayout';
 import {VideoSurface} from './VideoSurface';
 import {VideoUnavailable} from './VideoUnavailable';
 import {ViewerLayout} from './ViewerLayout';
@@ -29,12 +29,7 @@ export function PlaylistPlayer({
   const {data: item, ...itemQuery} = useMediaItem(mediaItemIds[index]);
   // The next item is read ahead, so that no loading state interrupts full screen.
   useMediaItem(mediaItemIds[index + 1]);
-  const videoRef = useRef<VideoHandle>(null);
-  const [positionSec, setPositionSec] = useState(0);
-  const playFrom = useCallback(
-    (offsetSec: number) => videoRef.current?.playFrom(offsetSec),
-    [],
-  );
+  const {positionSec, playFrom, surfaceProps} = useVideoControls();
   const playNextItem =
     index + 1 < mediaItemIds.length
       ? () => onIndexChange(index + 1)
@@ -52,7 +47,7 @@ export function PlaylistPlayer({
   const video = getPlayableVideo(item);
   const shareUrl =
     item.published && !isExpired(item, Date.now()) && getPlatformUrl(video);
-  const renderPanel = (header: ReactNode, footer: ReactNode) =>
+  const renderPanel = ({header, footer}: PanelSlots) =>
     item.kind === 'highlight' && mediaItemIds.length > 1 ? (
       <HighlightList
         query={itemQuery}
@@ -94,11 +89,8 @@ export function PlaylistPlayer({
         <VideoSurface
           // The length restarts the first highlight when "Play all" is pressed while it is open.
           key={`${item.id}/${mediaItemIds.length}`}
-          ref={videoRef}
+          {...surfaceProps}
           video={video}
-          onProgress={progress =>
-            setPositionSec(Math.floor(progress.positionSec))
-          }
           onEnded={playNextItem}
         />
       }

@@ -6,11 +6,8 @@ import {
   useEmbedPlayback,
   type EmbedPlaybackOptions,
 } from '../../../../hooks/watch/useEmbedPlayback';
+import type {VideoHandle} from '../../../../hooks/watch/useVideoControls';
 import {colors} from '../../../../styles/tokens';
-
-export interface VideoHandle {
-  playFrom(positionSec: number): void;
-}
 
 export interface VideoEmbedProps extends EmbedPlaybackOptions {
   ref?: Ref<VideoHandle>;

@@ -6,6 +6,12 @@ import {Screen} from '../../../ui/Screen';
 import {ScrollContent} from '../../../ui/ScrollContent';
 import {VIDEO_ASPECT_RATIO} from '../videoSize';
 
+/** What a scrolling panel starts and ends with. */
+export interface PanelSlots {
+  header: ReactNode;
+  footer?: ReactNode;
+}
+
 export interface VideoLayoutProps {
   header: ReactNode;
   video: ReactNode;
@@ -13,8 +19,7 @@ export interface VideoLayoutProps {
   details: ReactNode;
   /** On a tablet, follows `details` in landscape and ends the panel in portrait. A phone omits it. */
   footer?: ReactNode;
-  /** Renders the scrolling panel, which starts with `panelHeader` and ends with `panelFooter`. */
-  renderPanel(panelHeader: ReactNode, panelFooter: ReactNode): ReactNode;
+  renderPanel(slots: PanelSlots): ReactNode;
   isFullScreen?: boolean;
 }
 
@@ -64,14 +69,10 @@ export function VideoLayout({
             {marginRight: gutter},
             isFullScreen && styles.hidden,
           ]}>
-          {renderPanel(
-            !hasDetailsUnderVideo && details && (
-              <View style={styles.panelHeader}>{details}</View>
-            ),
-            !isSideBySide && !isCompact && footer && (
-              <View style={styles.panelFooter}>{footer}</View>
-            ),
-          )}
+          {renderPanel({
+            header: !hasDetailsUnderVideo && details,
+            footer: !isSideBySide && !isCompact && footer,
+          })}
         </View>
       </View>
     </Screen>
@@ -91,7 +92,5 @@ const styles = StyleSheet.create({
   },
   roundedFrame: {borderRadius: radii.card},
   sidePanel: {width: '31%', minWidth: 300},
-  panelHeader: {gap: spacing.md, paddingBottom: spacing.md},
-  panelFooter: {gap: spacing.md, paddingTop: spacing.md},
   hidden: {display: 'none'},
 });

@@ -8,6 +8,7 @@ import {EmptyState} from '../../../ui/EmptyState';
 import {QueryBoundary} from '../../../ui/QueryBoundary';
 import {Screen} from '../../../ui/Screen';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
+import {ScrollContent} from '../../../ui/ScrollContent';
 import {ListSkeleton, SkeletonBlock} from '../../../ui/Skeleton';
 import {VideoLayout} from './VideoLayout';
 
@@ -35,11 +36,12 @@ export function VideoUnavailable({
         header={header}
         video={<SkeletonBlock height="100%" radius={0} />}
         details={<SkeletonBlock width="55%" height={22} />}
-        renderPanel={panelHeader => (
-          <>
-            {panelHeader}
-            <ListSkeleton rowCount={4} />
-          </>
+        renderPanel={slots => (
+          <ScrollContent hasGutter={false}>
+            {slots.header}
+            <SkeletonBlock height={120} />
+            <ListSkeleton />
+          </ScrollContent>
         )}
       />
     );

@@ -2,7 +2,7 @@ import Maximize from 'lucide-react-native/icons/maximize';
 import Minimize from 'lucide-react-native/icons/minimize';
 import Share2 from 'lucide-react-native/icons/share-2';
 import {useTranslation} from 'react-i18next';
-import {StatusBar, StyleSheet} from 'react-native';
+import {StatusBar, StyleSheet, View} from 'react-native';
 import {useServices} from '../../../../hooks/contexts';
 import {useEvent} from '../../../../hooks/schedule/useEvent';
 import {useAction} from '../../../../hooks/useAction';
@@ -11,7 +11,8 @@ import {useFullScreen} from '../../../../hooks/watch/useFullScreen';
 import {colors, spacing} from '../../../../styles/tokens';
 import {Button, IconButton} from '../../../ui/Button';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
-import {GamePeriodScores} from './GamePeriodScores';
+import {GameSummaryCard} from '../../scoring/GameSummaryCard';
+import {GameStatistics} from './GameStatistics';
 import {MoreReplays} from './MoreReplays';
 import {VideoLayout, type VideoLayoutProps} from './VideoLayout';
 
@@ -25,13 +26,14 @@ interface ViewerLayoutProps extends Pick<
   shareText: string | null;
 }
 
-/** The VideoLayout of a viewer, with Share and Full screen. */
+/** The VideoLayout of a viewer, with Share, Full screen and the game's score and statistics. */
 export function ViewerLayout({
   title,
   eventId,
   shareText,
   video,
-  ...layoutProps
+  details,
+  renderPanel,
 }: ViewerLayoutProps) {
   const {t} = useTranslation();
   const {externalApps} = useServices();
@@ -63,13 +65,24 @@ export function ViewerLayout({
   );
   return (
     <VideoLayout
-      {...layoutProps}
       isFullScreen={isFullScreen}
-      footer={
-        <>
-          {game && <GamePeriodScores game={game} />}
-          <MoreReplays eventId={eventId} />
-        </>
+      details={details}
+      footer={<MoreReplays eventId={eventId} />}
+      renderPanel={({header, footer}) =>
+        renderPanel({
+          header: (
+            <View style={styles.panelHeader}>
+              {header}
+              {game && <GameSummaryCard event={game} isSmall footer={null} />}
+            </View>
+          ),
+          footer: (
+            <View style={styles.panelFooter}>
+              {game && <GameStatistics game={game} />}
+              {footer}
+            </View>
+          ),
+        })
       }
       header={
         <ScreenHeader title={title} subtitle={game?.title} actions={actions} />
@@ -95,6 +108,8 @@ export function ViewerLayout({
 }
 
 const styles = StyleSheet.create({
+  panelHeader: {gap: spacing.md, paddingBottom: spacing.md},
+  panelFooter: {gap: spacing.md, paddingTop: spacing.md},
   exitButton: {
     position: 'absolute',
     top: spacing.md,

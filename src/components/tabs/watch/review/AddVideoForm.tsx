@@ -1,28 +1,25 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
 import {linkedReplaySchema} from '../../../../../domain/media/contract';
 import type {TeamEvent} from '../../../../../domain/schedule/models';
 import {useSession} from '../../../../hooks/contexts';
 import {showToast} from '../../../../hooks/showToast';
+import {useCloseScreen} from '../../../../hooks/useCloseScreen';
 import {useDateFormatter} from '../../../../hooks/useDateFormatter';
 import type {CollectionResult} from '../../../../hooks/useQuery';
-import {useTeamColor} from '../../../../hooks/useTeamColor';
 import {useUnsavedChangesGuard} from '../../../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../../../hooks/useValidatedForm';
 import {joinDetails} from '../../../../i18n/textFormat';
 import {createId} from '../../../../services/createId';
-import {IdentityCard} from '../../../setup/IdentityCard';
 import {Button} from '../../../ui/Button';
-import {Chip} from '../../../ui/Chip';
-import {Crest} from '../../../ui/Crest';
 import {FormScreen} from '../../../ui/FormScreen';
 import {ListRow} from '../../../ui/ListRow';
 import {SelectField} from '../../../ui/SelectField';
 import {Sheet} from '../../../ui/Sheet';
 import {FormTextField} from '../../../ui/TextField';
+import {GameIdentityCard} from './GameIdentityCard';
+import {PublicationChip} from './PublicationChip';
 import {VideoLinkField} from './VideoLinkField';
 
 interface AddVideoFormProps {
@@ -32,10 +29,9 @@ interface AddVideoFormProps {
 
 export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
   const {formatDate} = useDateFormatter();
-  const teamColor = useTeamColor();
   const [replayId] = useState(createId);
   const [selectedGame, setSelectedGame] = useState(latestGame);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -54,7 +50,7 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
           ...details,
         });
         showToast(t('media.addVideo.added'));
-        navigation.goBack();
+        closeScreen();
       },
     });
   const eventId = useController({control, name: 'eventId'});
@@ -71,20 +67,9 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
 
   return (
     <FormScreen title={t('media.addVideo.title')} submitError={submitError}>
-      <View aria-hidden>
-        <IdentityCard
-          color={teamColor}
-          image={
-            <Crest
-              name={selectedGame.opponent ?? t('scoring.opponent')}
-              size={72}
-            />
-          }
-          title={selectedGame.title}
-          subtitle={formatDate(selectedGame.start, 'date')}>
-          <Chip label={t('media.draft')} tone="warning" />
-        </IdentityCard>
-      </View>
+      <GameIdentityCard game={selectedGame}>
+        <PublicationChip isPublished={false} />
+      </GameIdentityCard>
       <VideoLinkField
         control={control}
         name="videoLink"

@@ -5,6 +5,7 @@ import {useUnsavedChangesGuard} from '../../../../hooks/useUnsavedChangesGuard';
 import {spacing} from '../../../../styles/tokens';
 import {Banner} from '../../../ui/Banner';
 import {Button} from '../../../ui/Button';
+import {OfflineBanner} from '../../../ui/OfflineBanner';
 import {ScreenHeader} from '../../../ui/ScreenHeader';
 import {ScrollContent} from '../../../ui/ScrollContent';
 import {VideoLayout, type VideoLayoutProps} from '../player/VideoLayout';
@@ -21,8 +22,10 @@ interface EditorLayoutProps extends Pick<
     submitError?: string;
     submitForm(): void;
   };
-  /** The form fields. */
-  children: ReactNode;
+  /** It is first in the panel, where the keyboard cannot cover it. */
+  titleField: ReactNode;
+  /** The other fields. */
+  children?: ReactNode;
   /** Renders the scrolling panel, which starts with `fields`. */
   renderPanel?(fields: ReactNode): ReactNode;
 }
@@ -36,6 +39,7 @@ export function EditorLayout({
   title,
   subtitle,
   formState: {isDirty, isSubmitting, submitError, submitForm},
+  titleField,
   children,
   renderPanel = renderFieldsPanel,
   ...layoutProps
@@ -58,15 +62,17 @@ export function EditorLayout({
               />
             }
           />
+          <OfflineBanner message={t('media.review.offlineBanner')} />
           {submitError ? (
             <Banner message={submitError} tone="error" isFullWidth />
           ) : null}
         </>
       }
-      renderPanel={panelHeader =>
+      renderPanel={slots =>
         renderPanel(
           <View style={styles.fields}>
-            {panelHeader}
+            {titleField}
+            {slots.header}
             {children}
           </View>,
         )

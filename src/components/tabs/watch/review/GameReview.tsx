@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import Clapperboard from 'lucide-react-native/icons/clapperboard';
 import Play from 'lucide-react-native/icons/play';
 import Star from 'lucide-react-native/icons/star';
@@ -16,6 +17,7 @@ import {useQuery} from '../../../../hooks/useQuery';
 import {usePlayMediaItems} from '../../../../hooks/watch/usePlayMediaItems';
 import {createGameMediaQuery} from '../../../../services/queries/mediaQueries';
 import {spacing} from '../../../../styles/tokens';
+import {Button} from '../../../ui/Button';
 import {GroupedRow} from '../../../ui/Card';
 import {EmptyState} from '../../../ui/EmptyState';
 import {QueryBoundary} from '../../../ui/QueryBoundary';
@@ -30,6 +32,7 @@ import {ReplayReviewCard} from './ReplayReviewCard';
 /** One game's replay parts and highlights, published or not. */
 export function GameReview({eventId}: {eventId: string}) {
   const {t} = useTranslation();
+  const navigation = useNavigation();
   const playMediaItems = usePlayMediaItems();
   const {players} = usePlayers();
   const {documents: items, ...mediaQuery} = useQuery(
@@ -44,7 +47,12 @@ export function GameReview({eventId}: {eventId: string}) {
         <EmptyState
           icon={Clapperboard}
           title={t('media.review.gameEmptyTitle')}
-        />
+          message={t('media.review.gameEmptyMessage')}>
+          <Button
+            label={t('media.unavailable.goBack')}
+            onPress={navigation.goBack}
+          />
+        </EmptyState>
       </QueryBoundary>
     );
   }
@@ -64,6 +72,7 @@ export function GameReview({eventId}: {eventId: string}) {
       {replay.playbackId === null && (
         <MissingLinkBanner
           replayId={replay.id}
+          eventId={eventId}
           message={t('media.facebookLink.missing')}
         />
       )}

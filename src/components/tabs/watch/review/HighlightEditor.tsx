@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {useRef, useState} from 'react';
+import {useState} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {highlightDetailsSchema} from '../../../../../domain/media/contract';
@@ -9,11 +8,11 @@ import {getRangeAround} from '../../../../../domain/media/replayTimeline';
 import {getEndSec} from '../../../../../domain/media/timeRange';
 import {useSession} from '../../../../hooks/contexts';
 import {showToast} from '../../../../hooks/showToast';
+import {useCloseScreen} from '../../../../hooks/useCloseScreen';
 import {useValidatedForm} from '../../../../hooks/useValidatedForm';
-import type {PlaybackProgress} from '../../../../hooks/watch/useEmbedPlayback';
+import {useVideoControls} from '../../../../hooks/watch/useVideoControls';
 import {createId} from '../../../../services/createId';
 import {FormTextField} from '../../../ui/TextField';
-import type {VideoHandle} from '../player/VideoEmbed';
 import {VideoSurface} from '../player/VideoSurface';
 import {EditorLayout} from './EditorLayout';
 import {PlayerChoices} from './PlayerChoices';
@@ -32,17 +31,17 @@ export function HighlightEditor({
   initialPositionSec,
 }: HighlightEditorProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
-  const videoRef = useRef<VideoHandle>(null);
   const [highlightId] = useState(() => highlight?.id ?? createId());
   const [initialRange] = useState(() =>
     highlight
       ? {startSec: highlight.startSec, durationSec: highlight.durationSec}
       : getRangeAround(initialPositionSec, replay.durationSec),
   );
-  const [positionSec, setPositionSec] = useState(initialRange.startSec);
-  const [reportedDurationSec, setReportedDurationSec] = useState(0);
+  const {positionSec, durationSec, playFrom, surfaceProps} = useVideoControls(
+    initialRange.startSec,
+  );
 
   const {control, ...formState} = useValidatedForm({
     schema: highlightDetailsSchema,
@@ -65,16 +64,11 @@ export function HighlightEditor({
             : 'media.highlightEditor.savedAsDraft',
         ),
       );
-      navigation.goBack();
+      closeScreen();
     },
   });
   const rangeField = useController({control, name: 'range'}).field;
   const playerIds = useController({control, name: 'playerIds'});
-
-  function trackProgress(progress: PlaybackProgress) {
-    setPositionSec(Math.round(progress.positionSec));
-    setReportedDurationSec(Math.floor(progress.durationSec));
-  }
 
   return (
     <EditorLayout
@@ -87,28 +81,30 @@ export function HighlightEditor({
       formState={formState}
       video={
         <VideoSurface
-          ref={videoRef}
-          video={{...getPlayableVideo(replay), range: initialRange}}
+          {...surfaceProps}
+          video={getPlayableVideo(replay)}
+          startSec={initialRange.startSec}
           stopSec={getEndSec(rangeField.value)}
-          onProgress={trackProgress}
+        />
+      }
+      titleField={
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('media.titleField')}
+          returnKeyType="done"
+          selectTextOnFocus={!highlight}
         />
       }
       details={
         <RangeControls
           range={rangeField.value}
           positionSec={positionSec}
-          videoDurationSec={replay.durationSec || reportedDurationSec}
+          videoDurationSec={replay.durationSec || durationSec}
           onChange={rangeField.onChange}
-          onSeek={offsetSec => videoRef.current?.playFrom(offsetSec)}
+          onSeek={playFrom}
         />
       }>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('media.titleField')}
-        returnKeyType="done"
-        selectTextOnFocus={!highlight}
-      />
       <PlayerChoices
         playerIds={playerIds.field.value}
         error={playerIds.fieldState.error?.message}

@@ -38,13 +38,12 @@ function HighlightReviewRowContent({
         accessibilityHint={t('media.review.previewAndEdit')}
         onPress={openEditor}
         style={[styles.row, styles.summary]}>
-        <HighlightSummary highlight={highlight} details={rangeText} />
-        <View style={styles.chips}>
+        <HighlightSummary highlight={highlight} details={rangeText}>
           <PublicationChip isPublished={highlight.published} />
           {hasDeclinedPlayer && (
             <Chip label={t('media.review.dontFilm')} tone="error" />
           )}
-        </View>
+        </HighlightSummary>
       </Touchable>
       <MediaItemMenu
         // The list recycles rows, and an open menu must not pass to another highlight.
@@ -68,5 +67,4 @@ export const HighlightReviewRow = memo(HighlightReviewRowContent);
 const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   summary: {flex: 1, gap: spacing.md, padding: spacing.md, paddingRight: 0},
-  chips: {alignItems: 'flex-end', gap: spacing.xs},
 });

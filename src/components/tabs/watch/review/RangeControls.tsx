@@ -105,5 +105,5 @@ export function RangeControls({
 
 const styles = StyleSheet.create({
   buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
+  button: {flexGrow: 1, paddingHorizontal: spacing.sm},
 });

@@ -1,51 +1,32 @@
-import {useNavigation} from '@react-navigation/native';
-import Crosshair from 'lucide-react-native/icons/crosshair';
-import Play from 'lucide-react-native/icons/play';
-import {useRef, useState, type ReactNode} from 'react';
+import Info from 'lucide-react-native/icons/info';
+import {useMemo, type ReactNode} from 'react';
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
 import {replayDetailsSchema} from '../../../../../domain/media/contract';
-import {
-  MAX_SYNC_OFFSET_SEC,
-  type Replay,
-} from '../../../../../domain/media/models';
+import type {Replay} from '../../../../../domain/media/models';
 import {getPlayableVideo} from '../../../../../domain/media/playback';
-import {
-  getVideoOffsetSec,
-  listChapters,
-} from '../../../../../domain/media/replayTimeline';
-import {clampValue} from '../../../../../domain/media/timeRange';
-import {isScoringPlay} from '../../../../../domain/scoring/plays';
 import {useSession} from '../../../../hooks/contexts';
 import {useEvent} from '../../../../hooks/schedule/useEvent';
-import {usePlays} from '../../../../hooks/scoring/usePlays';
 import {showToast} from '../../../../hooks/showToast';
+import {useCloseScreen} from '../../../../hooks/useCloseScreen';
 import {useValidatedForm} from '../../../../hooks/useValidatedForm';
-import {formatDuration} from '../../../../i18n/textFormat';
-import {spacing} from '../../../../styles/tokens';
-import {Button} from '../../../ui/Button';
-import {Card} from '../../../ui/Card';
-import {Field} from '../../../ui/Field';
+import {useVideoControls} from '../../../../hooks/watch/useVideoControls';
+import {Banner} from '../../../ui/Banner';
 import {FormTextField} from '../../../ui/TextField';
+import {MediaSection} from '../MediaSection';
 import {ChapterList} from '../player/ChapterList';
-import type {VideoHandle} from '../player/VideoEmbed';
 import {VideoSurface} from '../player/VideoSurface';
 import {EditorLayout} from './EditorLayout';
-import {TimeStepper} from './TimeStepper';
-
-function formatSignedDuration(offsetSec: number) {
-  return `${offsetSec < 0 ? '−' : '+'}${formatDuration(Math.abs(offsetSec))}`;
-}
+import {GameIdentityCard} from './GameIdentityCard';
+import {PublicationChip} from './PublicationChip';
+import {SyncOffsetControls} from './SyncOffsetControls';
 
 export function ReplayEditor({replay}: {replay: Replay}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
   const {data: game} = useEvent(replay.eventId);
-  const videoRef = useRef<VideoHandle>(null);
-  const [positionSec, setPositionSec] = useState(0);
-  const scoringPlays = usePlays(replay.eventId).plays.filter(isScoringPlay);
+  const {positionSec, playFrom, surfaceProps} = useVideoControls();
   const {control, ...formState} = useValidatedForm({
     schema: replayDetailsSchema,
     defaultValues: {title: replay.title, syncOffsetSec: replay.syncOffsetSec},
@@ -56,82 +37,33 @@ export function ReplayEditor({replay}: {replay: Replay}) {
         ...details,
       });
       showToast(t('media.replayEditor.saved'));
-      navigation.goBack();
+      closeScreen();
     },
   });
   const offsetField = useController({control, name: 'syncOffsetSec'}).field;
-
-  const {recordingStartedAt, connectionGaps} = replay;
-  const firstScore = listChapters(replay, scoringPlays)[0]?.play;
-
-  function applyOffset(requestedOffsetSec: number) {
-    const syncOffsetSec = clampValue(
-      requestedOffsetSec,
-      -MAX_SYNC_OFFSET_SEC,
-      MAX_SYNC_OFFSET_SEC,
-    );
-    const [firstChapter] = listChapters(
-      {...replay, syncOffsetSec},
-      scoringPlays,
-    );
-    offsetField.onChange(syncOffsetSec);
-    if (firstChapter) {
-      videoRef.current?.playFrom(firstChapter.startSec);
-    }
-  }
-
-  const timingControls = recordingStartedAt !== null && (
-    <>
-      <Field
-        label={t('media.replayEditor.timing')}
-        hint={t('media.replayEditor.timingHint')}>
-        <Card>
-          <TimeStepper
-            label={t('media.replayEditor.offset')}
-            valueText={formatSignedDuration(offsetField.value)}
-            onStep={deltaSec => applyOffset(offsetField.value + deltaSec)}
-          />
-        </Card>
-      </Field>
-      {firstScore && (
-        <View style={styles.buttons}>
-          <Button
-            label={t('media.replayEditor.check')}
-            icon={Play}
-            variant="secondary"
-            style={styles.button}
-            onPress={() => applyOffset(offsetField.value)}
-          />
-          <Button
-            label={t('media.replayEditor.align')}
-            icon={Crosshair}
-            variant="secondary"
-            style={styles.button}
-            onPress={() =>
-              applyOffset(
-                positionSec -
-                  getVideoOffsetSec(
-                    firstScore.createdAt,
-                    recordingStartedAt,
-                    connectionGaps,
-                  ),
-              )
-            }
-          />
-        </View>
-      )}
-    </>
+  const editedReplay = useMemo(
+    () => ({...replay, syncOffsetSec: offsetField.value}),
+    [replay, offsetField.value],
   );
 
+  const {recordingStartedAt} = replay;
   const renderChapters =
-    game && firstScore
+    game && recordingStartedAt !== null
       ? (fields: ReactNode) => (
           <ChapterList
-            header={fields}
-            replay={{...replay, syncOffsetSec: offsetField.value}}
+            header={
+              <>
+                {fields}
+                <MediaSection
+                  title={t('media.player.plays')}
+                  titleVariant="heading"
+                />
+              </>
+            }
+            replay={editedReplay}
             game={game}
             positionSec={positionSec}
-            onSeek={offsetSec => videoRef.current?.playFrom(offsetSec)}
+            onSeek={playFrom}
           />
         )
       : undefined;
@@ -142,27 +74,42 @@ export function ReplayEditor({replay}: {replay: Replay}) {
       subtitle={replay.title}
       formState={formState}
       video={
-        <VideoSurface
-          ref={videoRef}
-          video={getPlayableVideo(replay)}
-          onProgress={progress =>
-            setPositionSec(Math.round(progress.positionSec))
-          }
+        <VideoSurface {...surfaceProps} video={getPlayableVideo(replay)} />
+      }
+      titleField={
+        <FormTextField
+          control={control}
+          name="title"
+          label={t('media.titleField')}
+          returnKeyType="done"
         />
       }
-      details={timingControls}
-      renderPanel={renderChapters}>
-      <FormTextField
-        control={control}
-        name="title"
-        label={t('media.titleField')}
-        returnKeyType="done"
-      />
-    </EditorLayout>
+      details={
+        recordingStartedAt === null ? (
+          <>
+            {game && (
+              <GameIdentityCard game={game}>
+                <PublicationChip isPublished={replay.published} />
+              </GameIdentityCard>
+            )}
+            <Banner
+              tone="info"
+              icon={Info}
+              message={t('media.replayEditor.addedByLink')}
+            />
+          </>
+        ) : (
+          <SyncOffsetControls
+            replay={replay}
+            recordingStartedAt={recordingStartedAt}
+            syncOffsetSec={offsetField.value}
+            positionSec={positionSec}
+            onChange={offsetField.onChange}
+            onSeek={playFrom}
+          />
+        )
+      }
+      renderPanel={renderChapters}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  buttons: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
-  button: {flexGrow: 1},
-});

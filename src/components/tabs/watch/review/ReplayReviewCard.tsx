@@ -59,7 +59,12 @@ export function ReplayReviewCard({replay}: {replay: Replay}) {
               replay.platform === 'facebook_page' && {
                 title: t('media.facebookLink.title'),
                 icon: Link,
-                onPress: () => navigation.navigate('FacebookLink', {replayId}),
+                onPress: () =>
+                  navigation.navigate('FacebookLink', {
+                    replayId,
+                    eventId: replay.eventId,
+                    currentLink: replay.playbackId,
+                  }),
               },
             ]}
           />

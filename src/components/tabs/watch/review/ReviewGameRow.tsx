@@ -11,7 +11,7 @@ import {PublicationChip} from './PublicationChip';
 interface ReviewGameRowProps {
   reviewGame: ReviewGame;
   isSelected: boolean;
-  onPress(): void;
+  onPress(eventId: string): void;
 }
 
 export function ReviewGameRow({
@@ -42,7 +42,7 @@ export function ReviewGameRow({
         )
       }
       isSelected={isSelected}
-      onPress={onPress}
+      onPress={() => onPress(eventId)}
     />
   );
 }

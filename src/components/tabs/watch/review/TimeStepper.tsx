@@ -1,11 +1,12 @@
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useServices} from '../../../../hooks/contexts';
-import {spacing} from '../../../../styles/tokens';
+import {sizes, spacing} from '../../../../styles/tokens';
 import {Button} from '../../../ui/Button';
 import {Typography} from '../../../ui/Typography';
 
 const STEPS_SEC = [-5, -1, 1, 5];
+const ADJUSTMENT_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
 
 interface TimeStepperProps {
   label: string;
@@ -27,8 +28,14 @@ export function TimeStepper({label, valueText, onStep}: TimeStepperProps) {
     <View style={styles.stepper}>
       <View
         accessible
-        aria-label={`${label}, ${valueText}`}
-        aria-live="polite"
+        // iOS derives no trait from `role="slider"`.
+        accessibilityRole="adjustable"
+        aria-label={label}
+        aria-valuetext={valueText}
+        accessibilityActions={ADJUSTMENT_ACTIONS}
+        onAccessibilityAction={({nativeEvent}) =>
+          applyStep(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
         style={styles.value}>
         <Typography variant="secondary" color="textSecondary">
           {label}
@@ -70,6 +77,6 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
   },
   value: {flexGrow: 1},
-  buttons: {flexDirection: 'row', gap: 6},
-  button: {paddingHorizontal: spacing.sm},
+  buttons: {flexDirection: 'row', gap: spacing.xs},
+  button: {minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm},
 });
