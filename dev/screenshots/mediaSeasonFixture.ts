@@ -1,17 +1,19 @@
 import {DAY_MS, MINUTE_MS, SECOND_MS} from '../../domain/common/time';
 import {generateHighlights} from '../../domain/media/highlights';
 import type {TeamEvent} from '../../domain/schedule/models';
+import {
+  applyScoreEvent,
+  createInitialGameState,
+} from '../../domain/scoring/gameState';
 import type {ScoreEvent} from '../../domain/scoring/models';
 import {getOppositeSide, getTeamSide} from '../../domain/scoring/sides';
+import type {Team} from '../../domain/teams/models';
 import {writeTeamDocuments} from '../../tests/support/adminDatabase';
 import {
   buildReplay,
   UNLINKED_FACEBOOK_FIELDS,
 } from '../../tests/support/mediaFactories';
-import {
-  buildGameState,
-  buildScoreEvent,
-} from '../../tests/support/scoringFactories';
+import {buildScoreEvent} from '../../tests/support/scoringFactories';
 import {
   createSeasonFixture,
   type SeasonFixture,
@@ -20,6 +22,8 @@ import {buildBroadcast} from '../../tests/support/streamingFactories';
 
 export const SAMPLE_VIDEO_ID = 'sample00001';
 export const SAMPLE_DURATION_SEC = 4092;
+export const LONGEST_TITLE =
+  'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';
 
 function buildPlays(
   {players}: SeasonFixture,
@@ -65,9 +69,21 @@ function buildPlays(
   );
 }
 
+function reduceGameState(
+  {team}: SeasonFixture,
+  game: TeamEvent,
+  scoreEvents: ScoreEvent[],
+) {
+  const gameState = scoreEvents.reduce(
+    (state, scoreEvent) => applyScoreEvent(state, scoreEvent, team),
+    createInitialGameState(game.id, team),
+  );
+  return {...gameState, isFinal: game.status === 'final'};
+}
+
 /** The sample season with a live game, and a replay of each past game. The latest game's two parts are drafts. */
-export async function createMediaSeasonFixture() {
-  const fixture = await createSeasonFixture();
+export async function createMediaSeasonFixture(teamOverrides?: Partial<Team>) {
+  const fixture = await createSeasonFixture(teamOverrides);
   const {team, teamId, players, game: liveGame, broadcaster} = fixture;
   const pastGames = fixture.events.filter(({result}) => result).reverse();
   for (const [index, game] of pastGames.entries()) {
@@ -106,6 +122,7 @@ export async function createMediaSeasonFixture() {
     );
     await writeTeamDocuments(teamId, {
       scoreEvents,
+      gameStates: [reduceGameState(fixture, game, scoreEvents)],
       mediaItems: [
         replay,
         ...(index < 2 ? [secondPart] : []),
@@ -124,24 +141,12 @@ export async function createMediaSeasonFixture() {
     playbackId: SAMPLE_VIDEO_ID,
     startedAt,
   });
+  const livePlays = buildPlays(fixture, liveGame, startedAt);
   await writeTeamDocuments(teamId, {
     broadcasts: [broadcast],
     events: [{id: liveGame.id, status: 'live'}],
-    scoreEvents: buildPlays(fixture, liveGame, startedAt),
-    gameStates: [
-      buildGameState({
-        eventId: liveGame.id,
-        homeScore: 2,
-        awayScore: 1,
-        period: 2,
-        periodLabel: '2nd half',
-        periodScores: [
-          {home: 1, away: 1},
-          {home: 1, away: 0},
-        ],
-        lastScoreEventId: 'last',
-      }),
-    ],
+    scoreEvents: livePlays,
+    gameStates: [reduceGameState(fixture, liveGame, livePlays)],
   });
   return {...fixture, broadcast};
 }

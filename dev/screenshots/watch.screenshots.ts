@@ -7,6 +7,7 @@ import {UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
 import {
   openTab,
   pressButton,
+  selectOption,
   waitForText,
 } from '../../tests/support/pageActions';
 import {
@@ -24,12 +25,10 @@ import {
 } from './captureScreen';
 import {
   createMediaSeasonFixture,
+  LONGEST_TITLE,
   SAMPLE_DURATION_SEC,
   SAMPLE_VIDEO_ID,
 } from './mediaSeasonFixture';
-
-const LONGEST_TITLE =
-  'Regional championship semi-final against the Northgate Rovers Academy, with extra time and penalties';
 
 test.beforeAll(() =>
   writeSampleRecording(SAMPLE_VIDEO_ID, SAMPLE_DURATION_SEC),
@@ -44,7 +43,7 @@ test('Watch and the video player', async ({openApp}) => {
 
   await pressButton(page, /^Watch Hawks/);
   await waitForPlayback(page);
-  await captureScreen(page, 'video-player', 'live');
+  await captureScreen(page, 'video-player', 'live', ALL_SIZE_NAMES);
   await pressButton(page, 'Show score and plays');
   await captureScreen(page, 'video-player', 'live-with-score');
   await pressButton(page, 'Back');
@@ -57,6 +56,12 @@ test('Watch and the video player', async ({openApp}) => {
 
   await pressButton(page, 'See all highlights');
   await captureScreen(page, 'media-list', 'highlights');
+  await pressButton(page, /^Goal.*Eastside/);
+  await waitForPlayback(page);
+  await captureScreen(page, 'video-player', 'highlight');
+  await page.getByText('#1 Noor Haddad').scrollIntoViewIfNeeded();
+  await captureScreen(page, 'video-player', 'statistics', ['tabletPortrait']);
+  await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'See all replays');
   await captureScreen(page, 'media-list', 'replays');
@@ -65,7 +70,7 @@ test('Watch and the video player', async ({openApp}) => {
   await pressButton(page, /^Save/);
   await waitForPlayback(page);
   await captureScreen(page, 'video-player', 'replay', ALL_SIZE_NAMES);
-  await page.getByRole('radio', {name: 'Highlights'}).click();
+  await selectOption(page, 'Highlights');
   await pressButton(page, 'Play all');
   await waitForPlayback(page);
   await captureScreen(page, 'video-player', 'play-all');
@@ -76,60 +81,36 @@ test('Watch and the video player', async ({openApp}) => {
   ]);
 });
 
-test('Review and publish', async ({openApp}) => {
-  const {coach, teamId} = await createMediaSeasonFixture();
+test('a stream without scorekeeping that ends', async ({openApp}) => {
+  const {coach, teamId, broadcast} = await createMediaSeasonFixture({
+    features: {chat: true, streaming: true, scorekeeping: false},
+  });
   const page = await openApp({user: coach, teamId});
   await openTab(page, 'Watch');
-  await page.getByText(/^Started 5/).waitFor();
-  await captureScreen(page, 'watch', 'coach');
-  await pressButton(page, /^Review and publish/);
-  await page.getByText('Publish all').waitFor();
-  await captureScreen(page, 'review-and-publish', 'drafts');
-
-  await page.setViewportSize({width: 390, height: 844});
-  await pressButton(page, /drafts$/);
-  await captureScreen(page, 'game-review', 'drafts');
-  await pressButton(page, /^Options for Save/);
-  await pressButton(page, 'Publish highlight');
-  await captureScreen(page, 'game-review', 'publish-dialog');
-  await pressButton(page, 'Cancel');
-
-  await pressButton(page, /^1 Save/);
+  await pressButton(page, /^Watch Hawks/);
   await waitForPlayback(page);
-  await captureScreen(page, 'highlight-editor', 'default');
-  await pressButton(page, 'Back');
-  await pressButton(page, 'Edit replay');
-  await waitForPlayback(page);
-  await captureScreen(page, 'replay-editor', 'default');
-  await pressButton(page, 'Back');
-
-  await page.getByRole('radio', {name: 'Part 2'}).click();
-  await suspendRequests(page, 'functions');
-  await pressButton(page, 'Publish all');
-  await captureScreen(page, 'game-review', 'saving-with-missing-link');
-  await pressButton(page, 'Add link');
-  await page.getByLabel('Video link').fill('https://example.test/our-game');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'facebook-link', 'invalid');
+  await captureScreen(page, 'video-player', 'live-without-scorekeeping');
+  await writeTeamDocuments(teamId, {
+    broadcasts: [{id: broadcast.id, state: 'preparing'}],
+  });
+  await waitForText(page, 'The stream is about to start.');
+  await captureScreen(page, 'video-player', 'starting');
+  await writeTeamDocuments(teamId, {
+    broadcasts: [{id: broadcast.id, state: 'ended'}],
+  });
+  await waitForText(page, 'This stream has ended.');
+  await captureScreen(page, 'video-player', 'stream-ended');
 });
 
-test('Watch without videos', async ({openApp}) => {
-  const {coach, teamId, game} = await createTeamFixture();
-  const page = await openApp({user: coach, teamId});
+test('the video player while loading', async ({openApp}) => {
+  const {family, teamId} = await createMediaSeasonFixture();
+  const page = await openApp({user: family, teamId});
   await openTab(page, 'Watch');
-  await page.getByText('Nothing to watch yet.').waitFor();
-  await captureScreen(page, 'watch', 'empty');
-  await pressButton(page, 'Review and publish');
-  await page.getByText('Nothing to review yet.').waitFor();
-  await captureScreen(page, 'review-and-publish', 'empty');
-  await pressButton(page, 'Add a video');
-  await page.getByText('No games played yet.').waitFor();
-  await captureScreen(page, 'add-video', 'no-games');
-  await writeTeamDocuments(teamId, {
-    events: [{id: game.id, start: Date.now() - DAY_MS}],
-  });
-  await page.getByText('Add as a draft').waitFor();
-  await captureScreen(page, 'add-video', 'default');
+  await waitForText(page, /^Part 1 · Draw/);
+  await suspendRequests(page, 'firestore');
+  await page.route('**/iframe_api', () => {});
+  await pressButton(page, /Part 1/);
+  await captureScreen(page, 'video-player', 'loading');
 });
 
 test('Watch while loading', async ({openApp}) => {
@@ -178,6 +159,8 @@ test('Watch with the longest text', async ({openApp}) => {
   await captureScreen(page, 'watch', 'longest-text');
   await page.context().setOffline(true);
   await captureScreen(page, 'watch', 'offline');
+  await pressButton(page, 'See all replays');
+  await captureScreen(page, 'media-list', 'offline');
   await pressButton(page, /^Regional.*, [A-Z][a-z]+ \d+$/);
   await captureScreen(page, 'video-player', 'offline');
 });
