@@ -24,6 +24,30 @@ test('toInstant resolves a skipped time forwards', () => {
   expect(toWallClock(instant, timeZone).time).toBe('03:30');
 });
 
+test.each([
+  ['America/Los_Angeles', '2027-11-07', '01:30', '-07:00'],
+  ['Europe/Berlin', '2027-10-31', '02:30', '+02:00'],
+])(
+  'toInstant resolves a repeated time in %s to its first occurrence',
+  (timeZone, date, time, expectedOffset) => {
+    expect(toInstant({date, time}, timeZone)).toBe(
+      Date.parse(`${date}T${time}${expectedOffset}`),
+    );
+  },
+);
+
+test.each([
+  ['2027-03-14T09:59:59Z', '01:59'],
+  ['2027-03-14T10:00:00Z', '03:00'],
+])(
+  'toWallClock at %s, beside a clock change, gives %s',
+  (isoText, expectedTime) => {
+    expect(toWallClock(Date.parse(isoText), 'America/Los_Angeles').time).toBe(
+      expectedTime,
+    );
+  },
+);
+
 test('getStartOfDate stays on the date where a clock change skips midnight', () => {
   const timeZone = 'America/Havana';
 

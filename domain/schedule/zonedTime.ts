@@ -1,5 +1,5 @@
-import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
 import {DAY_MS, type EpochMs} from '../common/time';
+import {getZoneOffsetMs} from './zoneOffsets';
 
 /** A day without a zone, as `yyyy-MM-dd`. Two of them compare correctly as strings. */
 export type CalendarDate = string;
@@ -11,46 +11,30 @@ export interface WallClock {
   time: string;
 }
 
-const formatByTimeZone = new Map<string, Intl.DateTimeFormat>();
-
-function getWallClockFormat(timeZone: string): Intl.DateTimeFormat {
-  const format =
-    formatByTimeZone.get(timeZone) ??
-    new Intl.DateTimeFormat('en-US', {
-      timeZone,
-      hourCycle: 'h23',
-      year: 'numeric',
-      month: '2-digit',
-      day: '2-digit',
-      hour: '2-digit',
-      minute: '2-digit',
-    });
-  formatByTimeZone.set(timeZone, format);
-  return format;
-}
-
 /** The instant at which UTC shows this wall clock. UTC has no clock changes, so it suits date arithmetic. */
 export function parseAsUtc(date: CalendarDate, time = '00:00'): EpochMs {
   return Date.parse(`${date}T${time}:00Z`);
 }
 
-/** date-fns-tz's `toZonedTime` is not used, because it is an hour off where the device's zone skips that hour. */
 export function toWallClock(instant: EpochMs, timeZone: string): WallClock {
-  const {year, month, day, hour, minute} = Object.fromEntries(
-    getWallClockFormat(timeZone)
-      .formatToParts(instant)
-      .map(({type, value}) => [type, value]),
-  );
-  return {date: `${year}-${month}-${day}`, time: `${hour}:${minute}`};
+  const isoText = new Date(
+    instant + getZoneOffsetMs(instant, timeZone),
+  ).toISOString();
+  return {date: isoText.slice(0, 10), time: isoText.slice(11, 16)};
 }
 
-/** A wall clock that a clock change skips resolves forwards: 02:30 becomes 03:30. */
+/**
+ * A wall clock that a clock change skips or repeats takes the offset from before the change, as in
+ * iCalendar: a skipped 02:30 becomes 03:30, and a repeated 01:30 is the first one.
+ */
 export function toInstant({date, time}: WallClock, timeZone: string): EpochMs {
-  const instant = fromZonedTime(`${date}T${time}`, timeZone).getTime();
-  const resolved = toWallClock(instant, timeZone);
-  const skippedMs =
-    parseAsUtc(date, time) - parseAsUtc(resolved.date, resolved.time);
-  return instant + skippedMs;
+  const wallClockMs = parseAsUtc(date, time);
+  const earlierOffsetMs = getZoneOffsetMs(wallClockMs - DAY_MS, timeZone);
+  const laterOffsetMs = getZoneOffsetMs(wallClockMs + DAY_MS, timeZone);
+  const matchingOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    offsetMs => getZoneOffsetMs(wallClockMs - offsetMs, timeZone) === offsetMs,
+  );
+  return wallClockMs - (matchingOffsetMs ?? earlierOffsetMs);
 }
 
 export function getStartOfDate(date: CalendarDate, timeZone: string): EpochMs {
