@@ -25,8 +25,15 @@ class IanaTimezone extends ICAL.Timezone {
   }
 }
 
+/** A feed repeats its zone's name for each time, and each check of a name calls Intl. */
+const isIanaByTimeZone = new Map<string, boolean>();
+
 function isIanaTimeZone(timeZone: string): boolean {
-  return /^[a-z]/i.test(timeZone) && !Number.isNaN(getTimezoneOffset(timeZone));
+  const isIana =
+    isIanaByTimeZone.get(timeZone) ??
+    (/^[a-z]/i.test(timeZone) && !Number.isNaN(getTimezoneOffset(timeZone)));
+  isIanaByTimeZone.set(timeZone, isIana);
+  return isIana;
 }
 
 /**

@@ -51,20 +51,30 @@ function getColumnKey(title: string): string {
   ).replace(/ /g, '');
 }
 
+function listKeysByField(importType: ImportType) {
+  return Object.entries(COLUMN_NAMES[importType]).map(([field, names]) => ({
+    field: field as ImportField,
+    keys: names.replace(/ /g, '').split(','),
+  }));
+}
+
+const KEYS_BY_FIELD = {
+  schedule: listKeysByField('schedule'),
+  roster: listKeysByField('roster'),
+};
+
 export function mapColumnsByName(
   header: string[],
   importType: ImportType,
 ): ColumnMapping {
   const columnKeys = header.map(getColumnKey);
   const columns: ColumnMapping = header.map(() => null);
-  for (const [field, names] of Object.entries(COLUMN_NAMES[importType])) {
-    const columnIndex = names
-      .replace(/ /g, '')
-      .split(',')
+  for (const {field, keys} of KEYS_BY_FIELD[importType]) {
+    const columnIndex = keys
       .map(key => columnKeys.indexOf(key))
       .find(index => columns[index] === null);
     if (columnIndex !== undefined) {
-      columns[columnIndex] = field as ImportField;
+      columns[columnIndex] = field;
     }
   }
   return columns;

@@ -147,16 +147,16 @@ export function findOwnTeamName(
   teamNames: string[],
   teamName: string,
 ): string | null {
-  const containsWords = (text: string, part: string) =>
-    normalizeName(part)
-      .split(' ')
-      .every(word => normalizeName(text).split(' ').includes(word));
-  const exactName = teamNames.find(
-    other => normalizeName(other) === normalizeName(teamName),
-  );
-  const [similarName = null, otherSimilarName] = teamNames.filter(
-    other => containsWords(other, teamName) || containsWords(teamName, other),
-  );
+  const ownKey = normalizeName(teamName);
+  const ownWords = ownKey.split(' ');
+  const exactName = teamNames.find(other => normalizeName(other) === ownKey);
+  const [similarName = null, otherSimilarName] = teamNames.filter(other => {
+    const otherWords = normalizeName(other).split(' ');
+    return (
+      ownWords.every(word => otherWords.includes(word)) ||
+      otherWords.every(word => ownWords.includes(word))
+    );
+  });
   return exactName ?? (otherSimilarName ? null : similarName);
 }
 

@@ -67,14 +67,14 @@ function readDateAndTime(
   timeCell: string,
   timeZone: string,
 ): [date: string, time: string] {
-  const fromDateCell = splitDateCell(dateCell, timeZone);
+  if (!timeCell) {
+    const {dateText, timeText} = splitDateCell(dateCell, timeZone);
+    return [dateText, timeText];
+  }
   const fromTimeCell =
     !parseTimeRange(timeCell) && isDateText(timeCell)
       ? splitDateCell(timeCell, timeZone)
       : {dateText: '', timeText: timeCell};
-  if (!timeCell) {
-    return [fromDateCell.dateText, fromDateCell.timeText];
-  }
   // Beside a time column, the time in a date cell is only a spreadsheet's midnight and must not shift the date.
   return [
     splitDateAndTime(dateCell).dateText || fromTimeCell.dateText,

@@ -41,7 +41,7 @@ export function detectDateOrder(dateTexts: string[]): {
   order: DateOrder | null;
   example?: string;
 } {
-  const dependentTexts = dateTexts.filter(
+  const dependentTexts = [...new Set(dateTexts)].filter(
     text =>
       parseDateParts(text, 'monthFirst')?.month !==
       parseDateParts(text, 'dayFirst')?.month,
