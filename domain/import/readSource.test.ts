@@ -63,8 +63,8 @@ describe('unsupported sources', () => {
 });
 
 describe('feedLinkSchema', () => {
-  test('turns a webcal link into an HTTPS link', () => {
-    expect(feedLinkSchema.parse(' webcal://example.com/feed.ics ')).toBe(
+  test.each(['webcal', 'http'])('replaces the scheme %s with https', scheme => {
+    expect(feedLinkSchema.parse(` ${scheme}://example.com/feed.ics `)).toBe(
       'https://example.com/feed.ics',
     );
   });
