@@ -81,3 +81,23 @@ test('shiftEnd keeps the duration past midnight', () => {
     time: '00:30',
   });
 });
+
+describe('with an end that was set before the start', () => {
+  const values = {
+    start: {date: '2027-03-13', time: '17:00'},
+    end: {date: '2027-03-13', time: '11:00'},
+  };
+
+  test('shiftEnd keeps the end when the start time is corrected', () => {
+    expect(shiftEnd(values, {date: '2027-03-13', time: '10:00'})).toEqual(
+      values.end,
+    );
+  });
+
+  test("shiftEnd moves the end to the start's new date", () => {
+    expect(shiftEnd(values, {date: '2027-03-20', time: '17:00'})).toEqual({
+      date: '2027-03-20',
+      time: '11:00',
+    });
+  });
+});

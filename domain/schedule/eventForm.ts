@@ -88,15 +88,16 @@ export function convertToFormValues(
   };
 }
 
-/** The end that keeps the period's length when its start becomes `newStart`. */
+/** The end that keeps the period's length when its start becomes `newStart`. An end that was set first stays. */
 export function shiftEnd(
   {start, end}: Pick<WallClockPeriod, 'start' | 'end'>,
   newStart: WallClock,
 ): WallClock {
-  const durationMs =
-    parseAsUtc(end.date, end.time) - parseAsUtc(start.date, start.time);
-  return toWallClock(
-    parseAsUtc(newStart.date, newStart.time) + durationMs,
-    'UTC',
-  );
+  const endMs = parseAsUtc(end.date, end.time);
+  const newStartMs = parseAsUtc(newStart.date, newStart.time);
+  const durationMs = endMs - parseAsUtc(start.date, start.time);
+  if (durationMs > 0) {
+    return toWallClock(newStartMs + durationMs, 'UTC');
+  }
+  return newStartMs < endMs ? end : {...end, date: newStart.date};
 }
