@@ -27,7 +27,6 @@ import {
 } from './import/contract';
 import {
   calendarRequestSchemas,
-  type CalendarErrorCode,
   type CalendarResponses,
 } from './calendar/contract';
 import {chatRequestSchemas} from './chat/contract';
@@ -76,7 +75,6 @@ export type ErrorCode =
   | ScheduleErrorCode
   | AvailabilityErrorCode
   | ImportErrorCode
-  | CalendarErrorCode
   | ScoringErrorCode
   | DestinationErrorCode
   | BroadcastErrorCode

@@ -9,5 +9,3 @@ export interface CalendarResponses {
   getCalendarLink: {url: string};
   resetCalendarLink: {url: string};
 }
-
-export type CalendarErrorCode = never;

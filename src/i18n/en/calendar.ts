@@ -1,5 +1,3 @@
-import type {CalendarErrorCode} from '../../../domain/calendar/contract';
-
 export const calendar = {
   subscribe: 'Add to my calendar',
   title: 'The season in your calendar',
@@ -21,5 +19,3 @@ export const calendar = {
     done: 'Your old link no longer works.',
   },
 } as const;
-
-export const calendarErrors: Record<CalendarErrorCode, string> = {};

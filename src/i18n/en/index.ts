@@ -5,8 +5,8 @@ import {roster, rosterErrors} from './roster';
 import {schedule, scheduleErrors} from './schedule';
 import {availability, availabilityErrors} from './availability';
 import {fileImport, importErrors} from './fileImport';
-import {calendar, calendarErrors} from './calendar';
 import {chat} from './chat';
+import {calendar} from './calendar';
 import {notifications} from './notifications';
 import {scoring, scoringErrors} from './scoring';
 import {destinations, destinationErrors} from './destinations';
@@ -37,7 +37,6 @@ export const en = {
     ...scheduleErrors,
     ...availabilityErrors,
     ...importErrors,
-    ...calendarErrors,
     ...scoringErrors,
     ...destinationErrors,
     ...broadcastErrors,
