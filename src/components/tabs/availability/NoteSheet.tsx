@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {availabilityRequestSchemas} from '../../../../domain/availability/contract';
 import type {PlayerAnswer} from '../../../../domain/availability/models';
 import {useSetAvailability} from '../../../hooks/schedule/useSetAvailability';
-import {useConfirmation} from '../../../hooks/useConfirmation';
+import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {formatReplyStatus} from '../../../i18n/scheduleText';
 import {Button} from '../../ui/Button';
@@ -20,7 +20,6 @@ interface NoteSheetProps extends Required<PlayerAnswer> {
 export function NoteSheet({player, answer, onClose}: NoteSheetProps) {
   const {t} = useTranslation();
   const setAvailability = useSetAvailability();
-  const requestConfirmation = useConfirmation();
   const {control, submitForm, isDirty} = useValidatedForm({
     schema: noteSchema,
     defaultValues: {note: answer.note ?? ''},
@@ -31,19 +30,7 @@ export function NoteSheet({player, answer, onClose}: NoteSheetProps) {
     },
   });
 
-  async function requestClose() {
-    const shouldClose =
-      !isDirty ||
-      (await requestConfirmation({
-        title: t('common.unsavedChanges.title'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (shouldClose) {
-      onClose();
-    }
-  }
+  const requestClose = useDiscardConfirmation(isDirty, onClose);
 
   return (
     <Sheet

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import type {ImportContext} from '../../../../domain/import/models';
 import {useImportPreview} from '../../../hooks/import/useImportPreview';
 import {useSaveImport} from '../../../hooks/import/useSaveImport';
-import {useConfirmation} from '../../../hooks/useConfirmation';
+import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
 import {useLayout} from '../../../hooks/useLayout';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
 import {joinDetails} from '../../../i18n/textFormat';
@@ -34,7 +34,6 @@ export function ImportReview({
 }: ImportReviewProps) {
   const {t} = useTranslation();
   const {isSplit, isCompact} = useLayout();
-  const requestConfirmation = useConfirmation();
   const state = useImportPreview(source, context);
   const [saveImport, isSaving] = useSaveImport(state.preview);
   // `openCount` remounts the editor, so that each opening starts from the row's current values.
@@ -50,18 +49,7 @@ export function ImportReview({
     [],
   );
 
-  async function startOver() {
-    const isConfirmed =
-      !state.hasChoices ||
-      (await requestConfirmation({
-        title: t('common.unsavedChanges.title'),
-        confirmLabel: t('fileImport.preview.startOver'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      onStartOver();
-    }
-  }
+  const startOver = useDiscardConfirmation(state.hasChoices, onStartOver);
 
   const settings = <ImportSettings source={source} state={state} />;
   const listProps = {rowsByStatus: state.rowsByStatus, onPressRow: openEditor};

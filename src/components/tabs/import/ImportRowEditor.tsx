@@ -8,7 +8,7 @@ import {
   type PreviewRow,
   type RowValues,
 } from '../../../../domain/import/models';
-import {useConfirmation} from '../../../hooks/useConfirmation';
+import {useDiscardConfirmation} from '../../../hooks/useDiscardConfirmation';
 import {formatProblem} from '../../../i18n/importText';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
@@ -50,7 +50,6 @@ export function ImportRowEditor({
   onSkip,
 }: ImportRowEditorProps) {
   const {t} = useTranslation();
-  const requestConfirmation = useConfirmation();
   const {values, problems} = row;
   const [changes, setChanges] = useState<RowValues>({});
   const [phase, setPhase] = useState<'editing' | 'applied' | 'closed'>(
@@ -60,19 +59,10 @@ export function ImportRowEditor({
     setPhase('closed');
   }
 
-  async function closeEditor() {
-    const isConfirmed =
-      Object.keys(changes).length === 0 ||
-      (await requestConfirmation({
-        title: t('common.unsavedChanges.title'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (isConfirmed) {
-      setPhase('closed');
-    }
-  }
+  const closeEditor = useDiscardConfirmation(
+    Object.keys(changes).length > 0,
+    () => setPhase('closed'),
+  );
 
   function getProblemText(field: ImportField | null) {
     const problem = problems.find(other => other.field === field);
