@@ -1,30 +1,29 @@
 import {useEffect, useState} from 'react';
+import {useWindowDimensions} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isAvailabilityLocked} from '../../../domain/availability/availability';
 import {joinDetails} from '../../i18n/textFormat';
 import {useLayout} from '../useLayout';
+import {computeGridLayout} from './computeGridLayout';
 import {useEventTimeFormatter} from './useEventTimeFormatter';
 import {useUpcomingEvents} from './useUpcomingEvents';
-
-/** In dp. An event column grows beyond its width to fill the window. */
-const COLUMN_WIDTHS = {
-  compact: {nameColumnWidth: 132, eventColumnWidth: 74},
-  regular: {nameColumnWidth: 200, eventColumnWidth: 96},
-};
 
 const MAX_EVENT_COLUMN_WIDTH = 200;
 
 /** Pages through the upcoming events that take answers, as many at a time as fit the window. */
 export function useGridColumns() {
   const {width, gutter, isCompact} = useLayout();
+  const {fontScale} = useWindowDimensions();
+  const insets = useSafeAreaInsets();
   const {getDisplayDate, formatCalendarDate} = useEventTimeFormatter();
   const query = useUpcomingEvents();
   const [requestedIndex, setRequestedIndex] = useState(0);
 
-  const {nameColumnWidth, eventColumnWidth} =
-    COLUMN_WIDTHS[isCompact ? 'compact' : 'regular'];
-  const columnCount = Math.floor(
-    (width - 2 * gutter - nameColumnWidth) / eventColumnWidth,
-  );
+  const {nameColumnWidth, columnCount} = computeGridLayout({
+    width: width - insets.left - insets.right - 2 * gutter,
+    fontScale,
+    isCompact,
+  });
   const openEvents = query.events.filter(event => !isAvailabilityLocked(event));
   const firstIndex = Math.max(
     0,

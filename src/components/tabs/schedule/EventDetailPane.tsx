@@ -18,13 +18,13 @@ export function EventDetailPane({event, onEditNote}: EventDetailProps) {
             role="heading"
             variant="title"
             numberOfLines={1}
-            style={styles.title}>
+            style={styles.text}>
             {title}
           </Typography>
           <Typography
             variant="secondary"
             color="textSecondary"
-            style={styles.subtitle}>
+            style={styles.text}>
             {subtitle}
           </Typography>
         </View>
@@ -46,10 +46,10 @@ const styles = StyleSheet.create({
   heading: {
     flex: 1,
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'baseline',
-    gap: spacing.md,
+    columnGap: spacing.md,
     paddingHorizontal: spacing.xs,
   },
-  title: {flexShrink: 1},
-  subtitle: {flexShrink: 0},
+  text: {flexShrink: 1},
 });

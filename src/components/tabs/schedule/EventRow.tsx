@@ -77,7 +77,11 @@ function EventRow({
           ))}
         </View>
         {isCancelled && (
-          <Typography variant="secondaryStrong" size={12} color="error">
+          <Typography
+            variant="secondaryStrong"
+            size={12}
+            color="error"
+            maxFontSizeMultiplier={1.4}>
             {t('schedule.statuses.cancelled')}
           </Typography>
         )}

@@ -1,6 +1,6 @@
 import {useController} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {shiftEnd} from '../../../../../domain/schedule/eventForm';
 import type {WallClock} from '../../../../../domain/schedule/zonedTime';
 import {useTeam} from '../../../../hooks/contexts';
@@ -10,6 +10,9 @@ import {Field} from '../../../ui/Field';
 import type {EventFieldsProps} from './eventFormTypes';
 import {PickerField} from './PickerField';
 import {SegmentedField} from './SegmentedField';
+
+/** In dp at the default font scale. With larger text, the time wraps under the date. */
+const MIN_FIELD_WIDTHS = {date: 171, time: 114};
 
 interface WallClockFieldProps {
   name: 'start' | 'end';
@@ -27,6 +30,7 @@ function WallClockField({
   onChange,
 }: WallClockFieldProps) {
   const {t} = useTranslation();
+  const {fontScale} = useWindowDimensions();
   const modes: (keyof WallClock)[] = hasTime ? ['date', 'time'] : ['date'];
   return (
     <Field label={t(`schedule.form.${name}.label`)} error={error}>
@@ -40,7 +44,10 @@ function WallClockField({
             isInvalid={Boolean(error)}
             value={value[mode]}
             onChange={pickedValue => onChange({...value, [mode]: pickedValue})}
-            style={styles[mode]}
+            style={[
+              styles[mode],
+              {flexBasis: MIN_FIELD_WIDTHS[mode] * fontScale},
+            ]}
           />
         ))}
       </View>
@@ -104,7 +111,7 @@ export function PeriodFields({form: {control}}: EventFieldsProps) {
 }
 
 const styles = StyleSheet.create({
-  row: {flexDirection: 'row', gap: spacing.sm},
-  date: {flex: 3},
-  time: {flex: 2},
+  row: {flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm},
+  date: {flexGrow: 3, flexShrink: 1},
+  time: {flexGrow: 2, flexShrink: 1},
 });
