@@ -37,6 +37,7 @@ export type TeamCollectionName = keyof TeamDocuments;
  */
 export const PRIVATE_COLLECTION_NAMES = [
   'broadcastHeartbeats',
+  'calendarFeeds',
   'calendarTokens',
   'destinationSecrets',
   'inviteCodes',

@@ -70,7 +70,8 @@ async function addGame({founder, teamId, playerId, eventId}: PopulatedTeam) {
     eventId,
     details: buildEventDetails(),
   });
-  await founder.callFunction('getCalendarLink', {teamId});
+  const calendarLink = await founder.callFunction('getCalendarLink', {teamId});
+  await fetch(calendarLink.url, {method: 'HEAD'});
   await founder.callFunction('setAvailability', {
     teamId,
     eventId,

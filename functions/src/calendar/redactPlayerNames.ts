@@ -1,6 +1,6 @@
 import type {Player} from '../../../domain/roster/models';
 import {getPlayerName} from '../../../domain/roster/players';
-import type {TeamEvent} from '../../../domain/schedule/models';
+import type {FeedEvent} from './feedCache';
 
 /** Only cased letters continue a word, because scripts without case often have no spaces. */
 const WORD_START = '(?<![\\p{LC}\\p{M}])';
@@ -33,9 +33,9 @@ function abbreviateMatches(text: string, pattern: RegExp): string {
  * uniforms share words with names ("Oak Park", "White"), so there only a full or possessive name counts.
  */
 export function redactPlayerNames(
-  events: readonly TeamEvent[],
+  events: readonly FeedEvent[],
   players: readonly Pick<Player, 'firstName' | 'lastName'>[],
-): readonly TeamEvent[] {
+): readonly FeedEvent[] {
   const nameWords = new Set(
     players.flatMap(player => listWordPatterns(getPlayerName(player), 2)),
   );

@@ -5,21 +5,20 @@ import {
 } from 'ical-generator';
 import {HOUR_MS, SECOND_MS} from '../../../domain/common/time';
 import {toWallClockPeriod} from '../../../domain/schedule/eventPeriod';
-import type {TeamEvent} from '../../../domain/schedule/models';
 import {addCalendarDays, parseAsUtc} from '../../../domain/schedule/zonedTime';
 import type {Team} from '../../../domain/teams/models';
+import type {FeedEvent} from './feedCache';
 
 const REFRESH_INTERVAL_SEC = HOUR_MS / SECOND_MS;
 
-function formatSummary(team: Team, {title, status, timing}: TeamEvent) {
+function formatSummary(team: Team, {title, status, timing}: FeedEvent) {
   // Some calendar apps ignore STATUS in a subscription, so the summary repeats it.
   const prefix = status === 'cancelled' ? 'Cancelled: ' : '';
   const suffix = timing === 'timeToBeDecided' ? ' (time TBD)' : '';
   return `${prefix}${team.name} · ${title}${suffix}`;
 }
 
-/** Leaves out the notes, which often name players, because the feed is stored by calendar providers. */
-function formatDescription({arrivalMinutes, uniform}: TeamEvent) {
+function formatDescription({arrivalMinutes, uniform}: FeedEvent) {
   const lines = [
     arrivalMinutes && `Arrive ${arrivalMinutes} min early.`,
     uniform && `Uniform: ${uniform}`,
@@ -27,7 +26,7 @@ function formatDescription({arrivalMinutes, uniform}: TeamEvent) {
   return lines.filter(Boolean).join('\n') || null;
 }
 
-function getCalendarPeriod(event: TeamEvent, timeZone: string): ICalEventData {
+function getCalendarPeriod(event: FeedEvent, timeZone: string): ICalEventData {
   if (event.timing === 'timed') {
     return {start: new Date(event.start), end: new Date(event.end)};
   }
@@ -42,7 +41,7 @@ function getCalendarPeriod(event: TeamEvent, timeZone: string): ICalEventData {
 
 export function serializeCalendar(
   team: Team,
-  events: readonly TeamEvent[],
+  events: readonly FeedEvent[],
 ): string {
   return new ICalCalendar({
     name: team.name,

@@ -1,5 +1,6 @@
 import {DomainError} from '../../../domain/common/errors';
 import {planRosterImport} from '../../../domain/import/planRosterImport';
+import {invalidateFeedCache} from '../calendar/feedCache';
 import {getTeamCollection, readDocuments} from '../common/database';
 import {createTeamCallable} from '../common/teamTransaction';
 import {
@@ -33,6 +34,7 @@ export const importRoster = createTeamCallable(
         createPlayer(context, collection.doc().id, details);
       }
     }
+    invalidateFeedCache(context);
     return {addedCount, updatedCount: writes.length - addedCount};
   },
 );

@@ -1,5 +1,6 @@
 import {mergeEditedFields} from '../../../domain/common/editedFields';
 import {assertPermission} from '../../../domain/teams/permissions';
+import {invalidateFeedCache} from '../calendar/feedCache';
 import {
   countDocuments,
   getTeamCollection,
@@ -48,5 +49,6 @@ export const savePlayer = createTeamCallable(
 
     const writePlayer = shouldCreate ? createPlayer : updatePlayer;
     writePlayer(context, playerId, details);
+    invalidateFeedCache(context);
   },
 );

@@ -1,5 +1,6 @@
 import type {DocumentReference} from 'firebase-admin/firestore';
 import {STREAMING_SECRETS} from '../broadcasts/reconcileStreaming';
+import {getFeedCacheReference} from '../calendar/feedCache';
 import {createUserCallable} from '../common/callable';
 import {database, getTeamCollection} from '../common/database';
 import {cancelScopedEvents} from './cancelEvent';
@@ -43,9 +44,10 @@ export const deleteEvent = createUserCallable(
     const {teamId} = request;
     const events = await cancelScopedEvents(request, userId);
     await Promise.all(events.map(({id}) => deleteDependentRecords(teamId, id)));
-    await deleteAtomically(
-      events.map(({id}) => getTeamCollection(teamId, 'events').doc(id)),
-    );
+    await deleteAtomically([
+      ...events.map(({id}) => getTeamCollection(teamId, 'events').doc(id)),
+      getFeedCacheReference(teamId),
+    ]);
   },
   {secrets: STREAMING_SECRETS},
 );

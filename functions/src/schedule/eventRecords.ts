@@ -1,6 +1,7 @@
 import type {ScopedEventRequest} from '../../../domain/schedule/contract';
 import type {TeamEvent} from '../../../domain/schedule/models';
 import type {GameState} from '../../../domain/scoring/models';
+import {invalidateFeedCache} from '../calendar/feedCache';
 import {
   getTeamCollection,
   readDocument,
@@ -49,9 +50,11 @@ export async function readGameStates(
 }
 
 export function writeEvents(
-  {transaction, team}: TeamTransaction,
+  context: TeamTransaction,
   events: readonly TeamEvent[],
 ): void {
+  const {transaction, team} = context;
   const collection = getTeamCollection(team.id, 'events');
   events.forEach(event => transaction.set(collection.doc(event.id), event));
+  invalidateFeedCache(context);
 }

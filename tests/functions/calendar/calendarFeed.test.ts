@@ -2,6 +2,8 @@ import ICAL from 'ical.js';
 import {FUNCTIONS_BASE_URL} from '../../../dev/config';
 import {getTeamDocumentPath} from '../../../domain/paths';
 import {deleteDocument, writeTeamDocuments} from '../../support/adminDatabase';
+import {buildEvent} from '../../support/factories';
+import {buildEventDetails} from '../../support/scheduleFactories';
 import {createTeamFixture, type TeamFixture} from '../../support/teamFixture';
 
 let fixture: TeamFixture;
@@ -66,7 +68,89 @@ test('the feed holds no player name, even from a title or notes', async () => {
   expect(feed).not.toMatch(/Maya|Chen|Noor|Haddad/);
 });
 
+describe('after a refresh', () => {
+  const NEW_PLAYER = {
+    firstName: 'Ines',
+    lastName: 'Duarte',
+    number: null,
+    position: null,
+  };
+
+  beforeEach(async () => {
+    await writeTeamDocuments(fixture.teamId, {
+      events: [{id: fixture.game.id, title: 'Welcome Ines'}],
+    });
+    await fetchFeed();
+  });
+
+  test('the next refresh uses the cached events', async () => {
+    await writeTeamDocuments(fixture.teamId, {
+      events: [{id: fixture.game.id, title: 'Written without a callable'}],
+    });
+
+    expect(await fetchFeed()).toContain('Welcome Ines');
+  });
+
+  test('the feed has an event that is added', async () => {
+    await fixture.coach.callFunction('saveEvent', {
+      teamId: fixture.teamId,
+      eventId: 'cupFinal',
+      details: buildEventDetails({title: 'Cup final'}),
+    });
+
+    expect(await fetchFeed()).toContain('Cup final');
+  });
+
+  test('the feed loses an event that is deleted', async () => {
+    const {coach, teamId, game} = fixture;
+
+    await coach.callFunction('deleteEvent', {teamId, eventId: game.id});
+
+    expect(await fetchEntries()).toEqual([]);
+  });
+
+  test("the feed has the team's new name", async () => {
+    const {coach, teamId} = fixture;
+
+    await coach.callFunction('updateTeam', {teamId, name: 'Falcons'});
+
+    expect(await fetchFeed()).toContain('SUMMARY:Falcons');
+  });
+
+  test('the feed shortens the name of a player who is saved', async () => {
+    await fixture.coach.callFunction('savePlayer', {
+      teamId: fixture.teamId,
+      playerId: 'ines',
+      isNew: true,
+      details: NEW_PLAYER,
+    });
+
+    expect(await fetchFeed()).toContain('Welcome I.');
+  });
+
+  test('the feed shortens the name of a player who is imported', async () => {
+    await fixture.coach.callFunction('importRoster', {
+      teamId: fixture.teamId,
+      players: [NEW_PLAYER],
+    });
+
+    expect(await fetchFeed()).toContain('Welcome I.');
+  });
+});
+
+test('a schedule that is too large for the cache is served whole', async () => {
+  const {teamId} = fixture;
+  const opponent = 'x'.repeat(600_000);
+  await writeTeamDocuments(teamId, {
+    events: [buildEvent({teamId, opponent}), buildEvent({teamId, opponent})],
+  });
+
+  expect(await fetchEntries()).toHaveLength(3);
+});
+
 test('the link stops working when the member leaves', async () => {
+  await fetchFeed();
+
   await deleteDocument(
     getTeamDocumentPath(fixture.teamId, 'memberships', fixture.family.id),
   );

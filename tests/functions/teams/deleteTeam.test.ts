@@ -36,6 +36,7 @@ const STORED_COLLECTIONS: Record<StoredCollectionName, true> = {
   availability: true,
   broadcastHeartbeats: true,
   broadcasts: true,
+  calendarFeeds: true,
   calendarTokens: true,
   destinationSecrets: true,
   destinations: true,
