@@ -1,14 +1,14 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import type {ImportPreview} from '../../../domain/import/models';
 import {listRecords} from '../../../domain/import/previewRows';
 import {useServices, useSession, useTeam} from '../contexts';
 import {showToast} from '../showToast';
 import {useAction} from '../useAction';
+import {useCloseScreen} from '../useCloseScreen';
 
 export function useSaveImport(preview: ImportPreview) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {haptics} = useServices();
   const {callFunction} = useSession();
   const teamId = useTeam().team.id;
@@ -29,6 +29,6 @@ export function useSaveImport(preview: ImportPreview) {
         count: addedCount + updatedCount,
       }),
     );
-    navigation.goBack();
+    closeScreen();
   });
 }
