@@ -3,6 +3,7 @@ import {render, screen} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {DateFormatterContext} from '../../hooks/useDateFormatter';
 import {createDateFormatter} from '../../i18n/dateFormatter';
+import type {DateTimePickerProps} from '../../services/deviceServices';
 import {NativeDateTimePicker} from './NativeDateTimePicker';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
@@ -16,15 +17,16 @@ const dateFormatter = createDateFormatter({
   is24HourClock: false,
 });
 
-function DatePicker({onConfirm}: {onConfirm(value: string): void}) {
+function TestPicker(overrides: Partial<DateTimePickerProps>) {
   return (
     <DateFormatterContext value={dateFormatter}>
       <NativeDateTimePicker
         mode="date"
         title="Start date"
         value="2027-03-13"
-        onConfirm={onConfirm}
+        onConfirm={jest.fn()}
         onDismiss={jest.fn()}
+        {...overrides}
       />
     </DateFormatterContext>
   );
@@ -38,7 +40,7 @@ beforeEach(() => {
 test("Android's dialog confirms a calendar date", () => {
   const onConfirm = jest.fn();
   const date = new Date('2027-03-20T12:00');
-  render(<DatePicker onConfirm={onConfirm} />);
+  render(<TestPicker onConfirm={onConfirm} />);
 
   openDialog.mock.lastCall?.[0].onValueChange?.(
     {nativeEvent: {timestamp: date.getTime(), utcOffset: 0}},
@@ -48,10 +50,28 @@ test("Android's dialog confirms a calendar date", () => {
   expect(onConfirm).toHaveBeenCalledWith('2027-03-20');
 });
 
-test("a render of the form does not reset Android's open dialog", () => {
-  render(<DatePicker onConfirm={jest.fn()} />);
+test("Android's time dialog does not depend on the device's zone", () => {
+  render(<TestPicker mode="time" value="17:30" />);
 
-  screen.rerender(<DatePicker onConfirm={jest.fn()} />);
+  expect(openDialog.mock.lastCall?.[0]).toMatchObject({
+    timeZoneName: 'UTC',
+    value: new Date('2000-01-01T17:30Z'),
+  });
+});
+
+test("Android's dialog counts as dismissed when it fails to open", () => {
+  const onDismiss = jest.fn();
+  render(<TestPicker onDismiss={onDismiss} />);
+
+  openDialog.mock.lastCall?.[0].onError?.(new Error('no current activity'));
+
+  expect(onDismiss).toHaveBeenCalled();
+});
+
+test("a render of the form does not reset Android's open dialog", () => {
+  render(<TestPicker onConfirm={jest.fn()} />);
+
+  screen.rerender(<TestPicker onConfirm={jest.fn()} />);
 
   expect(openDialog).toHaveBeenCalledTimes(1);
 });

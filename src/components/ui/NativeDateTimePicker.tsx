@@ -12,16 +12,21 @@ import {colors} from '../../styles/tokens';
 import {Button} from './Button';
 import {Sheet} from './Sheet';
 
-type PickerMode = DateTimePickerProps['mode'];
-
-/** The pickers work in the device's zone. No zone skips noon, or any hour of this January day. */
-function parsePickerValue(mode: PickerMode, value: string): Date {
-  return parseISO(mode === 'date' ? `${value}T12:00` : `2025-01-15T${value}`);
-}
-
-function formatPickerValue(mode: PickerMode, date: Date): string {
-  return lightFormat(date, mode === 'date' ? 'yyyy-MM-dd' : 'HH:mm');
-}
+/** How each mode's value maps to the instant that a native picker shows in `timeZoneName`. */
+const PICKER_MODES = {
+  // The device's zone makes the picker mark the right day as today. No clock change skips noon.
+  date: {
+    timeZoneName: undefined,
+    parseValue: (value: string) => parseISO(`${value}T12:00`),
+    formatValue: (date: Date) => lightFormat(date, 'yyyy-MM-dd'),
+  },
+  // Hermes caches the device's UTC offset, so after travel its local time can differ from the picker's.
+  time: {
+    timeZoneName: 'UTC',
+    parseValue: (value: string) => parseISO(`2000-01-01T${value}Z`),
+    formatValue: (date: Date) => date.toISOString().slice(11, 16),
+  },
+};
 
 function AndroidPickerDialog({
   mode,
@@ -31,17 +36,21 @@ function AndroidPickerDialog({
 }: DateTimePickerProps) {
   const {is24HourClock} = useDateFormatter();
   const confirmDate = useEffectEvent((date: Date) =>
-    onConfirm(formatPickerValue(mode, date)),
+    onConfirm(PICKER_MODES[mode].formatValue(date)),
   );
   const dismissPicker = useEffectEvent(onDismiss);
 
   useEffect(() => {
+    const {timeZoneName, parseValue} = PICKER_MODES[mode];
     DateTimePickerAndroid.open({
       mode,
-      value: parsePickerValue(mode, value),
+      value: parseValue(value),
+      timeZoneName,
       is24Hour: is24HourClock,
       onValueChange: (_pickerEvent, date) => confirmDate(date),
       onDismiss: () => dismissPicker(),
+      // Otherwise the field would count as open, and ignore further presses.
+      onError: () => dismissPicker(),
     });
     return () => {
       void DateTimePickerAndroid.dismiss(mode);
@@ -59,15 +68,15 @@ function IosPickerSheet({
   onDismiss,
 }: DateTimePickerProps) {
   const {t} = useTranslation();
-  const [draftDate, setDraftDate] = useState(() =>
-    parsePickerValue(mode, value),
-  );
+  const {timeZoneName, parseValue, formatValue} = PICKER_MODES[mode];
+  const [draftDate, setDraftDate] = useState(() => parseValue(value));
   return (
     <Sheet title={title} isVisible onClose={onDismiss}>
       <DateTimePicker
         mode={mode}
         display={mode === 'date' ? 'inline' : 'spinner'}
         value={draftDate}
+        timeZoneName={timeZoneName}
         themeVariant="dark"
         accentColor={colors.textLink}
         onValueChange={(_pickerEvent, date) => setDraftDate(date)}
@@ -75,7 +84,7 @@ function IosPickerSheet({
       />
       <Button
         label={t('common.done')}
-        onPress={() => onConfirm(formatPickerValue(mode, draftDate))}
+        onPress={() => onConfirm(formatValue(draftDate))}
       />
     </Sheet>
   );
