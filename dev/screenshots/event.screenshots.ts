@@ -151,7 +151,14 @@ test('event form of a series', async ({openApp}) => {
     timezoneId: 'Europe/London',
   });
   await page.getByRole('button', {name: /^Week 2/}).click();
-  await page.getByRole('button', {name: 'Edit event'}).click();
+  await captureScreen(page, 'schedule', 'rotated', ['tabletPortrait', 'phone']);
+
+  await pressButton(page, 'Event options');
+  await pressButton(page, 'Cancel event');
+  await captureScreen(page, 'event-detail', 'cancelling-series');
+
+  await pressButton(page, 'Keep it');
+  await pressButton(page, 'Edit event');
   await captureScreen(page, 'event-form', 'editing-series');
 
   await writeTeamDocuments(teamId, {

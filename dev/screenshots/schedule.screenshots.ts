@@ -1,5 +1,9 @@
 import {DAY_MS, HOUR_MS} from '../../domain/common/time';
-import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {getTeamPath} from '../../domain/paths';
+import {
+  writeDocuments,
+  writeTeamDocuments,
+} from '../../tests/support/adminDatabase';
 import {expect, test} from '../../tests/support/browserTest';
 import {buildEvent} from '../../tests/support/factories';
 import {pressButton} from '../../tests/support/pageActions';
@@ -9,7 +13,12 @@ import {
   createEmptyTeamFixture,
   createTeamFixture,
 } from '../../tests/support/teamFixture';
-import {captureScreen, failQueries, suspendRequests} from './captureScreen';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 
 const GAME_ROW = {name: /^vs Oak Park United/};
 
@@ -22,7 +31,7 @@ test('schedule of a manager', async ({openApp}) => {
   });
   const page = await openApp({user: manager, teamId});
   await page.getByText('Noor Haddad').waitFor();
-  await captureScreen(page, 'schedule', 'staff');
+  await captureScreen(page, 'schedule', 'staff', ALL_SIZE_NAMES);
 
   await page.getByRole('radio', {name: 'Past'}).click();
   await page.getByText('at Hillcrest SC').waitFor();
@@ -33,7 +42,14 @@ test('schedule of a manager', async ({openApp}) => {
 
   await page.getByRole('button', {name: 'Availability grid'}).click();
   await page.getByText('Player', {exact: true}).waitFor();
-  await captureScreen(page, 'availability-grid', 'filled');
+  await captureScreen(page, 'availability-grid', 'filled', ALL_SIZE_NAMES);
+
+  await page.context().setOffline(true);
+  await page
+    .getByText(/You're offline/)
+    .last()
+    .waitFor();
+  await captureScreen(page, 'availability-grid', 'offline');
 });
 
 test('schedule of a parent of two players', async ({openApp}) => {
@@ -51,7 +67,6 @@ test('schedule of a parent of two players', async ({openApp}) => {
   await page.getByRole('button', {name: 'Done'}).click();
   await page.context().setOffline(true);
   await page.getByText(/You're offline/).waitFor();
-  await page.getByRole('button', {name: /^Finishing/}).click();
   await captureScreen(page, 'schedule', 'offline');
 });
 
@@ -123,6 +138,19 @@ for (const memberName of ['coach', 'family'] as const) {
   });
 }
 
+test('schedule after the last event', async ({openApp}) => {
+  const {family, teamId, game} = await createTeamFixture();
+  await writeDocuments({
+    [getTeamPath(teamId)]: {record: {wins: 9, losses: 3, draws: 2}},
+  });
+  await writeTeamDocuments(teamId, {
+    events: [buildEvent({id: game.id, teamId, start: Date.now() - 3 * DAY_MS})],
+  });
+  const page = await openApp({user: family, teamId});
+  await page.getByText('See past events').waitFor();
+  await captureScreen(page, 'schedule', 'season-over');
+});
+
 test('calendar subscription', async ({openApp}) => {
   const {family, teamId} = await createEmptyTeamFixture();
   const page = await openApp({user: family, teamId});
@@ -133,6 +161,16 @@ test('calendar subscription', async ({openApp}) => {
   await suspendRequests(page, 'functions');
   await pressButton(page, 'Copy link');
   await captureScreen(page, 'calendar', 'loading');
+});
+
+test('availability grid while loading', async ({openApp}) => {
+  const {coach, teamId} = await createSeasonFixture();
+  const page = await openApp({user: coach, teamId});
+  await page.getByText('Noor Haddad').waitFor();
+  await suspendRequests(page, 'firestore');
+  await pressButton(page, 'More options');
+  await pressButton(page, /^Availability grid/);
+  await captureScreen(page, 'availability-grid', 'loading');
 });
 
 test('availability grid without events', async ({openApp}) => {

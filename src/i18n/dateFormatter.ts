@@ -11,6 +11,8 @@ const DATE_STYLES = {
   weekday: {weekday: 'short'},
   /** 13 */
   dayOfMonth: {day: 'numeric'},
+  /** Mar */
+  shortMonth: {month: 'short'},
   /** March */
   month: {month: 'long'},
   /** March 2027 */

@@ -51,8 +51,14 @@ test.each([
 );
 
 test("a device in another zone gets its own time with the team's beside it", () => {
+  expect(createFormatter('America/New_York').formatStart(thursdayGame)).toBe(
+    'Thu, Jan 7, 22:00 (19:00 team time)',
+  );
+});
+
+test("the team's time names its weekday where the device shows another date", () => {
   expect(createFormatter('Europe/London').formatStart(thursdayGame)).toBe(
-    'Fri, Jan 8, 03:00 (19:00 team time)',
+    'Fri, Jan 8, 03:00 (Thu 19:00 team time)',
   );
 });
 

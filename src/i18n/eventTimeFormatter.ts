@@ -12,6 +12,7 @@ import {
   toWallClock,
   type CalendarDate,
 } from '../../domain/schedule/zonedTime';
+import {getZoneOffsetMs} from '../../domain/schedule/zoneOffsets';
 import type {DateFormatter, DateStyle} from './dateFormatter';
 import {joinDetails} from './textFormat';
 
@@ -40,9 +41,8 @@ export function createEventTimeFormatter(
 
   function isTeamTimeDifferent(instant: EpochMs) {
     return (
-      deviceTimeZone !== teamTimeZone &&
-      formatDate(instant, 'dateAndTime') !==
-        formatDate(instant, 'dateAndTime', teamTimeZone)
+      getZoneOffsetMs(instant, deviceTimeZone) !==
+      getZoneOffsetMs(instant, teamTimeZone)
     );
   }
 
@@ -67,13 +67,25 @@ export function createEventTimeFormatter(
       : formatCalendarDate(date, isThisYear ? 'date' : 'dateWithYear');
   }
 
+  /** "5:30 PM", or "Sat 5:30 PM" where the device shows another date. */
+  function formatTeamTime(instant: EpochMs) {
+    const time = formatDate(instant, 'time', teamTimeZone);
+    const {date} = toWallClock(instant, teamTimeZone);
+    return date === toWallClock(instant, deviceTimeZone).date
+      ? time
+      : t('schedule.time.weekdayAndTime', {
+          weekday: formatCalendarDate(date, 'weekday'),
+          time,
+        });
+  }
+
   /** "5:30 PM", or "8:30 PM (5:30 PM team time)". */
   function formatTime(instant: EpochMs) {
     const localTime = formatDate(instant, 'time');
     return isTeamTimeDifferent(instant)
       ? t('schedule.time.withTeamTime', {
           localTime,
-          teamTime: formatDate(instant, 'time', teamTimeZone),
+          teamTime: formatTeamTime(instant),
         })
       : localTime;
   }

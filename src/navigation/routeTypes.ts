@@ -15,7 +15,7 @@ import type {StreamingRoutes} from './routes/streamingRoutes';
 import type {WatchRoutes} from './routes/watchRoutes';
 
 export type TabRoutes = {
-  Schedule: undefined;
+  Schedule: {savedEventId?: string} | undefined;
   Roster: undefined;
   Chat: undefined;
   Watch: undefined;

@@ -46,6 +46,20 @@ describe('the event form', () => {
     expect(await app.findByText('at Oak Park United')).toBeOnTheScreen();
   });
 
+  test('selects the saved event on a tablet, even one that is not listed', async () => {
+    const {coach, teamId} = await createTeamFixture();
+    const app = await renderApp({user: coach, teamId, windowSize: 'tablet'});
+    await app.pressControl('New event');
+    await app.enterText('Title', 'Cup final');
+    await app.pickDateTime('Start date', '2020-01-05');
+
+    await saveAndReturnToSchedule(app);
+
+    expect(
+      await app.findByRole('heading', {name: 'Cup final'}),
+    ).toBeOnTheScreen();
+  });
+
   test('keeps a title that the coach wrote when the opponent changes', async () => {
     const {app} = await openSchedule();
     await app.pressControl('New event');
@@ -122,7 +136,7 @@ describe('the event form', () => {
       app.UNSAFE_getByType(DateTimePicker),
       'valueChange',
       {},
-      new Date('2025-01-15T09:30'),
+      new Date('2000-01-01T09:30Z'),
     );
     await app.pressControl('Done');
 
@@ -195,9 +209,8 @@ describe('the event options', () => {
     await app.pressControl('Event options');
 
     await app.pressControl('Delete event');
-    await app.pressControl('This and following');
-    await app.pressControl('Delete');
-    await app.findByText('Event deleted');
+    await app.pressControl('Delete this and following');
+    await app.findByText('Events deleted');
 
     expect((await readEvents()).map(({title}) => title)).toEqual([
       'vs Oak Park United',

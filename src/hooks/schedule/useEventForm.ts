@@ -33,8 +33,12 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
   // `editedEvent` follows other people's edits, whereas the form keeps the values that it opened with.
   const [originalEvent] = useState(editedEvent);
   const eventId = editedEvent?.id ?? newEventId;
-  const {confirmOperation, isRunning: isDeleting} = useEventOperation(
-    eventId,
+  const {
+    requestOperation,
+    isRunning: isDeleting,
+    scopeSheetProps,
+  } = useEventOperation(
+    {id: eventId, teamId, seriesId: editedEvent?.seriesId ?? null},
     returnToSchedule,
   );
   const tomorrow = addCalendarDays(toWallClock(Date.now(), timeZone).date, 1);
@@ -53,8 +57,11 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
         editScope: editedEvent && editScope,
         editedFields: originalEvent && listEditedFields(details, originalEvent),
       });
-      showToast(t('schedule.form.saved'));
-      returnToSchedule();
+      const isSeries = recurrence !== null || editScope === 'following';
+      showToast(
+        t(isSeries ? 'schedule.form.seriesSaved' : 'schedule.form.saved'),
+      );
+      returnToSchedule({savedEventId: eventId});
     },
   });
   useUnsavedChangesGuard(
@@ -67,6 +74,7 @@ export function useEventForm({event, isDuplicate}: EventFormSource) {
     editScope,
     setEditScope,
     isDeleting,
-    deleteEvent: () => confirmOperation('deleteEvent', editScope),
+    scopeSheetProps,
+    deleteEvent: () => requestOperation('deleteEvent'),
   };
 }

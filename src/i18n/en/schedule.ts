@@ -21,6 +21,8 @@ export const schedule = {
   empty: {
     title: 'No events yet.',
     noUpcomingTitle: 'Nothing coming up.',
+    noUpcomingMessage: 'Every result and earlier event is still here.',
+    showPast: 'See past events',
     staffMessage:
       'Add a game or practice, or bring in the whole season from your league.',
     familyMessage:
@@ -54,33 +56,42 @@ export const schedule = {
     duplicate: 'Duplicate',
     cancelEvent: {
       label: 'Cancel event',
-      single: 'Cancel this event?',
-      following: 'Cancel this and the following events?',
+      question: 'Cancel this event?',
+      scopes: {
+        single: 'Cancel this event',
+        following: 'Cancel this and following',
+      },
       message:
         'Cancelled events stay on the schedule, struck through, and the team is told. You can restore them later.',
       confirm: 'Cancel event',
       dismiss: 'Keep it',
-      done: 'Event cancelled',
+      done: {single: 'Event cancelled', following: 'Events cancelled'},
     },
     restoreEvent: {
       label: 'Restore event',
-      single: 'Restore this event?',
-      following: 'Restore this and the following events?',
+      question: 'Restore this event?',
+      scopes: {
+        single: 'Restore this event',
+        following: 'Restore this and following',
+      },
       message:
         "The team is told that it's back on, and earlier answers count again.",
       confirm: 'Restore',
       dismiss: 'Not now',
-      done: 'Event restored',
+      done: {single: 'Event restored', following: 'Events restored'},
     },
     deleteEvent: {
       label: 'Delete event',
-      single: 'Delete this event?',
-      following: 'Delete this and the following events?',
+      question: 'Delete this event?',
+      scopes: {
+        single: 'Delete this event',
+        following: 'Delete this and following',
+      },
       message:
         "Answers, scores, replays and highlights are deleted too. This can't be undone.",
       confirm: 'Delete',
       dismiss: 'Keep it',
-      done: 'Event deleted',
+      done: {single: 'Event deleted', following: 'Events deleted'},
     },
   },
   scope: {
@@ -122,6 +133,7 @@ export const schedule = {
     useSuggestion: 'Use {{suggestion}}',
     hasErrors: 'Not saved. Check the marked field.',
     saved: 'Event saved',
+    seriesSaved: 'Events saved',
   },
   time: {
     today: 'Today',
@@ -132,6 +144,7 @@ export const schedule = {
     allDay: 'All day',
     timeToBeDecided: 'Time TBD',
     dayAndTime: '{{day}}, {{time}}',
+    weekdayAndTime: '{{weekday}} {{time}}',
     range: '{{start}} – {{end}}',
     withTeamTime: '{{localTime}} ({{teamTime}} team time)',
     teamPeriod: 'Team time: {{period}}',

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {ImportSource} from '../../../../domain/import/models';
 import {isImportable} from '../../../../domain/import/previewRows';
+import {getTimeZoneCity} from '../../../../domain/teams/timeZones';
 import {useTeam} from '../../../hooks/contexts';
 import type {ImportPreviewState} from '../../../hooks/import/useImportPreview';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
@@ -79,7 +80,7 @@ export function ImportSettings({
           color="textSecondary"
           style={styles.note}>
           {t('fileImport.preview.timeZone', {
-            timeZone: timeZone.replace(/_/g, ' '),
+            timeZone: getTimeZoneCity(timeZone),
           })}
         </Typography>
       )}

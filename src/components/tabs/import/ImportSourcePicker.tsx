@@ -5,7 +5,7 @@ import Link from 'lucide-react-native/icons/link';
 import Shirt from 'lucide-react-native/icons/shirt';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, View} from 'react-native';
+import {View} from 'react-native';
 import * as z from 'zod';
 import {feedLinkSchema} from '../../../../domain/import/feedLink';
 import type {
@@ -19,7 +19,6 @@ import {
 import {useServices} from '../../../hooks/contexts';
 import {useErrorText} from '../../../hooks/useErrorText';
 import {fetchFeedText} from '../../../services/import/fetchFeedText';
-import {colors} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
 import {RowGroup} from '../../ui/Card';
 import {EmptyState} from '../../ui/EmptyState';
@@ -85,11 +84,9 @@ export function ImportSourcePicker({context, onLoad}: ImportSourcePickerProps) {
           title={t('fileImport.sources.file')}
           subtitle={t(`fileImport.${importType}.fileHint`)}
           icon={FileUp}
-          trailing={
-            isReadingFile && <ActivityIndicator color={colors.textSecondary} />
-          }
-          hasChevron={!isReadingFile}
-          onPress={isReadingFile ? undefined : loadFile}
+          hasChevron
+          isLoading={isReadingFile}
+          onPress={loadFile}
         />
         <ListRow
           title={t('fileImport.sources.paste.title')}

@@ -7,7 +7,7 @@ import {ScrollContent} from '../../ui/ScrollContent';
 import {Typography} from '../../ui/Typography';
 import {PlayerLinkCards} from '../roster/PlayerLinkCards';
 import {TeamSetupCards} from '../settings/TeamSetupCards';
-import {EmptySchedule} from './EmptySchedule';
+import {EmptySchedule, type EmptyScheduleProps} from './EmptySchedule';
 
 export function EventListOutline({listName}: {listName: EventListName}) {
   const {t} = useTranslation();
@@ -21,20 +21,20 @@ export function EventListOutline({listName}: {listName: EventListName}) {
 }
 
 /** The list pane without events. Where there is a detail pane, that pane shows the empty state. */
-export function EmptyEventList({listName}: {listName: EventListName}) {
+export function EmptyEventList({listName, onShowPast}: EmptyScheduleProps) {
   const {isSplit} = useLayout();
   return (
     <ScrollContent hasGutter={false}>
       {listName === 'upcoming' && (
         <>
-          <TeamSetupCards />
           <PlayerLinkCards />
+          <TeamSetupCards />
         </>
       )}
       {isSplit ? (
         <EventListOutline listName={listName} />
       ) : (
-        <EmptySchedule listName={listName} />
+        <EmptySchedule listName={listName} onShowPast={onShowPast} />
       )}
     </ScrollContent>
   );

@@ -9,8 +9,14 @@ import {usePermission} from '../../../hooks/usePermission';
 import type {EventListName} from '../../../services/queries/scheduleQueries';
 import {Button} from '../../ui/Button';
 import {EmptyState} from '../../ui/EmptyState';
+import {SeasonRecordCard} from '../scoring/SeasonRecordCard';
 
-export function EmptySchedule({listName}: {listName: EventListName}) {
+export interface EmptyScheduleProps {
+  listName: EventListName;
+  onShowPast(): void;
+}
+
+export function EmptySchedule({listName, onShowPast}: EmptyScheduleProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const isStaff = usePermission('manageTeam');
@@ -25,33 +31,46 @@ export function EmptySchedule({listName}: {listName: EventListName}) {
       />
     );
   }
-  const title = t(
-    hasPastEvents ? 'schedule.empty.noUpcomingTitle' : 'schedule.empty.title',
+  const familyMessage = t(
+    hasPastEvents
+      ? 'schedule.empty.noUpcomingMessage'
+      : 'schedule.empty.familyMessage',
   );
-  if (!isStaff) {
-    return (
-      <EmptyState
-        icon={CalendarDays}
-        title={title}
-        message={t('schedule.empty.familyMessage')}
-      />
-    );
-  }
   return (
-    <EmptyState
-      icon={CalendarPlus}
-      title={title}
-      message={t('schedule.empty.staffMessage')}>
-      <Button
-        label={t('schedule.addEvent')}
-        onPress={() => navigation.navigate('EventForm')}
-      />
-      <Button
-        label={t('schedule.importSchedule')}
-        icon={FileUp}
-        variant="secondary"
-        onPress={() => navigation.navigate('Import', {importType: 'schedule'})}
-      />
-    </EmptyState>
+    <>
+      <SeasonRecordCard />
+      <EmptyState
+        icon={isStaff ? CalendarPlus : CalendarDays}
+        title={t(
+          hasPastEvents
+            ? 'schedule.empty.noUpcomingTitle'
+            : 'schedule.empty.title',
+        )}
+        message={isStaff ? t('schedule.empty.staffMessage') : familyMessage}>
+        {isStaff && (
+          <>
+            <Button
+              label={t('schedule.addEvent')}
+              onPress={() => navigation.navigate('EventForm')}
+            />
+            <Button
+              label={t('schedule.importSchedule')}
+              icon={FileUp}
+              variant="secondary"
+              onPress={() =>
+                navigation.navigate('Import', {importType: 'schedule'})
+              }
+            />
+          </>
+        )}
+        {hasPastEvents && (
+          <Button
+            label={t('schedule.empty.showPast')}
+            variant={isStaff ? 'link' : 'primary'}
+            onPress={onShowPast}
+          />
+        )}
+      </EmptyState>
+    </>
   );
 }

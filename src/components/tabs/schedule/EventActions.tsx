@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Copy from 'lucide-react-native/icons/copy';
-import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import Trash from 'lucide-react-native/icons/trash';
@@ -38,11 +38,11 @@ export function EventActions({event, variant, onDeleted}: EventActionsProps) {
   const {isCompact} = useLayout();
   const {formatStart} = useEventTimeFormatter();
   const isStaff = usePermission('manageTeam');
-  const {confirmOperation, isRunning} = useEventOperation(event.id, onDeleted);
-  const [isMenuVisible, setIsMenuVisible] = useState(false);
-  const [seriesOperation, setSeriesOperation] = useState<EventOperation | null>(
-    null,
+  const {requestOperation, isRunning, scopeSheetProps} = useEventOperation(
+    event,
+    onDeleted,
   );
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
   if (!isStaff) {
     return null;
   }
@@ -63,7 +63,7 @@ export function EventActions({event, variant, onDeleted}: EventActionsProps) {
       />
       <IconButton
         label={t('schedule.actions.menu')}
-        icon={EllipsisVertical}
+        icon={Ellipsis}
         variant={variant}
         isLoading={isRunning}
         onPress={() => setIsMenuVisible(true)}
@@ -87,20 +87,11 @@ export function EventActions({event, variant, onDeleted}: EventActionsProps) {
             title: t(`schedule.actions.${operation}.label`),
             icon: OPERATION_ICONS[operation],
             isDestructive: operation === 'deleteEvent',
-            onPress: () =>
-              event.seriesId
-                ? setSeriesOperation(operation)
-                : confirmOperation(operation, 'single'),
+            onPress: () => requestOperation(operation),
           })),
         ]}
       />
-      {seriesOperation && (
-        <SeriesScopeSheet
-          title={t(`schedule.actions.${seriesOperation}.label`)}
-          onChoose={scope => confirmOperation(seriesOperation, scope)}
-          onClose={() => setSeriesOperation(null)}
-        />
-      )}
+      <SeriesScopeSheet {...scopeSheetProps} />
     </>
   );
 }

@@ -3,12 +3,13 @@ import type {TeamEvent} from '../../../../domain/schedule/models';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {Typography} from '../../ui/Typography';
 
-/** The weekday over the day of the month. */
-export function EventDate({
-  event,
-}: {
+interface EventDateProps {
   event: Pick<TeamEvent, 'start' | 'timing'>;
-}) {
+  hasMonth?: boolean;
+}
+
+/** The weekday over the day of the month. */
+export function EventDate({event, hasMonth}: EventDateProps) {
   const {getDisplayDate, formatCalendarDate} = useEventTimeFormatter();
   const date = getDisplayDate(event);
   return (
@@ -19,6 +20,11 @@ export function EventDate({
       <Typography variant="numeral" maxFontSizeMultiplier={1.4}>
         {formatCalendarDate(date, 'dayOfMonth')}
       </Typography>
+      {hasMonth && (
+        <Typography variant="caption" color="textSecondary">
+          {formatCalendarDate(date, 'shortMonth')}
+        </Typography>
+      )}
     </View>
   );
 }

@@ -50,7 +50,7 @@ function EventRow({
         aria-selected={isSelected}
         onPress={() => onOpen(event.id)}
         style={styles.summary}>
-        <EventDate event={event} />
+        <EventDate event={event} hasMonth />
         <EventAccent isHighlighted={event.type === 'game' && !isCancelled} />
         <View style={styles.text}>
           <Typography

@@ -20,8 +20,8 @@ function ScheduleCardsView({liveGames, onOpenEvent}: ScheduleCardsProps) {
           onPress={() => onOpenEvent(game.id)}
         />
       ))}
-      <TeamSetupCards />
       <PlayerLinkCards />
+      <TeamSetupCards />
     </>
   );
 }

@@ -1,5 +1,4 @@
-import {useNavigation} from '@react-navigation/native';
-import {useCallback, useState} from 'react';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {
@@ -20,6 +19,7 @@ import {QueryBoundary} from '../../../components/ui/QueryBoundary';
 import {ScrollContent} from '../../../components/ui/ScrollContent';
 import {SegmentedControl} from '../../../components/ui/SegmentedControl';
 import {SplitView} from '../../../components/ui/SplitView';
+import {useEventSelection} from '../../../hooks/schedule/useEventSelection';
 import {usePastEvents} from '../../../hooks/schedule/usePastEvents';
 import {useUpcomingEvents} from '../../../hooks/schedule/useUpcomingEvents';
 import {useIsOnline} from '../../../hooks/useIsOnline';
@@ -31,11 +31,9 @@ const LIST_NAMES: EventListName[] = ['upcoming', 'past'];
 
 export function ScheduleScreen() {
   const {t} = useTranslation();
-  const navigation = useNavigation();
   const {isSplit} = useLayout();
   const isOnline = useIsOnline();
   const [listName, setListName] = useState<EventListName>('upcoming');
-  const [chosenEventId, setChosenEventId] = useState<string | null>(null);
   const [sheetTarget, setSheetTarget] =
     useState<AvailabilitySheetTarget | null>(null);
   const upcomingQuery = useUpcomingEvents();
@@ -43,18 +41,15 @@ export function ScheduleScreen() {
 
   const query = listName === 'past' ? pastQuery : upcomingQuery;
   const {events} = query;
-  const selectedEvent =
-    events.find(({id}) => id === chosenEventId) ?? events[0];
+  const {selectedEvent, selectEvent, clearSavedEvent, paneProps} =
+    useEventSelection(events);
 
-  const openEvent = useCallback(
-    (eventId: string) => {
-      setChosenEventId(eventId);
-      if (!isSplit) {
-        navigation.navigate('EventDetail', {eventId});
-      }
-    },
-    [isSplit, navigation],
-  );
+  function showList(name: EventListName) {
+    clearSavedEvent();
+    setListName(name);
+  }
+
+  const showPast = () => showList('past');
 
   function renderList() {
     // Where there is a detail pane, that pane says why the events cannot be loaded.
@@ -75,11 +70,11 @@ export function ScheduleScreen() {
             hasMore={query.hasMore}
             selectedEventId={selectedEvent?.id}
             onLoadMore={query.loadMore}
-            onOpenEvent={openEvent}
+            onOpenEvent={selectEvent}
             onOpenSheet={setSheetTarget}
           />
         ) : (
-          <EmptyEventList listName={listName} />
+          <EmptyEventList listName={listName} onShowPast={showPast} />
         )}
       </QueryBoundary>
     );
@@ -95,7 +90,9 @@ export function ScheduleScreen() {
             onEditNote={setSheetTarget}
           />
         ) : (
-          <EmptySchedule listName={listName} />
+          <ScrollContent hasGutter={false}>
+            <EmptySchedule listName={listName} onShowPast={showPast} />
+          </ScrollContent>
         )}
       </QueryBoundary>
     );
@@ -106,6 +103,8 @@ export function ScheduleScreen() {
       actions={<ScheduleActions />}
       offlineMessage={t('schedule.offline')}>
       <SplitView
+        {...paneProps}
+        detailTitle={t('common.tabs.Schedule')}
         list={
           <>
             <SegmentedControl
@@ -115,7 +114,7 @@ export function ScheduleScreen() {
                 label: t(`schedule.lists.${value}`),
               }))}
               value={listName}
-              onChange={setListName}
+              onChange={showList}
               style={styles.listSelector}
             />
             {renderList()}

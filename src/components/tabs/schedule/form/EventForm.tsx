@@ -11,6 +11,7 @@ import {
 import {Button} from '../../../ui/Button';
 import {FormScreen} from '../../../ui/FormScreen';
 import {FormTextField} from '../../../ui/TextField';
+import {SeriesScopeSheet} from '../SeriesScopeSheet';
 import {ArrivalField} from './ArrivalField';
 import {IdentityFields} from './IdentityFields';
 import {PeriodFields} from './PeriodFields';
@@ -30,6 +31,7 @@ export function EventForm(source: EventFormSource) {
     editScope,
     setEditScope,
     isDeleting,
+    scopeSheetProps,
     deleteEvent,
   } = useEventForm(source);
   const hasErrors = Object.keys(form.formState.errors).length > 0;
@@ -86,6 +88,7 @@ export function EventForm(source: EventFormSource) {
           onPress={deleteEvent}
         />
       )}
+      <SeriesScopeSheet {...scopeSheetProps} />
     </FormScreen>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {shiftEnd} from '../../../../../domain/schedule/eventForm';
 import type {WallClock} from '../../../../../domain/schedule/zonedTime';
+import {getTimeZoneCity} from '../../../../../domain/teams/timeZones';
 import {useTeam} from '../../../../hooks/contexts';
 import {useDateFormatter} from '../../../../hooks/useDateFormatter';
 import {spacing} from '../../../../styles/tokens';
@@ -80,7 +81,7 @@ export function PeriodFields({form: {control}}: EventFieldsProps) {
         hint={
           hasTime && !isDeviceInTeamZone
             ? t('schedule.form.timeZoneHint', {
-                timeZone: timeZone.replace(/_/g, ' '),
+                timeZone: getTimeZoneCity(timeZone),
               })
             : undefined
         }
