@@ -33,7 +33,10 @@ export function OverlayCapture({
         (await streaming
           .captureView(viewRef.current, {width, height})
           .catch(error => {
-            crashReporter.recordError(error);
+            // A capture is expected to fail if its view unmounts while it runs.
+            if (isCurrent) {
+              crashReporter.recordError(error);
+            }
             return null;
           }));
       if (isCurrent) {
