@@ -1,3 +1,4 @@
+import type {Transaction} from 'firebase-admin/firestore';
 import {warn as logWarning} from 'firebase-functions/logger';
 import {
   isBroadcastActive,
@@ -9,6 +10,7 @@ import {
   mergeTimeline,
   type Timeline,
 } from '../../../domain/broadcasts/timeline';
+import {isTrialStream} from '../../../domain/broadcasts/trialStream';
 import {hasErrorCode} from '../../../domain/common/errors';
 import {HOUR_MS, type EpochMs} from '../../../domain/common/time';
 import {
@@ -78,6 +80,26 @@ function getEndTime(
     : now;
 }
 
+/** Resolves with whether the finished broadcast was a trial stream of a live game that has no score. */
+async function shouldResetGameStatus(
+  transaction: Transaction,
+  finishedBroadcast: Broadcast,
+): Promise<boolean> {
+  const {teamId, eventId} = finishedBroadcast;
+  const game = await readOptionalDocument(
+    transaction,
+    getTeamCollection(teamId, 'events').doc(eventId),
+  );
+  if (game?.status !== 'live' || !isTrialStream(finishedBroadcast, game)) {
+    return false;
+  }
+  const gameState = await readOptionalDocument(
+    transaction,
+    getTeamCollection(teamId, 'gameStates').doc(eventId),
+  );
+  return !gameState?.lastScoreEventId;
+}
+
 /** Resolves with whether the broadcast is now finished or deleted. */
 function writeFinalState(
   key: BroadcastKey,
@@ -120,6 +142,10 @@ function writeFinalState(
       startedAt,
       endedAt: Math.max(endTime, startedAt ?? endTime),
     };
+    const shouldResetGame = await shouldResetGameStatus(
+      transaction,
+      finishedBroadcast,
+    );
     if (startedAt !== null) {
       await createReplay(
         transaction,
@@ -132,6 +158,12 @@ function writeFinalState(
       streamProviderId: null,
       playbackId: null,
     });
+    if (shouldResetGame) {
+      transaction.update(
+        getTeamCollection(key.teamId, 'events').doc(broadcast.eventId),
+        {status: 'scheduled', updatedAt: now},
+      );
+    }
     return true;
   });
 }

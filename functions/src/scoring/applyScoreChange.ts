@@ -92,7 +92,7 @@ async function updateEventStatus(
     });
     return;
   }
-  const status = await readUnfinishedStatus(context, gameState);
+  const status = await readUnfinishedStatus(context, event, gameState);
   if (status !== event.status) {
     writeEventStatus(context, event.id, {status, result: null});
   }

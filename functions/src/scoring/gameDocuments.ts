@@ -1,4 +1,6 @@
 import {randomUUID} from 'node:crypto';
+import {MAX_BROADCASTS_PER_GAME} from '../../../domain/broadcasts/models';
+import {isTrialStream} from '../../../domain/broadcasts/trialStream';
 import {DomainError} from '../../../domain/common/errors';
 import type {TeamEvent} from '../../../domain/schedule/models';
 import {createInitialGameState} from '../../../domain/scoring/gameState';
@@ -44,10 +46,11 @@ export async function readGame(
   };
 }
 
-/** The status of a game that is not final. With every change undone and no broadcast, it has not started. */
+/** The status of a game that is not final. Undone changes and trial streams do not make it live. */
 export async function readUnfinishedStatus(
   {transaction, team}: TeamTransaction,
-  {eventId, lastScoreEventId}: GameState,
+  event: TeamEvent,
+  {lastScoreEventId}: GameState,
 ): Promise<'scheduled' | 'live'> {
   if (lastScoreEventId) {
     return 'live';
@@ -55,10 +58,12 @@ export async function readUnfinishedStatus(
   const broadcasts = await readDocuments(
     transaction,
     getTeamCollection(team.id, 'broadcasts')
-      .where('eventId', '==', eventId)
-      .limit(1),
+      .where('eventId', '==', event.id)
+      .limit(MAX_BROADCASTS_PER_GAME),
   );
-  return broadcasts.length > 0 ? 'live' : 'scheduled';
+  return broadcasts.every(broadcast => isTrialStream(broadcast, event))
+    ? 'scheduled'
+    : 'live';
 }
 
 export function createChangeContext(

@@ -18,7 +18,11 @@ export const reopenGame = createTeamCallable(
       return;
     }
     const reopenedGame = await readReopenedGame(context, event, gameState);
-    const status = await readUnfinishedStatus(context, reopenedGame.gameState);
+    const status = await readUnfinishedStatus(
+      context,
+      event,
+      reopenedGame.gameState,
+    );
     const seasonContext = await readSeasonContext(context, [gameState]);
 
     removeGameFromSeason(seasonContext, event, gameState);

@@ -3,9 +3,12 @@ import {EMPTY_TIMELINE} from '../../../domain/broadcasts/timeline';
 import {
   readTeamCollection,
   readTeamDocument,
+  writeTeamDocuments,
 } from '../../support/adminDatabase';
 import {simulateAutoStart} from '../../support/devYouTube';
 import {getErrorCode} from '../../support/getErrorCode';
+import {HOME_POINT} from '../../support/localGame';
+import {createScoringClient} from '../../support/scoringClient';
 import {
   addFacebookPage,
   createLiveFixture,
@@ -137,4 +140,55 @@ test('a YouTube broadcast refuses a Facebook link', async () => {
   });
 
   expect(await getErrorCode(request)).toBe('invalidRequest');
+});
+
+describe('event status', () => {
+  async function createStreamedGame() {
+    const fixture = await createLiveFixture();
+    const {teamId, broadcaster, broadcastId} = fixture;
+    return {
+      ...fixture,
+      ...createScoringClient(fixture),
+      endBroadcast: () =>
+        broadcaster.callFunction('endBroadcast', {teamId, broadcastId}),
+    };
+  }
+
+  test('a stream that ends before the start makes the game scheduled again', async () => {
+    const {endBroadcast, readEvent} = await createStreamedGame();
+
+    await endBroadcast();
+
+    expect(await readEvent()).toMatchObject({status: 'scheduled'});
+  });
+
+  test('a stream that ends after the start leaves the game live', async () => {
+    const {teamId, game, endBroadcast, readEvent} = await createStreamedGame();
+    await writeTeamDocuments(teamId, {
+      events: [{id: game.id, start: Date.now()}],
+    });
+
+    await endBroadcast();
+
+    expect(await readEvent()).toMatchObject({status: 'live'});
+  });
+
+  test('a stream that ends before the start leaves a scored game live', async () => {
+    const {sendChange, endBroadcast, readEvent} = await createStreamedGame();
+    await sendChange(HOME_POINT);
+
+    await endBroadcast();
+
+    expect(await readEvent()).toMatchObject({status: 'live'});
+  });
+
+  test("undoing a trial stream's only score makes the game scheduled again", async () => {
+    const {sendChange, endBroadcast, readEvent} = await createStreamedGame();
+    const scoreEventId = await sendChange(HOME_POINT);
+    await endBroadcast();
+
+    await sendChange({type: 'undo', scoreEventId});
+
+    expect(await readEvent()).toMatchObject({status: 'scheduled'});
+  });
 });
