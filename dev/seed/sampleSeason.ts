@@ -122,7 +122,7 @@ export function listSampleEvents(timeZone: string): SampleEvent[] {
     dayOffset: number,
     opponent: string,
     awayLocation: string | null,
-    score?: [number, number],
+    result?: GameResult,
   ): SampleEvent {
     const isHome = awayLocation === null;
     return {
@@ -138,7 +138,7 @@ export function listSampleEvents(timeZone: string): SampleEvent[] {
           ? 'Bring water and shin guards. Park by the north gate.'
           : null,
       }),
-      result: score && {teamScore: score[0], opponentScore: score[1]},
+      result,
     };
   }
 
@@ -153,10 +153,16 @@ export function listSampleEvents(timeZone: string): SampleEvent[] {
   }
 
   return [
-    buildGame(-27, 'Hillcrest SC', 'Hillcrest Park', [0, 2]),
-    buildGame(-20, 'Northgate Rovers', null, [4, 2]),
-    buildGame(-13, 'Eastside Athletic', 'Eastside Oval', [1, 1]),
-    buildGame(-6, 'Lakeview FC', null, [3, 0]),
+    buildGame(-27, 'Hillcrest SC', 'Hillcrest Park', {
+      teamScore: 0,
+      opponentScore: 2,
+    }),
+    buildGame(-20, 'Northgate Rovers', null, {teamScore: 4, opponentScore: 2}),
+    buildGame(-13, 'Eastside Athletic', 'Eastside Oval', {
+      teamScore: 1,
+      opponentScore: 1,
+    }),
+    buildGame(-6, 'Lakeview FC', null, {teamScore: 3, opponentScore: 0}),
     buildPractice(-3, 'Defending as a unit'),
     buildGame(1, 'Oak Park United', null),
     {
@@ -196,13 +202,14 @@ const ANSWER_PATTERN: (AvailabilityStatus | null)[] = [
   'going',
 ];
 
+/** Coprime with the pattern's length, so that successive events start at different indexes. */
+const ANSWER_PATTERN_STRIDE = 5;
+
 /** A varied, repeatable answer. `null` is no reply. */
 export function getSampleAnswer(
   eventIndex: number,
   playerIndex: number,
 ): AvailabilityStatus | null {
-  return (
-    ANSWER_PATTERN[(playerIndex + eventIndex * 5) % ANSWER_PATTERN.length] ??
-    null
-  );
+  const index = playerIndex + eventIndex * ANSWER_PATTERN_STRIDE;
+  return ANSWER_PATTERN[index % ANSWER_PATTERN.length] ?? null;
 }

@@ -1,15 +1,15 @@
 import {randomUUID} from 'node:crypto';
-import {SECOND_MS} from '../../domain/common/time';
+import {SECOND_MS, type EpochMs} from '../../domain/common/time';
+import type {CallableRequest} from '../../domain/contract';
+import {getRangeAround} from '../../domain/media/replayTimeline';
 import {getPlayerName} from '../../domain/roster/players';
 import type {PlayerDetails} from '../../domain/roster/playerDetails';
 import type {EventDetails} from '../../domain/schedule/eventDetails';
 import type {GameResult} from '../../domain/schedule/models';
-import type {CallableRequest} from '../../domain/contract';
 import type {ApiUser} from '../apiClient';
 import {writeSampleRecording} from '../servers/video/writeSampleRecording';
 
-const HIGHLIGHT_LEAD_SEC = 20;
-const HIGHLIGHT_DURATION_SEC = 25;
+const YOUTUBE_VIDEO_ID_LENGTH = 11;
 
 export type SeededPlayer = PlayerDetails & {id: string};
 
@@ -43,10 +43,12 @@ function listTimedChanges({details, result, players}: PastGame) {
       points: 1,
     }),
   ];
+  const firstHalfPlays = plays.filter((_, index) => index % 2 === 0);
+  const secondHalfPlays = plays.filter((_, index) => index % 2 === 1);
   const changes: ScoreChange[] = [
-    ...plays.filter((_, index) => index % 2 === 0),
+    ...firstHalfPlays,
     {type: 'period', step: 1},
-    ...plays.filter((_, index) => index % 2 === 1),
+    ...secondHalfPlays,
     {type: 'final'},
   ];
   const intervalMs = Math.floor((details.end - details.start) / changes.length);
@@ -61,9 +63,8 @@ export async function seedScore(
   game: PastGame,
 ): Promise<void> {
   const {teamId, eventId} = game;
-  for (const [expectedVersion, timedChange] of listTimedChanges(
-    game,
-  ).entries()) {
+  const timedChanges = listTimedChanges(game);
+  for (const [expectedVersion, timedChange] of timedChanges.entries()) {
     await scorekeeper.callFunction('applyScoreChange', {
       teamId,
       eventId,
@@ -74,46 +75,58 @@ export async function seedScore(
   }
 }
 
+/** The position of `instant` in the game's replay, which starts with the game. */
+function getPositionSec({details}: PastGame, instant: EpochMs) {
+  return Math.round((instant - details.start) / SECOND_MS);
+}
+
+function getDurationSec(game: PastGame) {
+  return getPositionSec(game, game.details.end);
+}
+
+function listTeamGoals(game: PastGame) {
+  return listTimedChanges(game).flatMap(({change, changedAt}) => {
+    const scorer = game.players.find(
+      ({id}) => change.type === 'playerScore' && change.playerId === id,
+    );
+    return scorer ? {scorer, positionSec: getPositionSec(game, changedAt)} : [];
+  });
+}
+
+/** Resolves with the replay's ID. */
+async function seedReplay(coach: ApiUser, game: PastGame) {
+  const replayId = randomUUID();
+  const videoId = replayId.slice(0, YOUTUBE_VIDEO_ID_LENGTH);
+  await writeSampleRecording(videoId, getDurationSec(game));
+  await coach.callFunction('addLinkedReplay', {
+    teamId: game.teamId,
+    replayId,
+    eventId: game.eventId,
+    title: game.details.title,
+    videoLink: `https://youtu.be/${videoId}`,
+  });
+  return replayId;
+}
+
 /** Publishes a replay of the game, and a highlight for each of the team's goals. It needs ffmpeg. */
 export async function seedVideos(
   coach: ApiUser,
   game: PastGame,
 ): Promise<void> {
-  const {teamId, eventId, details, players} = game;
-  const replayId = randomUUID();
-  const videoId = replayId.slice(0, 11);
-  await writeSampleRecording(
-    videoId,
-    (details.end - details.start) / SECOND_MS,
-  );
-  await coach.callFunction('addLinkedReplay', {
-    teamId,
-    replayId,
-    eventId,
-    title: details.title,
-    videoLink: `https://youtu.be/${videoId}`,
-  });
-
+  const {teamId} = game;
+  const replayId = await seedReplay(coach, game);
   const mediaItemIds = [replayId];
-  for (const {change, changedAt} of listTimedChanges(game)) {
-    const scorer = players.find(
-      ({id}) => change.type === 'playerScore' && change.playerId === id,
-    );
-    if (scorer) {
-      const highlightId = randomUUID();
-      const startSec =
-        Math.round((changedAt - details.start) / SECOND_MS) -
-        HIGHLIGHT_LEAD_SEC;
-      await coach.callFunction('saveHighlight', {
-        teamId,
-        highlightId,
-        replayId,
-        title: `Goal · ${getPlayerName(scorer)}`,
-        range: {startSec, durationSec: HIGHLIGHT_DURATION_SEC},
-        playerIds: [scorer.id],
-      });
-      mediaItemIds.push(highlightId);
-    }
+  for (const {scorer, positionSec} of listTeamGoals(game)) {
+    const highlightId = randomUUID();
+    await coach.callFunction('saveHighlight', {
+      teamId,
+      highlightId,
+      replayId,
+      title: `Goal · ${getPlayerName(scorer)}`,
+      range: getRangeAround(positionSec, getDurationSec(game)),
+      playerIds: [scorer.id],
+    });
+    mediaItemIds.push(highlightId);
   }
   await coach.callFunction('publishMediaItems', {teamId, mediaItemIds});
 }

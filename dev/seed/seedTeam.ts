@@ -11,6 +11,7 @@ import {
   SAMPLE_PLAYERS,
   SAMPLE_TEAM,
   type LoginName,
+  type SampleEvent,
 } from './sampleSeason';
 import {
   seedScore,
@@ -22,6 +23,7 @@ import {
 const ANSWERED_EVENT_COUNT = 5;
 
 type SeededUsers = Record<LoginName, ApiUser>;
+type SeededEvent = SampleEvent & {eventId: string};
 
 async function createUsers(): Promise<SeededUsers> {
   const entries = Object.entries(TEST_LOGINS).map(
@@ -77,21 +79,23 @@ async function seedRoster(users: SeededUsers, teamId: string) {
   return players;
 }
 
-/** Saves the events and the answers for the next few. Resolves with the games that have a result. */
-async function seedSchedule(
-  coach: ApiUser,
-  teamId: string,
-  timeZone: string,
-  players: SeededPlayer[],
-) {
-  const events = listSampleEvents(timeZone).map(sampleEvent => ({
+async function seedSchedule(coach: ApiUser, teamId: string, timeZone: string) {
+  const events: SeededEvent[] = listSampleEvents(timeZone).map(sampleEvent => ({
     ...sampleEvent,
     eventId: randomUUID(),
   }));
   for (const {eventId, details} of events) {
     await coach.callFunction('saveEvent', {teamId, eventId, details});
   }
+  return events;
+}
 
+async function seedAvailability(
+  coach: ApiUser,
+  teamId: string,
+  events: SeededEvent[],
+  players: SeededPlayer[],
+) {
   const answeredEvents = events
     .filter(({details}) => details.start > Date.now())
     .slice(0, ANSWERED_EVENT_COUNT);
@@ -110,9 +114,6 @@ async function seedSchedule(
       }
     }
   }
-  return events.flatMap(({eventId, details, result}): PastGame[] =>
-    result ? [{teamId, eventId, details, result, players}] : [],
-  );
 }
 
 async function seedChat(users: SeededUsers, teamId: string) {
@@ -166,7 +167,11 @@ export async function seedTeam({
   });
   await seedMembers(users, teamId, inviteCode);
   const players = await seedRoster(users, teamId);
-  const pastGames = await seedSchedule(coach, teamId, timeZone, players);
+  const events = await seedSchedule(coach, teamId, timeZone);
+  await seedAvailability(coach, teamId, events, players);
+  const pastGames = events.flatMap(({eventId, details, result}): PastGame[] =>
+    result ? [{teamId, eventId, details, result, players}] : [],
+  );
   for (const game of pastGames) {
     await seedScore(scorekeeper, game);
     if (hasFfmpeg) {
