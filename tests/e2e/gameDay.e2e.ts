@@ -21,7 +21,6 @@ const MIN_STREAM_DURATION_SEC = 10;
 
 async function signUp(page: Page, displayName: string) {
   await pressButton(page, 'Skip');
-  await selectOption(page, 'Sign up');
   await enterText(page, 'E-mail address', createEmailAddress());
   await enterText(page, 'Password', TEST_PASSWORD);
   await pressButton(page, 'Create account');

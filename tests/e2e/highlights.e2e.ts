@@ -18,6 +18,13 @@ import {
 /** Covers the rounding of an offset, and the interval between the player's progress reports. */
 const TOLERANCE_SEC = 1.5;
 
+/** A generated highlight's extent before and after the scorekeeper's tap. */
+const EXPECTED_PRE_ROLL_SEC = 20;
+const EXPECTED_POST_ROLL_SEC = 5;
+
+/** Extra video on both sides of the highlight, so that neither of its offsets is clamped. */
+const MARGIN_SEC = 5;
+
 async function expectPlayedRange(
   page: Page,
   expectedStartSec: number,
@@ -44,10 +51,13 @@ test("a family plays a streamed goal's highlight from the player's profile", asy
   await pressButton(scorekeeperPage, 'Keep score');
   await selectOption(scorekeeperPage, '#9 Maya Chen');
 
-  // The stream is longer than the highlight on both sides, so that neither offset is clamped.
-  await waitForElapsedSec(coachPage, 24);
+  await waitForElapsedSec(coachPage, MARGIN_SEC + EXPECTED_PRE_ROLL_SEC);
   await pressButton(scorekeeperPage, 'Goal');
-  await waitForElapsedSec(coachPage, (await readElapsedSec(coachPage)) + 10);
+  const goalElapsedSec = await readElapsedSec(coachPage);
+  await waitForElapsedSec(
+    coachPage,
+    goalElapsedSec + EXPECTED_POST_ROLL_SEC + MARGIN_SEC,
+  );
   await stopStream(coachPage);
   await pressButton(coachPage, 'Review and publish');
   await pressButton(coachPage, 'Publish all');
@@ -66,15 +76,20 @@ test("a family plays a streamed goal's highlight from the player's profile", asy
     'the goal or the replay was not stored',
   );
   const tapSec = (goal.createdAt - replay.recordingStartedAt) / SECOND_MS;
-  await expectPlayedRange(familyPage, tapSec - 20, tapSec + 5);
+  await expectPlayedRange(
+    familyPage,
+    tapSec - EXPECTED_PRE_ROLL_SEC,
+    tapSec + EXPECTED_POST_ROLL_SEC,
+  );
 });
 
 test('the app starts and stops a Facebook highlight', async ({openApp}) => {
-  await writeSampleRecording('987654321', 60);
+  const videoId = '987654321';
+  await writeSampleRecording(videoId, 60);
   const {family, teamId, highlight} = await createReplayFixture({
     published: true,
     platform: 'facebook_page',
-    playbackId: 'https://www.facebook.com/video.php?v=987654321',
+    playbackId: `https://www.facebook.com/video.php?v=${videoId}`,
   });
   await writeTeamDocuments(teamId, {
     mediaItems: [{id: highlight.id, startSec: 50, durationSec: 3}],

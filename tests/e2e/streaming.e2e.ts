@@ -14,6 +14,8 @@ import {
   decodeRecordedFrame,
 } from '../support/videoFrames';
 
+const FIRST_FRAME_OFFSET_SEC = 0.5;
+/** A negative offset counts from the end of the recording. */
 const LAST_FRAME_OFFSET_SEC = -0.5;
 
 /** Returns the YouTube video ID. */
@@ -33,11 +35,19 @@ async function readPublishedOverlay(page: Page) {
   return String(dataUrl).replace('data:image/png;base64,', '');
 }
 
-function isOverlayInLastFrame(videoId: string, overlayPngBase64: string) {
+function isOverlayInFrame(
+  videoId: string,
+  offsetSec: number,
+  overlayPngBase64: string,
+) {
   return containsOverlay(
-    decodeRecordedFrame(videoId, LAST_FRAME_OFFSET_SEC),
+    decodeRecordedFrame(videoId, offsetSec),
     decodePng(overlayPngBase64),
   );
+}
+
+function isOverlayInLastFrame(videoId: string, overlayPngBase64: string) {
+  return isOverlayInFrame(videoId, LAST_FRAME_OFFSET_SEC, overlayPngBase64);
 }
 
 test('a score change appears in the frames that the RTMP ingest receives', async ({
@@ -93,10 +103,7 @@ test('video after a short drop continues the same recording', async ({
       {playbackId: videoId, connectionGaps: [expect.anything()]},
     ]);
   expect(
-    containsOverlay(
-      decodeRecordedFrame(videoId, 0.5),
-      decodePng(scorelessOverlay),
-    ),
+    isOverlayInFrame(videoId, FIRST_FRAME_OFFSET_SEC, scorelessOverlay),
   ).toBe(true);
   await expect
     .poll(async () =>
