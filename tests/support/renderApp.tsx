@@ -18,6 +18,7 @@ import {restoreSignIn} from '../../dev/restoreSignIn';
 import type {AppServices} from '../../src/services/AppServices';
 import type {DateTimePickerProps} from '../../src/services/deviceServices';
 import {TEST_TIME_ZONE} from './factories';
+import {setUpListenerRecovery} from './listenerRecovery';
 import {createTestDevice, type TestDevice} from './testDevice';
 import {createTestStreamingServices} from './testStreamingServices';
 import {TestVideoWebView} from './TestVideoWebView';
@@ -41,6 +42,10 @@ export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 const servicesByAppId = new Map<string, AppServices>();
 const openDevices = new Set<TestDevice>();
 const reportedErrors: unknown[] = [];
+
+setUpListenerRecovery(() =>
+  [...servicesByAppId.values()].map(({firebase}) => firebase),
+);
 
 afterEach(async () => {
   const unexpectedErrors = [...reportedErrors];
@@ -98,7 +103,11 @@ export function setWindowSize(windowSize: WindowSizeName): void {
 /** Each action waits for its control, as a user does. */
 function createUserActions(view: ReturnType<typeof within>) {
   async function pressControl(name: string | RegExp, role = 'button') {
-    fireEvent.press(await view.findByRole(role, {name, disabled: false}));
+    const control = await view.findByRole(role, {name, disabled: false});
+    // fireEvent silently ignores a control that was unmounted or disabled during the await.
+    expect(control).toBeOnTheScreen();
+    expect(control).toBeEnabled();
+    fireEvent.press(control);
   }
   async function enterText(label: string | RegExp, text: string) {
     fireEvent.changeText(await view.findByLabelText(label), text);
