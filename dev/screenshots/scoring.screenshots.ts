@@ -1,4 +1,5 @@
-import type {Page} from '@playwright/test';
+import {expect, type Page} from '@playwright/test';
+import {HOUR_MS} from '../../domain/common/time';
 import {getTeamDocumentPath} from '../../domain/paths';
 import {
   deleteDocument,
@@ -17,6 +18,7 @@ import {
   type SeasonFixture,
 } from '../../tests/support/seasonFixture';
 import {addTeamChannel} from '../../tests/support/streamingFixture';
+import {waitForElapsedSec} from '../../tests/support/streamingPageActions';
 import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {
   ALL_SIZE_NAMES,
@@ -36,14 +38,18 @@ async function openScoreboard(
   return page;
 }
 
+/** Opens the game as its own screen, which then stays open at every size. */
+async function openGameScreen(page: Page) {
+  await page.setViewportSize(WINDOW_SIZES.phone);
+  await page.getByText('Play by play').waitFor({state: 'detached'});
+  await pressButton(page, /vs Oak Park United/);
+}
+
 async function captureGameReport(
   page: Page,
   stateName: string,
   lastHeading: string | RegExp,
 ) {
-  await page.setViewportSize(WINDOW_SIZES.phone);
-  await page.getByText('Play by play').waitFor({state: 'detached'});
-  await pressButton(page, /vs Oak Park United/);
   await page.getByRole('heading', {name: lastHeading}).hover();
   await page.mouse.wheel(0, 240);
   await captureScreen(page, 'game-report', stateName);
@@ -79,6 +85,7 @@ for (const sport of ['basketball', 'baseball', 'volleyball'] as const) {
     await captureScoreboard(page, sport);
     await pressButton(page, 'Back');
     await captureScreen(page, 'game-summary', sport);
+    await openGameScreen(page);
     await captureGameReport(page, sport, /^Score by/);
   });
 }
@@ -97,15 +104,24 @@ test('Scoreboard on a bad connection', async ({openApp}) => {
   await pressButton(page, 'Away +1');
   await page.getByText('Score was updated by someone else.').waitFor();
   await captureScoreboard(page, 'conflict');
-  await suspendRequests(page, 'functions');
-  await pressButton(page, 'Away +1');
-  await captureScoreboard(page, 'saving');
-  await page.context().setOffline(true);
-  await page.getByText('Offline – changes paused.').waitFor();
-  await captureScoreboard(page, 'offline');
+
   await pressButton(page, 'Back');
   await waitForText(page, "1 score change wasn't saved.");
   await captureScreen(page, 'schedule', 'score-not-saved');
+
+  await pressButton(page, 'OK');
+  await pressButton(page, 'Keep score');
+  await suspendRequests(page, 'functions');
+  await pressButton(page, 'Away +1');
+  await expect(page.getByLabel('Saving').locator('..')).toHaveCSS(
+    'opacity',
+    '1',
+  );
+  await captureScoreboard(page, 'saving');
+
+  await page.context().setOffline(true);
+  await page.getByText('Offline – changes paused.').waitFor();
+  await captureScoreboard(page, 'offline');
 });
 
 test('Scoreboard without a game to score', async ({openApp}) => {
@@ -180,9 +196,9 @@ test('a game report as a family sees it', async ({openApp}) => {
   const page = await openApp({user: family, teamId});
   await page.getByText('Goal · #9 Maya Chen').waitFor();
   await captureScreen(page, 'game-summary', 'live');
-  await pressButton(page, /vs Oak Park United/);
   await sendChange(FINAL);
-  await page.getByText('Player totals').waitFor();
+  await openGameScreen(page);
+  await waitForText(page, 'Player totals');
   await captureScreen(page, 'game-summary', 'final');
   await captureGameReport(page, 'final', 'Player totals');
 });
@@ -203,7 +219,7 @@ test('season totals', async ({openApp}) => {
 test('entering a result', async ({openApp}) => {
   const {coach, teamId, game} = await createSeasonFixture();
   await writeTeamDocuments(teamId, {
-    events: [{id: game.id, start: Date.now()}],
+    events: [{id: game.id, start: Date.now(), end: Date.now() + HOUR_MS}],
   });
   const page = await openApp({user: coach, teamId, windowSize: 'phone'});
   await pressButton(page, /vs Oak Park United/);
@@ -222,7 +238,7 @@ test('scoring a basketball game on Go live', async ({openApp}) => {
   const page = await openApp({user: coach, teamId});
   await pressButton(page, 'Go live');
   await pressButton(page, 'Start');
-  await page.getByText(/^ON AIR/).waitFor();
+  await waitForElapsedSec(page, 3);
   await captureScreen(page, 'go-live', 'basketball', ALL_SIZE_NAMES);
   const cdpSession = await page.context().newCDPSession(page);
   await cdpSession.send('Emulation.setSafeAreaInsetsOverride', {

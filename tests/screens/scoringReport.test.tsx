@@ -1,4 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
+import {HOUR_MS} from '../../domain/common/time';
 import {getTeamPath} from '../../domain/paths';
 import {writeDocuments, writeTeamDocuments} from '../support/adminDatabase';
 import {AWAY_POINT, FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
@@ -10,7 +11,7 @@ import {buildBroadcast} from '../support/streamingFactories';
 async function openResultForm() {
   const {coach, teamId, eventId} = await createScoringFixture();
   await writeTeamDocuments(teamId, {
-    events: [{id: eventId, start: Date.now()}],
+    events: [{id: eventId, start: Date.now(), isHome: false}],
   });
   const app = await openGameDetail(coach, teamId);
   await app.pressControl(/^Enter result/);
@@ -134,7 +135,7 @@ test('a Player profile adds up the totals of the final games', async () => {
   expect(await app.findByLabelText('Goals: 3')).toBeOnTheScreen();
 });
 
-test('a coach enters the result of a game that nobody scored', async () => {
+test('a coach enters the result of an away game that nobody scored', async () => {
   const app = await openResultForm();
 
   await app.enterText('Riverside Hawks', '3');
@@ -142,6 +143,19 @@ test('a coach enters the result of a game that nobody scored', async () => {
   await app.pressControl('Save result');
 
   expect(await app.findByText('W 3–1')).toBeOnTheScreen();
+});
+
+test('a game that starts in an hour offers no result entry', async () => {
+  const {coach, teamId, eventId} = await createScoringFixture();
+  const app = await openGameDetail(coach, teamId);
+  const setStart = (start: number) =>
+    writeTeamDocuments(teamId, {events: [{id: eventId, start}]});
+  await setStart(Date.now() - HOUR_MS);
+  await app.findByText('Enter result');
+
+  await setStart(Date.now() + HOUR_MS);
+
+  await app.waitForTextRemoval('Enter result');
 });
 
 test('an invalid result shows its errors on the fields', async () => {

@@ -6,7 +6,7 @@ import {useGameState} from '../../../hooks/scoring/useGameState';
 import {useIsScoreVisible} from '../../../hooks/scoring/useIsScoreVisible';
 import {useMatchup} from '../../../hooks/scoring/useMatchup';
 import {usePlays} from '../../../hooks/scoring/usePlays';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useCurrentTime} from '../../../hooks/useCurrentTime';
 import {usePermission} from '../../../hooks/usePermission';
 import {spacing} from '../../../styles/tokens';
 import {PeriodScoreTable} from './PeriodScoreTable';
@@ -35,12 +35,11 @@ function ScoredGameDetails({
 
 /** A game's score by period, player totals and play-by-play, and the staff's controls for its result. */
 export function GameReport({event}: {event: TeamEvent}) {
-  const {countDaysFromToday} = useDateFormatter();
+  const now = useCurrentTime();
   const isVisible = useIsScoreVisible(event);
   const canManageResults = usePermission('manageResults');
   const hasStarted = event.status !== 'scheduled';
-  const canEnterResult =
-    canManageResults && (hasStarted || countDaysFromToday(event.start) <= 0);
+  const canEnterResult = canManageResults && (hasStarted || event.start <= now);
   // It loads before a result is entered, because loading afterwards would unmount the open form.
   const {data: gameState, isLoading} = useGameState(
     isVisible && (hasStarted || canEnterResult) ? event.id : null,
@@ -50,7 +49,7 @@ export function GameReport({event}: {event: TeamEvent}) {
     return null;
   }
   return (
-    <View key={event.id} style={styles.report}>
+    <View style={styles.report}>
       {isScored ? (
         <ScoredGameDetails event={event} gameState={gameState} />
       ) : (

@@ -5,7 +5,7 @@ import type {GameState} from '../../../../domain/scoring/models';
 import {getGameOutcome} from '../../../../domain/scoring/results';
 import {isScoredBySets} from '../../../../domain/scoring/sports';
 import {useTeam} from '../../../hooks/contexts';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {joinDetails} from '../../../i18n/textFormat';
 import {OUTCOME_TONES} from '../../../styles/scoringColors';
 import {Chip} from '../../ui/Chip';
@@ -26,7 +26,7 @@ export function GameSummaryStatus({
 }: GameSummaryStatusProps) {
   const {t} = useTranslation();
   const {team} = useTeam();
-  const {formatDate} = useDateFormatter();
+  const {formatCalendarDate, getDisplayDate} = useEventTimeFormatter();
   switch (event.status) {
     case 'scheduled':
       return (
@@ -34,11 +34,7 @@ export function GameSummaryStatus({
           variant="secondaryStrong"
           color="textOnGradient"
           align="center">
-          {formatDate(
-            event.start,
-            'date',
-            event.timing === 'timed' ? undefined : team.timeZone,
-          )}
+          {formatCalendarDate(getDisplayDate(event), 'date')}
         </Typography>
       );
     case 'live':

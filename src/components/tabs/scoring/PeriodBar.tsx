@@ -3,8 +3,10 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {hasPreviousPeriod} from '../../../../domain/scoring/periods';
+import {getGameOutcome} from '../../../../domain/scoring/results';
 import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {OUTCOME_TONES} from '../../../styles/scoringColors';
 import {spacing} from '../../../styles/tokens';
 import {IconButton} from '../../ui/Button';
 import {Card} from '../../ui/Card';
@@ -19,6 +21,7 @@ export function PeriodBar({scoreboard}: {scoreboard: ScoreboardModel}) {
   const hasUnsentChanges = !useIsOnline() && pendingCount > 0;
   const isLive =
     !isFinal && (event.status === 'live' || lastScoreEventId !== null);
+  const outcome = isFinal && event.result && getGameOutcome(event.result);
   return (
     <Card style={styles.bar}>
       {!isFinal && (
@@ -38,6 +41,13 @@ export function PeriodBar({scoreboard}: {scoreboard: ScoreboardModel}) {
           style={styles.label}>
           {isFinal ? t('scoring.final') : periodLabel}
         </Typography>
+        {outcome && (
+          <Chip
+            label={t(`scoring.outcomes.${outcome}`)}
+            tone={OUTCOME_TONES[outcome]}
+            isUppercase
+          />
+        )}
         {hasUnsentChanges && (
           <Chip
             label={t('scoring.scoreboard.unsent', {count: pendingCount})}

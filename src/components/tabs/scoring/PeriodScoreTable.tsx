@@ -27,6 +27,9 @@ export function PeriodScoreTable({
   const {periodScores} = gameState;
   const hasSets = isScoredBySets(team.sport);
   const totals = hasSets ? countSetsWon(gameState) : getSideScores(gameState);
+  const hasTwoDigitScores = periodScores.some(
+    ({home, away}) => Math.max(home, away) > 9,
+  );
   return (
     <StatisticsTable
       title={t(
@@ -35,11 +38,11 @@ export function PeriodScoreTable({
       columns={[
         ...periodScores.map((_, index) => ({
           label: getShortPeriodLabel(index + 1, team),
-          minWidth: 26,
+          minWidth: hasTwoDigitScores ? 34 : 24,
         })),
         {
           label: t(hasSets ? 'scoring.report.sets' : 'scoring.report.total'),
-          minWidth: 52,
+          minWidth: 50,
           isPrimary: true,
         },
       ]}

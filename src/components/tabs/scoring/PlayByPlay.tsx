@@ -1,3 +1,4 @@
+import Timer from 'lucide-react-native/icons/timer';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View, type StyleProp, type ViewStyle} from 'react-native';
@@ -6,7 +7,7 @@ import type {Play} from '../../../../domain/scoring/plays';
 import {getTeamSide} from '../../../../domain/scoring/sides';
 import {usePlayTextContext} from '../../../hooks/scoring/usePlayTextContext';
 import type {QueryStatus} from '../../../hooks/useQuery';
-import {spacing} from '../../../styles/tokens';
+import {colors, spacing} from '../../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {Card, Divider, RowGroup} from '../../ui/Card';
 import {QueryBoundary} from '../../ui/QueryBoundary';
@@ -41,6 +42,9 @@ export function PlayByPlay({
   const textContext = usePlayTextContext(event);
   const [visibleCount, setVisibleCount] = useState(FIRST_PAGE_SIZE);
   const teamSide = getTeamSide(event);
+  const latestUncreditedPlay = plays
+    .filter(({side, playerId}) => side === teamSide && !playerId)
+    .pop();
 
   function renderPlay(play: Play) {
     const onPress = play.side === teamSide ? onCreditPlay : undefined;
@@ -50,7 +54,9 @@ export function PlayByPlay({
         play={play}
         textContext={textContext}
         actionLabel={
-          onPress && !play.playerId ? t('scoring.plays.whoScored') : undefined
+          onPress && play === latestUncreditedPlay
+            ? t('scoring.plays.whoScored')
+            : undefined
         }
         onPress={onPress}
       />
@@ -70,6 +76,7 @@ export function PlayByPlay({
       <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={3} />}>
         {plays.length === 0 ? (
           <View style={styles.empty}>
+            <Timer size={28} strokeWidth={1.75} color={colors.textSecondary} />
             <Typography variant="bodyStrong" align="center">
               {t('scoring.plays.emptyTitle')}
             </Typography>
@@ -101,6 +108,7 @@ const styles = StyleSheet.create({
   title: {padding: spacing.lg},
   empty: {
     flexGrow: 1,
+    alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
     padding: spacing.xxl,

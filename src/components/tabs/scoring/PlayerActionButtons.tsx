@@ -1,5 +1,5 @@
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewStyle} from 'react-native';
 import type {ScoreChange} from '../../../../domain/scoring/contract';
 import {SPORT_RULES} from '../../../../domain/scoring/sports';
 import {useTeam} from '../../../hooks/contexts';
@@ -10,10 +10,15 @@ import {radii, spacing} from '../../../styles/tokens';
 import {Button} from '../../ui/Button';
 import {ACTION_ICONS} from './actionIcons';
 
+/** The buttons of a row share this width equally. The rest is for the gaps and for a long label. */
+const SHARED_WIDTH_PERCENT = 84;
+
 interface PlayerActionButtonsProps {
   scoreboard: ScoreboardModel;
   selection: PlayerSelection;
   hasIcons?: boolean;
+  /** One row, however many buttons the sport has. */
+  isWide?: boolean;
 }
 
 /** Records one of the sport's actions for the selected player. */
@@ -21,12 +26,19 @@ export function PlayerActionButtons({
   scoreboard,
   selection,
   hasIcons = true,
+  isWide,
 }: PlayerActionButtonsProps) {
   const {t} = useTranslation();
   const {sport} = useTeam().team;
   const {pointValues, scoringAction, nonScoringActions} = SPORT_RULES[sport];
   const {selectedPlayer, clearSelection} = selection;
   const isDisabled = !scoreboard.isEditable || !selectedPlayer;
+  const buttonCount = pointValues.length + nonScoringActions.length;
+  const rowCount = isWide ? 1 : Math.ceil(buttonCount / 3);
+  const buttonStyle: ViewStyle[] = [
+    styles.button,
+    {minWidth: `${SHARED_WIDTH_PERCENT / Math.ceil(buttonCount / rowCount)}%`},
+  ];
 
   function recordAction(createChange: (playerId: string) => ScoreChange) {
     if (selectedPlayer) {
@@ -47,7 +59,7 @@ export function PlayerActionButtons({
           onPress={() =>
             recordAction(playerId => ({type: 'playerScore', playerId, points}))
           }
-          style={styles.button}
+          style={buttonStyle}
         />
       ))}
       {nonScoringActions.map(actionType => (
@@ -64,7 +76,7 @@ export function PlayerActionButtons({
               actionType,
             }))
           }
-          style={styles.button}
+          style={buttonStyle}
         />
       ))}
     </View>

@@ -53,7 +53,11 @@ export function PlayerActionCard({
             style={styles.scrollingGrid}>
             {grid}
           </ScrollView>
-          <PlayerActionButtons scoreboard={scoreboard} selection={selection} />
+          <PlayerActionButtons
+            scoreboard={scoreboard}
+            selection={selection}
+            isWide
+          />
         </>
       )}
     </Card>

@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {gameResultFormSchema} from '../../../../domain/scoring/contract';
+import {getTeamSide} from '../../../../domain/scoring/sides';
 import {isScoredBySets} from '../../../../domain/scoring/sports';
 import {useSession, useTeam} from '../../../hooks/contexts';
+import {useMatchup} from '../../../hooks/scoring/useMatchup';
 import {useValidatedForm} from '../../../hooks/useValidatedForm';
 import {spacing} from '../../../styles/tokens';
 import {Banner} from '../../ui/Banner';
@@ -19,6 +21,10 @@ function ResultForm({event, onSaved}: {event: TeamEvent; onSaved(): void}) {
   const {t} = useTranslation();
   const {callFunction} = useSession();
   const {team} = useTeam();
+  const matchup = useMatchup(event);
+  const isHomeTeam = getTeamSide(event) === 'home';
+  const homeFieldName = isHomeTeam ? 'teamScore' : 'opponentScore';
+  const awayFieldName = isHomeTeam ? 'opponentScore' : 'teamScore';
   const {form, control, submitForm, isSubmitting, submitError} =
     useValidatedForm({
       schema: gameResultFormSchema,
@@ -40,19 +46,19 @@ function ResultForm({event, onSaved}: {event: TeamEvent; onSaved(): void}) {
       <View style={styles.fields}>
         <FormTextField
           control={control}
-          name="teamScore"
-          label={team.name}
+          name={homeFieldName}
+          label={matchup.home.name}
           keyboardType="number-pad"
           returnKeyType="next"
           submitBehavior="submit"
           selectTextOnFocus
-          onSubmitEditing={() => form.setFocus('opponentScore')}
+          onSubmitEditing={() => form.setFocus(awayFieldName)}
           style={styles.field}
         />
         <FormTextField
           control={control}
-          name="opponentScore"
-          label={event.opponent ?? t('scoring.opponent')}
+          name={awayFieldName}
+          label={matchup.away.name}
           keyboardType="number-pad"
           returnKeyType="done"
           selectTextOnFocus

@@ -4,13 +4,13 @@ import {usePlayerSelection} from '../../../hooks/scoring/usePlayerSelection';
 import {useScoreboard} from '../../../hooks/scoring/useScoreboard';
 import {useLayout} from '../../../hooks/useLayout';
 import {QueryBoundary} from '../../ui/QueryBoundary';
+import {FooterButtons} from './FooterButtons';
 import {PeriodBar} from './PeriodBar';
 import {PeriodScoreTable} from './PeriodScoreTable';
 import {PlayByPlay} from './PlayByPlay';
 import {PlayerActionCard} from './PlayerActionCard';
 import {PlayerTotalsTable} from './PlayerTotalsTable';
 import {ScoreboardBanners} from './ScoreboardBanners';
-import {ScoreboardFooter} from './ScoreboardFooter';
 import {ScoreboardHeader} from './ScoreboardHeader';
 import {ScoreboardLayout} from './ScoreboardLayout';
 import {ScoreboardSkeleton} from './ScoreboardSkeleton';
@@ -18,22 +18,25 @@ import {ScorePanels} from './ScorePanels';
 import {ScorerSheet} from './ScorerSheet';
 
 export function Scoreboard({event}: {event: TeamEvent}) {
-  const {isCompact, isShort} = useLayout();
+  const {isCompact, isShort, width, height} = useLayout();
   const scoreboard = useScoreboard(event);
   const selection = usePlayerSelection();
   const {gameState, matchup, plays, playsQuery, scorerPrompt, isEditable} =
     scoreboard;
   const isPhone = isCompact || isShort;
+  // A banner above the panels would move the score buttons, except where the panels shrink to fit.
+  const hasFooter = isPhone || height > width;
   return (
     <>
       <ScoreboardHeader scoreboard={scoreboard} />
-      {(!isPhone || scoreboard.gameStateQuery.isLoading) && (
+      {(!hasFooter || scoreboard.gameStateQuery.isLoading) && (
         <ScoreboardBanners scoreboard={scoreboard} isFullWidth />
       )}
       <QueryBoundary
         query={scoreboard.gameStateQuery}
         skeleton={<ScoreboardSkeleton />}>
         <ScoreboardLayout
+          isFinal={gameState.isFinal}
           score={
             <>
               <PeriodBar scoreboard={scoreboard} />
@@ -64,8 +67,16 @@ export function Scoreboard({event}: {event: TeamEvent}) {
             />
           }
           footer={
-            isPhone && (
-              <ScoreboardFooter scoreboard={scoreboard} selection={selection} />
+            hasFooter && (
+              <>
+                <ScoreboardBanners scoreboard={scoreboard} />
+                {isPhone && !gameState.isFinal && (
+                  <FooterButtons
+                    scoreboard={scoreboard}
+                    selection={selection}
+                  />
+                )}
+              </>
             )
           }
         />

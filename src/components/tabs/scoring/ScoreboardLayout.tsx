@@ -8,8 +8,10 @@ interface ScoreboardLayoutProps {
   score: ReactNode;
   players: ReactNode;
   plays: ReactNode;
-  /** Stays visible under the scrolling content on a phone. */
+  /** Stays visible under the scrolling content. */
   footer?: ReactNode;
+  /** A final game has tables instead of score buttons, so a phone's side pane is wider. */
+  isFinal?: boolean;
 }
 
 function ScrollPane({children}: {children: ReactNode}) {
@@ -28,6 +30,7 @@ export function ScoreboardLayout({
   players,
   plays,
   footer,
+  isFinal,
 }: ScoreboardLayoutProps) {
   const {isShort, isCompact, width, height, gutter} = useLayout();
   const frameStyle = [
@@ -63,7 +66,12 @@ export function ScoreboardLayout({
           {!isShort && players}
         </ScrollPane>
       </View>
-      <View style={[styles.sidePane, isShort && styles.phoneSidePane]}>
+      <View
+        style={[
+          styles.sidePane,
+          isShort &&
+            (isFinal ? styles.widePhoneSidePane : styles.phoneSidePane),
+        ]}>
         <ScrollPane>
           {isShort && players}
           {plays}
@@ -80,6 +88,7 @@ const styles = StyleSheet.create({
   mainPane: {flex: 1, gap: spacing.sm},
   sidePane: {width: '31%', minWidth: 240, gap: spacing.sm},
   phoneSidePane: {width: '35%'},
+  widePhoneSidePane: {width: '55%'},
   portraitScore: {gap: spacing.md},
   tabletPortraitScore: {minHeight: 460},
   paneContent: {flexGrow: 1, gap: spacing.md},

@@ -60,7 +60,7 @@ const styles = StyleSheet.create({
   fill: {flex: 1},
   periodBar: {height: 72, alignItems: 'center', justifyContent: 'center'},
   panels: {flexGrow: 1, minHeight: 200, gap: spacing.md},
-  row: {flexDirection: 'row'},
+  row: {minHeight: 248, flexDirection: 'row'},
   panel: {flex: 1, justifyContent: 'space-between'},
   shortPanel: {flexDirection: 'row', alignItems: 'center'},
   plays: {flexGrow: 1},

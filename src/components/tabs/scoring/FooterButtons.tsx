@@ -4,17 +4,16 @@ import type {ScoreboardModel} from '../../../hooks/scoring/useScoreboard';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../styles/tokens';
 import {PlayerActionButtons} from './PlayerActionButtons';
-import {ScoreboardBanners} from './ScoreboardBanners';
 import {UndoButton} from './UndoButton';
 import {WhoScoredButton} from './WhoScoredButton';
 
-interface ScoreboardFooterProps {
+interface FooterButtonsProps {
   scoreboard: ScoreboardModel;
   selection: PlayerSelection;
 }
 
-/** The selected player's actions, or else Undo and "Who scored?". */
-function FooterButtons({scoreboard, selection}: ScoreboardFooterProps) {
+/** A phone's bottom controls: the selected player's actions, or else Undo and "Who scored?". */
+export function FooterButtons({scoreboard, selection}: FooterButtonsProps) {
   const {isCompact} = useLayout();
   if (selection.selectedPlayer) {
     return (
@@ -32,17 +31,6 @@ function FooterButtons({scoreboard, selection}: ScoreboardFooterProps) {
       )}
       <WhoScoredButton scoreboard={scoreboard} style={styles.button} />
     </View>
-  );
-}
-
-/** On a phone the banners are here, so that one that appears does not move the score buttons. */
-export function ScoreboardFooter(props: ScoreboardFooterProps) {
-  const {scoreboard} = props;
-  return (
-    <>
-      <ScoreboardBanners scoreboard={scoreboard} />
-      {!scoreboard.gameState.isFinal && <FooterButtons {...props} />}
-    </>
   );
 }
 
