@@ -6,6 +6,7 @@ import {
   createStreamingFixture,
   type StreamingFixture,
 } from './streamingFixture';
+import type {MemberName} from './teamFixture';
 import {
   createTestPublisher,
   createTestStreamingServices,
@@ -39,9 +40,12 @@ export function waitForBroadcast(teamId: string, expectedFields: object) {
   });
 }
 
-export async function startBroadcast() {
+export async function startBroadcast(memberName: MemberName = 'broadcaster') {
   const fixture = await createStreamingFixture();
-  const screen = await openGoLive(fixture);
+  const screen = await openGoLive({
+    ...fixture,
+    broadcaster: fixture[memberName],
+  });
   await screen.app.pressControl('Start');
   const broadcastId = await waitForBroadcast(fixture.teamId, {state: 'live'});
   return {...fixture, ...screen, broadcastId};

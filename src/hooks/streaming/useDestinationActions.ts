@@ -7,6 +7,7 @@ import {useServices, useSession} from '../contexts';
 import {showToast} from '../showToast';
 import {useAction} from '../useAction';
 import {useConfirmation} from '../useConfirmation';
+import {usePermission} from '../usePermission';
 
 interface SharingState {
   isShared: boolean;
@@ -19,6 +20,7 @@ export function useDestinationActions(destination: Destination) {
   const {userId, callFunction} = useSession();
   const {secretStorage} = useServices();
   const requestConfirmation = useConfirmation();
+  const canApprove = usePermission('manageTeam');
   const [pendingChange, setPendingChange] = useState<{
     destination: Destination;
     state: SharingState;
@@ -35,6 +37,14 @@ export function useDestinationActions(destination: Destination) {
       message: t(`destinations.${kind}.message`),
       confirmLabel: t(`destinations.${kind}.confirm`),
       isDestructive: true,
+    });
+  }
+
+  function sendApproval(isApproved: boolean) {
+    return callFunction('setDestinationApproval', {
+      teamId,
+      destinationId,
+      isApproved,
     });
   }
 
@@ -67,21 +77,23 @@ export function useDestinationActions(destination: Destination) {
       : storedState),
     isSaving,
     isDisconnecting,
-    setSharing: (teamShared: boolean) =>
-      changeSharing({isShared: teamShared, isApproved: false}, () =>
-        callFunction('setDestinationSharing', {
+    setSharing(teamShared: boolean) {
+      // Sharing by a coach or manager is also their approval.
+      const isApproved = teamShared && canApprove;
+      return changeSharing({isShared: teamShared, isApproved}, async () => {
+        await callFunction('setDestinationSharing', {
           teamId,
           destinationId,
           teamShared,
-        }),
-      ),
+        });
+        if (isApproved) {
+          await sendApproval(true);
+        }
+      });
+    },
     setApproval: (isApproved: boolean) =>
       changeSharing({isShared: true, isApproved}, () =>
-        callFunction('setDestinationApproval', {
-          teamId,
-          destinationId,
-          isApproved,
-        }),
+        sendApproval(isApproved),
       ),
     async disconnectDestination() {
       if (await confirmRemoval('disconnection')) {

@@ -34,7 +34,7 @@ export const broadcasts = {
     teamDestination: 'Team',
     noDestinationTitle: 'Connect a destination to go live.',
     noDestinationMessage:
-      'Use your own YouTube channel or Facebook Page, or ask a coach to approve a shared one.',
+      'Use your own YouTube channel or Facebook Page, or one that is approved for the team.',
     connectDestination: 'Connect a destination',
     title: 'Title',
     facebookInstruction:
@@ -154,7 +154,8 @@ export const broadcasts = {
   },
   outcome: {
     replayKept:
-      'The replay ({{duration}}) is saved for a coach or manager to publish.',
+      "The replay ({{duration}}) is saved. Families see it once it's published.",
+    notFinal: "The game isn't final yet.",
     endInLiveProducer: 'Remember to end the live video in Live Producer.',
     restart: 'Restart',
     changeSettings: 'Change settings',

@@ -31,6 +31,7 @@ export const destinations = {
   share: 'Share with the team',
   shareHint:
     'Other broadcasters can stream here once a coach or manager approves it.',
+  shareHintForStaff: 'Other broadcasters can stream here too.',
   approve: 'Approved for the team',
   approveHint: 'Lets every broadcaster stream here.',
   reconnect: 'Reconnect',

@@ -9,6 +9,7 @@ import {useCameraSettings} from '../../../hooks/streaming/useCameraSettings';
 import {useServerBroadcast} from '../../../hooks/streaming/useServerBroadcast';
 import {useStopConfirmation} from '../../../hooks/streaming/useStopConfirmation';
 import {useLayout} from '../../../hooks/useLayout';
+import {usePermission} from '../../../hooks/usePermission';
 import type {BroadcastPreferences} from '../../../services/streaming/broadcastPreferences';
 import type {BroadcastStore} from '../../../stores/streaming/broadcastStore';
 import {Screen} from '../../ui/Screen';
@@ -19,6 +20,7 @@ import {BroadcastVideoLinkButton} from './BroadcastVideoLinkButton';
 import {CameraButtons} from './CameraButtons';
 import {CameraPreview} from './CameraPreview';
 import {ConnectionNotice} from './ConnectionNotice';
+import {FinalPrompt} from './FinalPrompt';
 import {GoLiveLayout} from './GoLiveLayout';
 import {LiveControls} from './LiveControls';
 import {OnAirFooter} from './OnAirFooter';
@@ -45,6 +47,7 @@ export function BroadcastConsole({
   const {t} = useTranslation();
   const {display} = useServices();
   const {team} = useTeam();
+  const canKeepScore = usePermission('keepScore');
   const {width, height, isCompact, isShort} = useLayout();
   const recovery = useStore(store, state => state.recovery);
   const broadcast = useStore(store, state =>
@@ -67,6 +70,10 @@ export function BroadcastConsole({
     <VideoFields camera={camera} isDisabled={form.isSubmitting} />
   );
   const isConnecting = broadcast !== null && recovery.phase !== 'live';
+  const shouldOfferFinal =
+    recovery.result?.outcome === 'stopped' &&
+    canKeepScore &&
+    event.status === 'live';
   const liveControls = (
     <LiveControls
       store={store}
@@ -129,6 +136,7 @@ export function BroadcastConsole({
             />
           )}
         </CameraPreview>
+        {shouldOfferFinal && <FinalPrompt event={event} />}
         {!broadcast && isTabletLandscape && (
           <ScrollContent hasGutter={false}>{videoFields}</ScrollContent>
         )}

@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useStore} from 'zustand';
 import {SECOND_MS} from '../../../../domain/common/time';
 import {useServerTime} from '../../../hooks/streaming/useServerTime';
+import {useLayout} from '../../../hooks/useLayout';
 import {formatDuration, joinDetails} from '../../../i18n/textFormat';
 import {
   getConnectionQuality,
@@ -33,6 +34,7 @@ export function BroadcastStatus({
   resolution: Resolution;
 }) {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const now = useServerTime();
   const {recovery, bitrateKbps} = useStore(store);
   const isLive = recovery.phase === 'live';
@@ -41,6 +43,7 @@ export function BroadcastStatus({
       ? getConnectionQuality(bitrateKbps, VIDEO_SETTINGS[resolution])
       : null;
   const indicator = quality && QUALITY_INDICATORS[quality];
+  const hasSpaceForResolution = !isCompact || !quality;
   const elapsed = formatDuration(
     (now - (recovery.timeline.startedAt ?? now)) / SECOND_MS,
   );
@@ -54,7 +57,7 @@ export function BroadcastStatus({
           maxFontSizeMultiplier={MAX_PILL_FONT_SCALE}>
           {joinDetails(
             quality && t(`broadcasts.status.qualities.${quality}`),
-            resolution,
+            hasSpaceForResolution && resolution,
           )}
         </Typography>
       </View>

@@ -146,7 +146,11 @@ export function DestinationCard({destination}: {destination: Destination}) {
       {isOwner && (
         <SwitchRow
           title={t('destinations.share')}
-          subtitle={t('destinations.shareHint')}
+          subtitle={t(
+            canApprove
+              ? 'destinations.shareHintForStaff'
+              : 'destinations.shareHint',
+          )}
           value={actions.isShared}
           isDisabled={actions.isSaving}
           onChange={actions.setSharing}
