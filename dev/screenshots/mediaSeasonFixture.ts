@@ -125,7 +125,7 @@ export async function createMediaSeasonFixture(teamOverrides?: Partial<Team>) {
       gameStates: [reduceGameState(fixture, game, scoreEvents)],
       mediaItems: [
         replay,
-        ...(index < 2 ? [secondPart] : []),
+        ...(index !== 2 ? [secondPart] : []),
         ...highlights.map(highlight => ({
           ...highlight,
           published: replay.published,

@@ -16,6 +16,7 @@ import {
 } from '../../tests/support/replayFixture';
 import {buildBroadcast} from '../../tests/support/streamingFactories';
 import {createTeamFixture} from '../../tests/support/teamFixture';
+import {WINDOW_SIZES} from '../../tests/support/windowSizes';
 import {writeSampleRecording} from '../servers/video/writeSampleRecording';
 import {
   ALL_SIZE_NAMES,
@@ -59,14 +60,16 @@ test('Watch and the video player', async ({openApp}) => {
   await pressButton(page, /^Goal.*Eastside/);
   await waitForPlayback(page);
   await captureScreen(page, 'video-player', 'highlight');
+  await page.setViewportSize(WINDOW_SIZES.tabletPortrait);
   await page.getByText('#1 Noor Haddad').scrollIntoViewIfNeeded();
   await captureScreen(page, 'video-player', 'statistics', ['tabletPortrait']);
+  await page.setViewportSize(WINDOW_SIZES.tablet);
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
   await pressButton(page, 'See all replays');
   await captureScreen(page, 'media-list', 'replays');
 
-  await pressButton(page, /Part 1/);
+  await pressButton(page, /Part 1 · Draw/);
   await pressButton(page, /^Save/);
   await waitForPlayback(page);
   await captureScreen(page, 'video-player', 'replay', ALL_SIZE_NAMES);
@@ -109,8 +112,17 @@ test('the video player while loading', async ({openApp}) => {
   await waitForText(page, /^Part 1 · Draw/);
   await suspendRequests(page, 'firestore');
   await page.route('**/iframe_api', () => {});
-  await pressButton(page, /Part 1/);
+  await pressButton(page, /Part 1 · Draw/);
   await captureScreen(page, 'video-player', 'loading');
+});
+
+test('the replays while offline', async ({openApp}) => {
+  const {family, teamId} = await createMediaSeasonFixture();
+  const page = await openApp({user: family, teamId});
+  await openTab(page, 'Watch');
+  await pressButton(page, 'See all replays');
+  await page.context().setOffline(true);
+  await captureScreen(page, 'media-list', 'offline');
 });
 
 test('Watch while loading', async ({openApp}) => {
@@ -159,8 +171,6 @@ test('Watch with the longest text', async ({openApp}) => {
   await captureScreen(page, 'watch', 'longest-text');
   await page.context().setOffline(true);
   await captureScreen(page, 'watch', 'offline');
-  await pressButton(page, 'See all replays');
-  await captureScreen(page, 'media-list', 'offline');
   await pressButton(page, /^Regional.*, [A-Z][a-z]+ \d+$/);
   await captureScreen(page, 'video-player', 'offline');
 });

@@ -181,6 +181,27 @@ test('the delayed video of an ended broadcast plays to its end', async () => {
   expect(await app.findByText('This stream has ended.')).toBeOnTheScreen();
 });
 
+test('the player follows a restarted broadcast of the same game', async () => {
+  const fixture = await createLiveFixture();
+  const {teamId, game, broadcast} = fixture;
+  const app = await openVideo(fixture, /^Watch Hawks/);
+  await writeTeamDocuments(teamId, {
+    broadcasts: [{id: broadcast.id, state: 'failed', playbackId: null}],
+  });
+  await app.findByText('Ending');
+  await sendEmbedEvent(app, {type: 'ended'});
+
+  await writeTeamDocuments(teamId, {
+    broadcasts: [
+      buildBroadcast({teamId, eventId: game.id, playbackId: 'video000002'}),
+    ],
+  });
+
+  expect(
+    await app.findByText('Playing video000002 from 0 s'),
+  ).toBeOnTheScreen();
+});
+
 test('a Facebook stream without a link opens the Page', async () => {
   const app = await openVideo(
     await createLiveFixture(UNLINKED_FACEBOOK_FIELDS),

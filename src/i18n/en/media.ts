@@ -63,6 +63,11 @@ export const media = {
       message:
         'The replay appears in Watch once a coach or manager publishes it.',
     },
+    streamEndedMidGame: {
+      title: 'This stream has ended.',
+      message:
+        'If it restarts, it plays here. The replay appears in Watch once a coach or manager publishes it.',
+    },
     withdrawn: {
       title: "This video isn't available any more.",
       message: 'A coach or manager has unpublished or deleted it.',

@@ -58,7 +58,9 @@ export function WatchSections({
       {replays.length > 0 && (
         <MediaSection
           title={t('media.sections.replay')}
-          link={createSeeAllLink('replay')}>
+          link={
+            replays.length > visibleReplayCount && createSeeAllLink('replay')
+          }>
           <MediaGrid columnCount={columnCounts.replay}>
             {groupReplayParts(replays)
               .slice(0, visibleReplayCount)
@@ -75,7 +77,10 @@ export function WatchSections({
       {highlights.length > 0 && (
         <MediaSection
           title={t('media.sections.highlight')}
-          link={createSeeAllLink('highlight')}>
+          link={
+            highlights.length > VISIBLE_HIGHLIGHT_COUNT &&
+            createSeeAllLink('highlight')
+          }>
           <MediaGrid columnCount={columnCounts.highlight}>
             {highlights.slice(0, VISIBLE_HIGHLIGHT_COUNT).map(highlight => (
               <HighlightCard

@@ -22,13 +22,15 @@ import {ViewerLayout} from './ViewerLayout';
 
 export function LivePlayer({broadcastId}: {broadcastId: string}) {
   const {t} = useTranslation();
-  const {broadcast, isActive, query, finishPlayback} =
+  const {broadcast, eventId, isActive, query, finishPlayback} =
     useLiveBroadcast(broadcastId);
-  const {data: game} = useEvent(broadcast?.eventId ?? null);
+  const {data: game} = useEvent(eventId);
   const [isScoreShown, setIsScoreShown] = useState(false);
   useScoreHiding(broadcast && !isScoreShown ? broadcast.eventId : null);
   if (!broadcast) {
-    return <VideoUnavailable query={query} reason="streamEnded" />;
+    const reason =
+      game?.status === 'live' ? 'streamEndedMidGame' : 'streamEnded';
+    return <VideoUnavailable query={query} reason={reason} />;
   }
 
   const video = getLiveVideo(broadcast);

@@ -15,7 +15,7 @@ import {VideoLayout} from './VideoLayout';
 interface VideoUnavailableProps {
   /** The read that has not produced the video. */
   query: QueryStatus;
-  reason: 'streamEnded' | 'withdrawn' | 'deleted';
+  reason: 'streamEnded' | 'streamEndedMidGame' | 'withdrawn' | 'deleted';
   /** Goes on to the next item of a playlist. */
   onSkip?(): void;
 }
