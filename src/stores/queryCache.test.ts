@@ -166,6 +166,22 @@ test('a denied query removes its stored result', async () => {
   expect(await deviceStorage.getAllKeys()).toEqual([]);
 });
 
+test('retryQuery shows the stored result before the server responds', async () => {
+  const {cache, listeners, emitDocuments} = await setUpCache();
+  cache.subscribeToQuery(QUERY);
+  await emitDocuments({id: 'maya'});
+  listeners.forEach(listener =>
+    listener.onError(new DomainError('unexpected', 'internal')),
+  );
+
+  cache.retryQuery(QUERY.key);
+
+  expect(cache.getState()[QUERY.key]).toMatchObject({
+    documents: [{id: 'maya'}],
+    error: null,
+  });
+});
+
 test('the number of stored results is bounded', async () => {
   const {cache, emitDocuments, deviceStorage} = await setUpCache();
 

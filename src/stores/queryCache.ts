@@ -144,6 +144,8 @@ export async function loadQueryCache({
     if (entry?.error && entry.documents.length === 0) {
       // Without an entry, the query reads as loading again rather than as empty.
       removeEntries(key => key === descriptor.key);
+    } else if (entry?.error) {
+      updateEntry(descriptor.key, {error: null});
     }
     subscription.stopListener?.();
     subscription.stopListener = database.subscribeToQuery(
