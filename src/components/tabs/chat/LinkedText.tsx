@@ -8,10 +8,16 @@ import {Typography} from '../../ui/Typography';
 interface LinkedTextProps {
   text: string;
   linkColor?: ColorName;
+  /** A link takes the touch, so an enclosing control does not receive a long press on it. */
+  onLinkLongPress?(): void;
 }
 
 /** A member's text, whose web links open in the browser. */
-export function LinkedText({text, linkColor = 'textLink'}: LinkedTextProps) {
+export function LinkedText({
+  text,
+  linkColor = 'textLink',
+  onLinkLongPress,
+}: LinkedTextProps) {
   const {externalApps} = useServices();
   const showError = useShowError();
   return (
@@ -22,6 +28,7 @@ export function LinkedText({text, linkColor = 'textLink'}: LinkedTextProps) {
             key={index}
             role="link"
             onPress={() => externalApps.openUrl(url).catch(showError)}
+            onLongPress={onLinkLongPress}
             style={[styles.link, {color: colors[linkColor]}]}>
             {segmentText}
           </Text>

@@ -84,6 +84,7 @@ export function MessageBubble({
       <LinkedText
         text={message.body}
         linkColor={isOwn ? 'textPrimary' : 'textLink'}
+        onLinkLongPress={onPress}
       />
       {!isOwn && (
         <Typography variant="caption" color="textSecondary" align="right">
