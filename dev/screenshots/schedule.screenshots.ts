@@ -106,9 +106,16 @@ test('schedule that fails to load', async ({openApp}) => {
   await failQueries(page, 'events');
   await page.getByText('Try again', {exact: true}).waitFor();
   await captureScreen(page, 'schedule', 'error');
+});
 
+test('availability grid whose answers fail to load', async ({openApp}) => {
+  const {coach, teamId} = await createTeamFixture();
+  const page = await openApp({user: coach, teamId, windowSize: 'phone'});
+  await page.getByRole('button', GAME_ROW).waitFor();
+  await failQueries(page, 'availability');
   await pressButton(page, 'More options');
   await pressButton(page, /^Availability grid/);
+  await page.getByText('Try again', {exact: true}).waitFor();
   await captureScreen(page, 'availability-grid', 'error');
 });
 

@@ -3,6 +3,7 @@ import {useWindowDimensions} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {isAvailabilityLocked} from '../../../domain/availability/availability';
 import {joinDetails} from '../../i18n/textFormat';
+import {sizes} from '../../styles/tokens';
 import {useLayout} from '../useLayout';
 import {computeGridLayout} from './computeGridLayout';
 import {useEventTimeFormatter} from './useEventTimeFormatter';
@@ -49,7 +50,10 @@ export function useGridColumns() {
     events,
     monthsText: joinDetails(...monthNames),
     nameColumnWidth,
-    maxGridWidth: nameColumnWidth + events.length * MAX_EVENT_COLUMN_WIDTH,
+    maxGridWidth: Math.max(
+      sizes.formWidth,
+      nameColumnWidth + events.length * MAX_EVENT_COLUMN_WIDTH,
+    ),
     hasEarlier: firstIndex > 0,
     hasLater: endIndex < openEvents.length,
     showEarlier: () => setRequestedIndex(firstIndex - columnCount),

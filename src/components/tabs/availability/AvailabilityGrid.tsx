@@ -8,6 +8,7 @@ import type {Player} from '../../../../domain/roster/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {useTeam} from '../../../hooks/contexts';
 import {useLatestAnswers} from '../../../hooks/schedule/useLatestAnswers';
+import {useQueriesError} from '../../../hooks/useQueriesError';
 import {useQueries, type QueryStatus} from '../../../hooks/useQuery';
 import {createEventAvailabilityQuery} from '../../../services/queries/scheduleQueries';
 import {spacing} from '../../../styles/tokens';
@@ -16,6 +17,7 @@ import {QueryBoundary} from '../../ui/QueryBoundary';
 import type {AnswerTarget} from './AnswerSheet';
 import {GridHeader} from './GridHeader';
 import {GridRow} from './GridRow';
+import {GridSkeleton} from './GridSkeleton';
 
 interface AvailabilityGridProps {
   roster: QueryStatus & {players: Player[]};
@@ -31,9 +33,11 @@ export function AvailabilityGrid({
 }: AvailabilityGridProps) {
   const {team} = useTeam();
   const {players} = roster;
-  const {documents, isLoading} = useQueries(
-    events.map(({id}) => createEventAvailabilityQuery(team.id, id)),
+  const descriptors = events.map(({id}) =>
+    createEventAvailabilityQuery(team.id, id),
   );
+  const {documents, isLoading} = useQueries(descriptors);
+  const answersFailure = useQueriesError(descriptors);
   const answerById = useLatestAnswers(documents);
   const columns = events.map(event => ({
     event,
@@ -56,7 +60,17 @@ export function AvailabilityGrid({
 
   return (
     <QueryBoundary
-      query={{...roster, isLoading: roster.isLoading || isLoading}}>
+      query={{
+        ...roster,
+        ...answersFailure,
+        isLoading: roster.isLoading || isLoading,
+      }}
+      skeleton={
+        <GridSkeleton
+          columnCount={events.length}
+          nameColumnWidth={rowProps.nameColumnWidth}
+        />
+      }>
       <GridHeader
         columns={columns}
         nameColumnWidth={rowProps.nameColumnWidth}
