@@ -62,6 +62,22 @@ describe('the list', () => {
     expect(await app.findByText('Tryouts')).toBeOnTheScreen();
   });
 
+  test('asks for no answer to a past event', async () => {
+    const {family, teamId} = await createTeamFixture();
+    await writeTeamDocuments(teamId, {
+      events: [
+        buildEvent({teamId, title: 'Tryouts', start: Date.now() - 3 * DAY_MS}),
+      ],
+    });
+    const app = await renderApp({user: family, teamId});
+    await app.findByText('Maya Chen');
+
+    await app.pressControl('Past', 'radio');
+    await app.findByText('Tryouts');
+
+    expect(app.queryByText('No reply')).toBeNull();
+  });
+
   test('strikes a cancelled event through', async () => {
     const {family, teamId, game} = await createTeamFixture();
     await writeTeamDocuments(teamId, {

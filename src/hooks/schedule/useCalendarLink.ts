@@ -8,7 +8,18 @@ import {showToast} from '../showToast';
 import {useAction} from '../useAction';
 import {useConfirmation} from '../useConfirmation';
 
-/** The actions on the user's subscription link. The link is fetched per action and never stored. */
+/** The link is fetched for each press and never stored. */
+function useLinkAction(handleUrl: (url: string) => Promise<void>) {
+  const {callFunction} = useSession();
+  const teamId = useTeam().team.id;
+  const [onPress, isLoading] = useAction(async () => {
+    const {url} = await callFunction('getCalendarLink', {teamId});
+    await handleUrl(url);
+  });
+  return {onPress, isLoading};
+}
+
+/** The actions on the user's subscription link, each as the props of its row. */
 export function useCalendarLink() {
   const {t} = useTranslation();
   const {externalApps} = useServices();
@@ -16,39 +27,37 @@ export function useCalendarLink() {
   const teamId = useTeam().team.id;
   const requestConfirmation = useConfirmation();
 
-  const [runWithLink, isFetching] = useAction(
-    async (handleUrl: (url: string) => Promise<void>) => {
-      const {url} = await callFunction('getCalendarLink', {teamId});
-      await handleUrl(url);
-    },
+  const appleAction = useLinkAction(url =>
+    externalApps.openUrl(getWebcalUrl(url)),
   );
-
+  const googleAction = useLinkAction(url =>
+    externalApps.openUrl(getGoogleCalendarUrl(url)),
+  );
+  const copyAction = useLinkAction(async url => {
+    await externalApps.copyText(url);
+    showToast(t('common.copied'));
+  });
   const [sendReset, isResetting] = useAction(async () => {
     await callFunction('resetCalendarLink', {teamId});
     showToast(t('calendar.reset.done'));
   });
 
+  async function confirmReset() {
+    const isConfirmed = await requestConfirmation({
+      title: t('calendar.reset.title'),
+      message: t('calendar.reset.message'),
+      confirmLabel: t('calendar.reset.confirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) {
+      await sendReset();
+    }
+  }
+
   return {
-    isBusy: isFetching || isResetting,
-    openInAppleCalendar: () =>
-      runWithLink(url => externalApps.openUrl(getWebcalUrl(url))),
-    openInGoogleCalendar: () =>
-      runWithLink(url => externalApps.openUrl(getGoogleCalendarUrl(url))),
-    copyLink: () =>
-      runWithLink(async url => {
-        await externalApps.copyText(url);
-        showToast(t('common.copied'));
-      }),
-    async resetLink() {
-      const isConfirmed = await requestConfirmation({
-        title: t('calendar.reset.title'),
-        message: t('calendar.reset.message'),
-        confirmLabel: t('calendar.reset.confirm'),
-        isDestructive: true,
-      });
-      if (isConfirmed) {
-        await sendReset();
-      }
-    },
+    appleAction,
+    googleAction,
+    copyAction,
+    resetAction: {onPress: confirmReset, isLoading: isResetting},
   };
 }

@@ -83,7 +83,7 @@ export const fileImport = {
     title: 'Import a schedule',
     headline: 'Bring in the whole season',
     introduction:
-      "Use whatever your league sent. There's no template, and you check every event before it's saved.",
+      "Use whatever your league sent, and check every event before it's saved.",
     fileHint: 'A CSV spreadsheet or an .ics calendar',
     pastePlaceholder:
       'Date, Time, Opponent, Location\nApr 10, 2:30 PM, Rovers, Mill Park',
@@ -97,7 +97,7 @@ export const fileImport = {
     title: 'Import a roster',
     headline: 'Bring in the whole team',
     introduction:
-      "Use the list you already have. There's no template, and you check every player before they're saved.",
+      "Use the list you already have, and check every player before they're saved.",
     fileHint: 'A CSV spreadsheet',
     pastePlaceholder: 'Name, Number, Position\nRobin Lee, 13, Forward',
     save_one: 'Import 1 player',

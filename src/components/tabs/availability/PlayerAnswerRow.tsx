@@ -11,6 +11,7 @@ import {
 } from '../../../../domain/availability/models';
 import {getPlayerName} from '../../../../domain/roster/players';
 import {useSetAvailability} from '../../../hooks/schedule/useSetAvailability';
+import {useLayout} from '../../../hooks/useLayout';
 import {formatNamedAnswer, formatReplyStatus} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
 import {colors, sizes, spacing} from '../../../styles/tokens';
@@ -38,6 +39,7 @@ function PlayerAnswerRowView({
   onEditNote,
 }: PlayerAnswerRowProps) {
   const {t} = useTranslation();
+  const {isCompact} = useLayout();
   const setAvailability = useSetAvailability();
   const name = getPlayerName(player);
   const note = answer?.note ?? null;
@@ -56,17 +58,19 @@ function PlayerAnswerRowView({
       <View style={styles.identity}>
         <PlayerAvatar player={player} />
         <View style={styles.text}>
-          <Typography variant="bodyStrong" numberOfLines={1}>
-            {name}
-          </Typography>
-          {details ? (
-            <Typography
-              variant="secondary"
-              color="textSecondary"
-              numberOfLines={1}>
-              {details}
+          <View style={!isEditable && !isCompact && styles.singleLine}>
+            <Typography variant="bodyStrong" numberOfLines={1}>
+              {name}
             </Typography>
-          ) : null}
+            {details ? (
+              <Typography
+                variant="secondary"
+                color="textSecondary"
+                numberOfLines={1}>
+                {details}
+              </Typography>
+            ) : null}
+          </View>
           {note && (
             <Typography variant="secondary" color="textOnGradient">
               “{note}”
@@ -125,6 +129,13 @@ const styles = StyleSheet.create({
     gap: spacing.md,
   },
   text: {flex: 1},
+  singleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
   control: {
     flexGrow: 1,
     flexShrink: 1,

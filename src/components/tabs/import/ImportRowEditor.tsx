@@ -74,6 +74,10 @@ export function ImportRowEditor({
     field =>
       field in values || COMMON_FIELDS.includes(field) || getProblemText(field),
   );
+  // Without an end date, the two times share the line under the date.
+  const isFullWidth = (field: ImportField) =>
+    FULL_WIDTH_FIELDS.includes(field) ||
+    (field === 'date' && !fields.includes('endDate'));
   return (
     <Sheet
       title={t('fileImport.row.title', {rowNumber: row.rowNumber})}
@@ -99,11 +103,7 @@ export function ImportRowEditor({
             multiline={field === 'notes'}
             inputMode={field === 'number' ? 'numeric' : 'text'}
             autoCorrect={false}
-            style={
-              FULL_WIDTH_FIELDS.includes(field)
-                ? styles.fullCell
-                : styles.halfCell
-            }
+            style={isFullWidth(field) ? styles.fullCell : styles.halfCell}
           />
         ))}
       </View>

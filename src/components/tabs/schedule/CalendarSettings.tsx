@@ -3,7 +3,7 @@ import CalendarSync from 'lucide-react-native/icons/calendar-sync';
 import Copy from 'lucide-react-native/icons/copy';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import {useTranslation} from 'react-i18next';
-import {ActivityIndicator, Platform, StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {useCalendarLink} from '../../../hooks/schedule/useCalendarLink';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {colors, spacing} from '../../../styles/tokens';
@@ -12,35 +12,18 @@ import {Gradient} from '../../ui/Gradient';
 import {ListRow} from '../../ui/ListRow';
 import {Typography} from '../../ui/Typography';
 
-const ICON_SIZE = 26;
-
 /** The Calendar section of Team settings. The parent scrolls. */
 export function CalendarSettings() {
   const {t} = useTranslation();
   const teamColor = useTeamColor();
-  const {
-    openInAppleCalendar,
-    openInGoogleCalendar,
-    copyLink,
-    resetLink,
-    isBusy,
-  } = useCalendarLink();
+  const {appleAction, googleAction, copyAction, resetAction} =
+    useCalendarLink();
   return (
     <View style={styles.section}>
       <Card isPadded>
         <Gradient color={teamColor} />
         <View style={styles.heading}>
-          <View style={styles.icon}>
-            {isBusy ? (
-              <ActivityIndicator
-                accessible
-                accessibilityLabel={t('common.loading')}
-                color={colors.textPrimary}
-              />
-            ) : (
-              <CalendarSync size={ICON_SIZE} color={colors.textPrimary} />
-            )}
-          </View>
+          <CalendarSync size={26} color={colors.textPrimary} />
           <Typography role="heading" variant="title" style={styles.title}>
             {t('calendar.title')}
           </Typography>
@@ -53,21 +36,21 @@ export function CalendarSettings() {
             title={t('calendar.appleCalendar')}
             icon={CalendarPlus}
             hasChevron
-            onPress={openInAppleCalendar}
+            {...appleAction}
           />
         )}
         <ListRow
           title={t('calendar.googleCalendar')}
           icon={CalendarPlus}
           hasChevron
-          onPress={openInGoogleCalendar}
+          {...googleAction}
         />
         <ListRow
           title={t('calendar.copyLink')}
           subtitle={t('calendar.copyLinkHint')}
           accessibilityLabel={t('calendar.copyLink')}
           icon={Copy}
-          onPress={copyLink}
+          {...copyAction}
         />
       </RowGroup>
       <Typography
@@ -82,7 +65,7 @@ export function CalendarSettings() {
           subtitle={t('calendar.reset.hint')}
           icon={RotateCcw}
           isDestructive
-          onPress={resetLink}
+          {...resetAction}
         />
       </Card>
     </View>
@@ -92,7 +75,6 @@ export function CalendarSettings() {
 const styles = StyleSheet.create({
   section: {gap: spacing.md},
   heading: {flexDirection: 'row', alignItems: 'center', gap: spacing.md},
-  icon: {width: ICON_SIZE},
   title: {flex: 1},
   footnote: {paddingHorizontal: spacing.xs},
 });

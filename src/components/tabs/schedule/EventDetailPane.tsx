@@ -1,18 +1,37 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {formatEventHeading} from '../../../i18n/scheduleText';
 import {sizes, spacing} from '../../../styles/tokens';
+import {IconButton} from '../../ui/Button';
 import {Typography} from '../../ui/Typography';
 import {EventActions} from './EventActions';
 import {EventDetail, type EventDetailProps} from './EventDetail';
 
+interface EventDetailPaneProps extends EventDetailProps {
+  isListCovered: boolean;
+  onShowList(): void;
+}
+
 /** Event detail beside the list, under a bar with its title and actions. */
-export function EventDetailPane({event, onEditNote}: EventDetailProps) {
+export function EventDetailPane({
+  event,
+  isListCovered,
+  onShowList,
+  onEditNote,
+}: EventDetailPaneProps) {
   const {t} = useTranslation();
   const {title, subtitle} = formatEventHeading(t, event);
   return (
     <>
       <View style={styles.bar}>
+        {isListCovered && (
+          <IconButton
+            label={t('common.back')}
+            icon={ChevronLeft}
+            onPress={onShowList}
+          />
+        )}
         <View style={styles.heading}>
           <Typography
             role="heading"
@@ -41,7 +60,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    marginBottom: spacing.xs,
+    marginBottom: spacing.sm,
   },
   heading: {
     flex: 1,

@@ -54,10 +54,16 @@ export function EventList({
 
   function renderItem({item}: {item: EventListItem}) {
     const {event} = item;
+    // A past event does not ask for an answer.
+    const ownAnswers = listPlayerAnswers(
+      event.id,
+      ownPlayers,
+      answerById,
+    ).filter(({answer}) => answer || listName === 'upcoming');
     return (
       <SectionedEventRow
         {...item}
-        ownAnswers={listPlayerAnswers(event.id, ownPlayers, answerById)}
+        ownAnswers={ownAnswers}
         isSelected={isSplit && event.id === selectedEventId}
         onOpen={onOpenEvent}
         onPressAnswers={onOpenSheet}

@@ -6,13 +6,18 @@ import Plus from 'lucide-react-native/icons/plus';
 import Table2 from 'lucide-react-native/icons/table-2';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
 import {usePermission} from '../../../hooks/usePermission';
 import {ActionSheet} from '../../ui/ActionSheet';
 import {Button, IconButton} from '../../ui/Button';
 
+/** In dp at the default font scale. In a narrower window, the button's label would truncate the team's name. */
+const MIN_WIDTH_FOR_LABEL = 375;
+
 export function ScheduleActions() {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {width, fontScale} = useWindowDimensions();
   const isStaff = usePermission('manageTeam');
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   const openCalendarSettings = () =>
@@ -38,6 +43,7 @@ export function ScheduleActions() {
         label={t('schedule.event')}
         accessibilityLabel={t('schedule.newEvent')}
         icon={Plus}
+        isLabelHidden={width < MIN_WIDTH_FOR_LABEL * fontScale}
         onPress={() => navigation.navigate('EventForm')}
       />
       <ActionSheet

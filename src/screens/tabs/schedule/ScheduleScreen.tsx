@@ -86,6 +86,7 @@ export function ScheduleScreen() {
         {selectedEvent ? (
           <EventDetailPane
             key={selectedEvent.id}
+            {...paneProps}
             event={selectedEvent}
             onEditNote={setSheetTarget}
           />
@@ -103,8 +104,7 @@ export function ScheduleScreen() {
       actions={<ScheduleActions />}
       offlineMessage={t('schedule.offline')}>
       <SplitView
-        {...paneProps}
-        detailTitle={t('common.tabs.Schedule')}
+        isListCovered={paneProps.isListCovered && !query.error}
         list={
           <>
             <SegmentedControl

@@ -4,8 +4,9 @@ import {ScrollView, StyleSheet, View} from 'react-native';
 import {listSuggestions} from '../../../../../domain/schedule/suggestions';
 import {usePastEvents} from '../../../../hooks/schedule/usePastEvents';
 import {useUpcomingEvents} from '../../../../hooks/schedule/useUpcomingEvents';
+import {useLayout} from '../../../../hooks/useLayout';
 import {spacing} from '../../../../styles/tokens';
-import {ChoiceChip} from '../../../ui/Chip';
+import {ChipGroup, ChoiceChip} from '../../../ui/Chip';
 import {FormTextField} from '../../../ui/TextField';
 import type {EventFieldsProps} from './eventFormTypes';
 
@@ -16,6 +17,7 @@ interface SuggestionFieldProps extends EventFieldsProps {
 /** A text field that offers the values of the team's most recently saved events. */
 export function SuggestionField({form: {control}, name}: SuggestionFieldProps) {
   const {t} = useTranslation();
+  const {isCompact, gutter} = useLayout();
   const {field} = useController({control, name});
   const recentValues = [
     ...useUpcomingEvents().events,
@@ -23,7 +25,15 @@ export function SuggestionField({form: {control}, name}: SuggestionFieldProps) {
   ]
     .sort((first, second) => second.updatedAt - first.updatedAt)
     .map(event => event[name]);
-  const suggestions = listSuggestions(recentValues, field.value);
+  const chips = listSuggestions(recentValues, field.value).map(suggestion => (
+    <ChoiceChip
+      key={suggestion}
+      role="button"
+      label={suggestion}
+      accessibilityLabel={t('schedule.form.useSuggestion', {suggestion})}
+      onPress={() => field.onChange(suggestion)}
+    />
+  ));
   return (
     <View style={styles.field}>
       <FormTextField
@@ -35,25 +45,19 @@ export function SuggestionField({form: {control}, name}: SuggestionFieldProps) {
         autoCorrect={false}
         returnKeyType="done"
       />
-      {suggestions.length > 0 && (
-        <ScrollView
-          horizontal
-          keyboardShouldPersistTaps="handled"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={styles.field}>
-          {suggestions.map(suggestion => (
-            <ChoiceChip
-              key={suggestion}
-              role="button"
-              label={suggestion}
-              accessibilityLabel={t('schedule.form.useSuggestion', {
-                suggestion,
-              })}
-              onPress={() => field.onChange(suggestion)}
-            />
-          ))}
-        </ScrollView>
-      )}
+      {chips.length > 0 &&
+        (isCompact ? (
+          <ScrollView
+            horizontal
+            keyboardShouldPersistTaps="handled"
+            showsHorizontalScrollIndicator={false}
+            style={{marginHorizontal: -gutter}}
+            contentContainerStyle={[styles.field, {paddingHorizontal: gutter}]}>
+            {chips}
+          </ScrollView>
+        ) : (
+          <ChipGroup>{chips}</ChipGroup>
+        ))}
     </View>
   );
 }
