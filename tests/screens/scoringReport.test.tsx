@@ -1,5 +1,5 @@
 import {waitFor} from '@testing-library/react-native';
-import {HOUR_MS} from '../../domain/common/time';
+import {DAY_MS, HOUR_MS} from '../../domain/common/time';
 import {getTeamPath} from '../../domain/paths';
 import {writeDocuments, writeTeamDocuments} from '../support/adminDatabase';
 import {AWAY_POINT, FINAL, HOME_POINT, NEXT_PERIOD} from '../support/localGame';
@@ -117,6 +117,31 @@ test("a final game shows each player's totals", async () => {
   expect(
     await app.findByLabelText('#1 Noor Haddad, Saves: 1'),
   ).toBeOnTheScreen();
+});
+
+test("reopening a game on the game's page opens its Scoreboard", async () => {
+  const {coach, teamId, sendChanges} = await createScoringFixture();
+  await sendChanges(HOME_POINT, FINAL);
+  const app = await openGameDetail(coach, teamId);
+
+  await app.pressControl('Reopen game');
+  await app.pressControl('Reopen');
+
+  expect(await app.findByLabelText('Home score 1')).toBeOnTheScreen();
+});
+
+test('a game from an earlier day has no Go live', async () => {
+  const {coach, teamId, eventId} = await createScoringFixture();
+  const end = Date.now() - 2 * DAY_MS;
+  await writeTeamDocuments(teamId, {
+    events: [{id: eventId, start: end - HOUR_MS, end}],
+  });
+  const app = await renderApp({user: coach, teamId, windowSize: 'tablet'});
+
+  await app.pressControl('Past', 'radio');
+  await app.findByText('Keep score');
+
+  expect(app.queryByText('Go live')).toBeNull();
 });
 
 test('a Player profile adds up the totals of the final games', async () => {

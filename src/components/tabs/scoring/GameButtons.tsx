@@ -5,6 +5,7 @@ import Radio from 'lucide-react-native/icons/radio';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
+import {useStartOfToday} from '../../../hooks/useCurrentTime';
 import {usePermission} from '../../../hooks/usePermission';
 import {useGameVideo} from '../../../hooks/watch/useGameVideo';
 import {spacing} from '../../../styles/tokens';
@@ -12,7 +13,7 @@ import {Button} from '../../ui/Button';
 
 /** Watch, Keep score and Go live, as far as the user's permissions and the game's status allow. */
 export function GameButtons({
-  event: {id: eventId, status},
+  event: {id: eventId, status, end},
 }: {
   event: TeamEvent;
 }) {
@@ -21,7 +22,10 @@ export function GameButtons({
   const videoParameters = useGameVideo(eventId);
   const isUnfinished = status === 'scheduled' || status === 'live';
   const canKeepScore = usePermission('keepScore') && isUnfinished;
-  const canGoLive = usePermission('broadcast') && isUnfinished;
+  const startOfToday = useStartOfToday();
+  const isUpcoming = status === 'scheduled' && end > startOfToday;
+  const canGoLive =
+    usePermission('broadcast') && (status === 'live' || isUpcoming);
   if (!videoParameters && !canKeepScore && !canGoLive) {
     return null;
   }

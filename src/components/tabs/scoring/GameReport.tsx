@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {StyleSheet, View} from 'react-native';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import type {GameState} from '../../../../domain/scoring/models';
@@ -35,9 +36,11 @@ function ScoredGameDetails({
 
 /** A game's score by period, player totals and play-by-play, and the staff's controls for its result. */
 export function GameReport({event}: {event: TeamEvent}) {
+  const navigation = useNavigation();
   const now = useCurrentTime();
   const isVisible = useIsScoreVisible(event);
   const canManageResults = usePermission('manageResults');
+  const canKeepScore = usePermission('keepScore');
   const hasStarted = event.status !== 'scheduled';
   const canEnterResult = canManageResults && (hasStarted || event.start <= now);
   // It loads before a result is entered, because loading afterwards would unmount the open form.
@@ -45,6 +48,13 @@ export function GameReport({event}: {event: TeamEvent}) {
     isVisible && (hasStarted || canEnterResult) ? event.id : null,
   );
   const isScored = gameState !== null && hasRecordedPlays(gameState);
+
+  function openScoreboard() {
+    if (isScored && canKeepScore && navigation.isFocused()) {
+      navigation.navigate('Scoreboard', {eventId: event.id});
+    }
+  }
+
   if (!isVisible || isLoading || !(isScored || canEnterResult)) {
     return null;
   }
@@ -55,7 +65,9 @@ export function GameReport({event}: {event: TeamEvent}) {
       ) : (
         <ResultEntry event={event} />
       )}
-      {event.status === 'final' && <ReopenButton eventId={event.id} />}
+      {event.status === 'final' && (
+        <ReopenButton eventId={event.id} onReopened={openScoreboard} />
+      )}
     </View>
   );
 }

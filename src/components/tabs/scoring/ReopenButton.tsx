@@ -6,16 +6,22 @@ import {useConfirmation} from '../../../hooks/useConfirmation';
 import {usePermission} from '../../../hooks/usePermission';
 import {Button} from '../../ui/Button';
 
+interface ReopenButtonProps {
+  eventId: string;
+  onReopened?(): void;
+}
+
 /** Renders nothing for a member who is not a coach or manager. */
-export function ReopenButton({eventId}: {eventId: string}) {
+export function ReopenButton({eventId, onReopened}: ReopenButtonProps) {
   const {t} = useTranslation();
   const {callFunction} = useSession();
   const {team} = useTeam();
   const canReopen = usePermission('manageResults');
   const requestConfirmation = useConfirmation();
-  const [reopenGame, isReopening] = useAction(() =>
-    callFunction('reopenGame', {teamId: team.id, eventId}),
-  );
+  const [reopenGame, isReopening] = useAction(async () => {
+    await callFunction('reopenGame', {teamId: team.id, eventId});
+    onReopened?.();
+  });
 
   async function confirmAndReopen() {
     const isConfirmed = await requestConfirmation({
