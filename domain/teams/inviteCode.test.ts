@@ -44,3 +44,9 @@ describe('parseInviteLink', () => {
     expect(parseInviteLink(url)).toBeNull();
   });
 });
+
+test('inviteCodeSchema takes the code from a pasted invitation', () => {
+  const invitation = `Join Riverside Hawks. Open ${createInviteLink('HAWK7M3X')}. See you there!`;
+
+  expect(inviteCodeSchema.parse(invitation)).toBe('HAWK7M3X');
+});

@@ -12,10 +12,18 @@ const NORMALIZED_CODE_PATTERN = new RegExp(`^[A-Z0-9]{${INVITE_CODE_LENGTH}}$`);
 /** Includes the typographic dashes that keyboards and mail apps substitute for a hyphen. */
 const SEPARATOR_PATTERN = /[\s\u2010-\u2015-]/g;
 
-/** Accepts any letter case, spaces and hyphens. */
+/** The code segment of the invite link in `text`, or else `text` itself. */
+function extractCodeText(text: string): string {
+  const [, linkPath] = text.split(INVITE_LINK_PREFIX);
+  return linkPath?.match(/^[\w-]+/)?.[0] ?? text;
+}
+
+/** Accepts any letter case, spaces and hyphens, and a pasted message that holds the invite link. */
 export const inviteCodeSchema = z
   .string()
-  .overwrite(text => text.replace(SEPARATOR_PATTERN, '').toUpperCase())
+  .overwrite(text =>
+    extractCodeText(text).replace(SEPARATOR_PATTERN, '').toUpperCase(),
+  )
   .refine(
     code => NORMALIZED_CODE_PATTERN.test(code),
     createIssueOptions('inviteCodeMalformed'),
@@ -36,6 +44,5 @@ export function parseInviteLink(url: string): string | null {
   if (!url.startsWith(INVITE_LINK_PREFIX)) {
     return null;
   }
-  const [pathSegment] = url.slice(INVITE_LINK_PREFIX.length).split(/[/?#]/);
-  return inviteCodeSchema.safeParse(pathSegment).data ?? null;
+  return inviteCodeSchema.safeParse(url).data ?? null;
 }
