@@ -95,7 +95,8 @@ test('account', async ({openApp}) => {
   );
   await captureScreen(page, 'change-name', 'longest-text');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Name saved')).toBeVisible();
+  await expect(page.getByText('Name saved')).toBeInViewport();
+  await expect(page.getByText('Name saved')).not.toBeInViewport();
   await captureScreen(page, 'account', 'longest-text');
   await pressButton(page, /^Password/);
   await pressButton(page, 'Save password');

@@ -69,9 +69,15 @@ test('roster that fails to load', async ({openApp}) => {
   await openTab(page, 'Roster');
   await waitForText(page, 'Try again');
   await captureScreen(page, 'roster', 'error');
+});
 
+test('roster while loading', async ({openApp}) => {
+  const {coach} = await createTeamFixture();
+  const page = await openApp({user: coach});
+  await waitForText(page, 'Riverside Hawks');
   await suspendRequests(page, 'firestore');
-  await pressButton(page, 'Try again');
+  await pressButton(page, /^Riverside Hawks/);
+  await openTab(page, 'Roster');
   await captureScreen(page, 'roster', 'loading');
 });
 
@@ -89,6 +95,12 @@ test('empty roster and new player', async ({openApp}) => {
 
   await page.getByLabel('First name').fill('Ava');
   await page.getByLabel('Jersey number').fill('12');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Save');
+  await waitForText(page, 'Internet connection required.');
+  await captureScreen(page, 'player-form', 'offline');
+
+  await page.context().setOffline(false);
   await suspendRequests(page, 'functions');
   await pressButton(page, 'Save');
   await captureScreen(page, 'player-form', 'saving');
@@ -115,6 +127,8 @@ test('large roster with the longest text', async ({openApp}) => {
   await openTab(page, 'Roster');
   await waitForText(page, '200 players');
   await captureScreen(page, 'roster', 'large-team');
+  await pressButton(page, /Number 0 /);
+  await captureScreen(page, 'player-profile', 'longest-text');
 });
 
 test('player profile of a family', async ({openApp}) => {

@@ -77,7 +77,7 @@ test('team picker', async ({openApp}) => {
 
   const errorPage = await openApp({user: family});
   await failQueries(errorPage, 'memberships');
-  await expect(errorPage.getByText('Try again')).toBeVisible();
+  await errorPage.getByRole('button', {name: 'Try again'}).waitFor();
   await captureScreen(errorPage, 'team-picker', 'error');
 });
 
@@ -89,15 +89,15 @@ test('team settings of a coach', async ({openApp}) => {
   const page = await openApp({user: coach, teamId});
   await openTab(page, 'Team settings');
   await captureScreen(page, 'team-settings', 'coach');
+  await pressButton(page, 'Delete team');
+  await captureScreen(page, 'team-settings', 'confirm-deletion');
+  await pressButton(page, 'Close');
+
   await captureSection(page, 'Team details', 'details');
   await captureSection(page, 'Invite families', 'invite');
   await captureSection(page, 'Features', 'features');
   await captureSection(page, 'Notifications', 'notifications');
   await captureSection(page, 'Members and roles', 'members');
-
-  await pressButton(page, 'Delete team');
-  await captureScreen(page, 'team-settings', 'confirm-deletion');
-  await pressButton(page, 'Close');
 
   await pressButton(page, /^Dana Chen/);
   await captureScreen(page, 'team-settings', 'member');

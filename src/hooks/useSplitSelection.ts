@@ -15,6 +15,7 @@ export function useSplitSelection<Id>(
   const [chosenId, setChosenId] = useState<Id | null>(null);
   const [isChosenInPane, setIsChosenInPane] = useState(false);
   const hasChoice = chosenId !== null && itemIds.includes(chosenId);
+  const selectedId = hasChoice ? chosenId : itemIds[0];
   const isListCovered = !isSplit && hasChoice && isChosenInPane;
 
   const selectItem = useCallback(
@@ -31,11 +32,21 @@ export function useSplitSelection<Id>(
   const showList = useCallback(() => setIsChosenInPane(false), []);
   useHardwareBack(isListCovered, showList);
 
+  /** Using the first item's detail counts as choosing that item. */
+  function chooseShownItem() {
+    setChosenId(selectedId ?? null);
+    setIsChosenInPane(true);
+  }
+
   return {
-    selectedId: hasChoice ? chosenId : itemIds[0],
+    selectedId,
     selectItem,
     /** Changes the selection without opening a screen. */
     setChosenId,
-    paneProps: {isListCovered, onShowList: showList},
+    paneProps: {
+      isListCovered,
+      onShowList: showList,
+      onDetailTouch: chooseShownItem,
+    },
   };
 }

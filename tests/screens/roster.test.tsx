@@ -47,6 +47,16 @@ describe('a profile that is open when a tablet turns to portrait', () => {
   });
 });
 
+test("the first player's profile stays open in portrait after it was touched", async () => {
+  const {family, teamId} = await createTeamFixture();
+  const app = await renderApp({user: family, teamId, windowSize: 'tablet'});
+  fireEvent(await app.findByText('Jersey number'), 'touchStart');
+
+  setWindowSize('tabletPortrait');
+
+  expect(await app.findByText('Player profile')).toBeOnTheScreen();
+});
+
 test('a coach adds two players without leaving the form', async () => {
   const {coach, teamId} = await createTeamFixture();
   const app = await renderApp({user: coach, teamId});

@@ -4,14 +4,21 @@ import {spacing} from '../../styles/tokens';
 
 interface ColumnPairProps {
   isStacked: boolean;
+  /** The space in dp between the columns while they are stacked. */
+  rowGap?: number;
   first: ReactNode;
   second: ReactNode;
 }
 
 /** Two columns of equal width, or one above the other. */
-export function ColumnPair({isStacked, first, second}: ColumnPairProps) {
+export function ColumnPair({
+  isStacked,
+  rowGap,
+  first,
+  second,
+}: ColumnPairProps) {
   return (
-    <View style={!isStacked && styles.row}>
+    <View style={isStacked ? {rowGap} : styles.row}>
       <View style={!isStacked && styles.column}>{first}</View>
       <View style={!isStacked && styles.column}>{second}</View>
     </View>

@@ -10,12 +10,13 @@ import {
 import {useUnsavedChangesGuard} from '../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../hooks/useValidatedForm';
 import {spacing} from '../../styles/tokens';
-import {Button} from '../ui/Button';
+import {Button, type ButtonProps} from '../ui/Button';
 import {ChipGroup, ChoiceChip} from '../ui/Chip';
 import {Field} from '../ui/Field';
 import {FormScreen} from '../ui/FormScreen';
 import {FormTextField} from '../ui/TextField';
 import {MAX_FONT_SCALE} from '../ui/Typography';
+import {FieldPair} from './FieldPair';
 import {PeriodCountField} from './PeriodCountField';
 import {TeamColorField} from './TeamColorField';
 import {TeamIdentityCard} from './TeamIdentityCard';
@@ -26,14 +27,14 @@ const SPORT_LABEL_WIDTH = 73;
 
 interface TeamFormProps {
   title: string;
-  submitLabel: string;
+  submitButton: Pick<ButtonProps, 'label' | 'accessibilityLabel'>;
   defaultValues: TeamDetails;
   onSubmit(details: TeamDetails): Promise<void>;
 }
 
 export function TeamForm({
   title,
-  submitLabel,
+  submitButton,
   defaultValues,
   onSubmit,
 }: TeamFormProps) {
@@ -64,7 +65,7 @@ export function TeamForm({
       submitError={submitError}
       actions={
         <Button
-          label={submitLabel}
+          {...submitButton}
           isLoading={isSubmitting}
           onPress={submitForm}
         />
@@ -79,28 +80,30 @@ export function TeamForm({
           }}
         />
       </View>
-      <FormTextField
-        control={control}
-        name="name"
-        label={t('teams.form.name')}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('seasonLabel')}
-      />
-      <FormTextField
-        control={control}
-        name="seasonLabel"
-        label={t('teams.form.season')}
-        placeholder={t('teams.form.seasonPlaceholder', {
-          year: new Date().getFullYear(),
-        })}
-        autoCapitalize="words"
-        autoComplete="off"
-        enterKeyHint="done"
-      />
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="name"
+          label={t('teams.form.name')}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('seasonLabel')}
+        />
+        <FormTextField
+          control={control}
+          name="seasonLabel"
+          label={t('teams.form.season')}
+          placeholder={t('teams.form.seasonPlaceholder', {
+            year: new Date().getFullYear(),
+          })}
+          autoCapitalize="words"
+          autoComplete="off"
+          enterKeyHint="done"
+        />
+      </FieldPair>
       <Field
         label={t('teams.form.sport')}
         error={sport.fieldState.error?.message}>
@@ -129,15 +132,17 @@ export function TeamForm({
         value={color.field.value}
         onChange={color.field.onChange}
       />
-      <TimeZoneField
-        value={timeZone.field.value}
-        error={timeZone.fieldState.error?.message}
-        onChange={timeZone.field.onChange}
-      />
-      <PeriodCountField
-        value={periodsPerGame.field.value}
-        onChange={periodsPerGame.field.onChange}
-      />
+      <FieldPair>
+        <TimeZoneField
+          value={timeZone.field.value}
+          error={timeZone.fieldState.error?.message}
+          onChange={timeZone.field.onChange}
+        />
+        <PeriodCountField
+          value={periodsPerGame.field.value}
+          onChange={periodsPerGame.field.onChange}
+        />
+      </FieldPair>
     </FormScreen>
   );
 }

@@ -16,6 +16,7 @@ interface SplitViewProps {
   /** Shown beside the back button while `isListCovered`. */
   detailTitle?: string;
   onShowList?(): void;
+  onDetailTouch?(): void;
 }
 
 export function SplitView({
@@ -24,6 +25,7 @@ export function SplitView({
   isListCovered = false,
   detailTitle,
   onShowList,
+  onDetailTouch,
 }: SplitViewProps) {
   const {t} = useTranslation();
   const {isSplit, gutter} = useLayout();
@@ -40,6 +42,7 @@ export function SplitView({
       {(isSplit || isListCovered) && (
         <View
           collapsable={false}
+          onTouchStart={onDetailTouch}
           style={
             isListCovered
               ? [StyleSheet.absoluteFill, styles.coveringPane, gutterStyle]

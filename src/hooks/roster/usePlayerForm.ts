@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import * as z from 'zod';
@@ -9,6 +8,7 @@ import {getPlayerName} from '../../../domain/roster/players';
 import {createId} from '../../services/createId';
 import {useSession, useTeam} from '../contexts';
 import {showToast} from '../showToast';
+import {useCloseScreen} from '../useCloseScreen';
 import {useValidatedForm} from '../useValidatedForm';
 import {usePlayerPhotoActions} from './usePlayerPhoto';
 
@@ -19,7 +19,7 @@ const playerFormSchema = playerTextSchema.extend({
 /** The form that edits `player`, or adds a player if it is `undefined`. */
 export function usePlayerForm(player: Player | undefined) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
   const teamId = useTeam().team.id;
   const {enqueuePhoto} = usePlayerPhotoActions();
@@ -57,7 +57,7 @@ export function usePlayerForm(player: Player | undefined) {
         form.setFocus('firstName');
         form.reset();
       } else {
-        navigation.goBack();
+        closeScreen();
       }
     },
   });

@@ -27,7 +27,9 @@ export function useRemovePlayer() {
         playerId: player.id,
       });
       showToast(t('roster.remove.done', {name: playerName}));
-      navigation.navigate('TeamTabs', {screen: 'Roster'}, {pop: true});
+      if (navigation.isFocused()) {
+        navigation.navigate('TeamTabs', {screen: 'Roster'}, {pop: true});
+      }
     }
   });
 }

@@ -37,7 +37,7 @@ export const roster = {
   profile: {title: 'Player profile', edit: 'Edit player'},
   form: {
     newTitle: 'New player',
-    numberHint: 'From 0 to 99. Each number is used once in the team.',
+    numberHint: 'From 0 to 99, once in the team.',
     saveAndAddAnother: 'Save and add another',
     added: '{{name}} is on the roster.',
   },

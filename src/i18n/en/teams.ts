@@ -15,7 +15,8 @@ export const teams = {
   },
   form: {
     editTitle: 'Edit team',
-    create: 'Create team',
+    create: 'Create',
+    createLabel: 'Create team',
     name: 'Team name',
     namePreview: 'Your team',
     sport: 'Sport',

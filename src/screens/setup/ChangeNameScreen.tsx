@@ -3,14 +3,15 @@ import {useTranslation} from 'react-i18next';
 import {AuthLayout} from '../../components/auth/AuthLayout';
 import {NameForm} from '../../components/auth/NameForm';
 import {showToast} from '../../hooks/showToast';
-import type {ScreenProps} from '../../navigation/routeTypes';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 
-export function ChangeNameScreen({navigation}: ScreenProps<'ChangeName'>) {
+export function ChangeNameScreen() {
   const {t} = useTranslation();
+  const closeScreen = useCloseScreen();
 
-  function closeScreen() {
+  function handleSaved() {
     showToast(t('accounts.name.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
@@ -18,7 +19,7 @@ export function ChangeNameScreen({navigation}: ScreenProps<'ChangeName'>) {
       icon={UserRound}
       title={t('accounts.name.editTitle')}
       message={t('accounts.name.editMessage')}>
-      <NameForm submitLabel={t('common.save')} onSaved={closeScreen} />
+      <NameForm submitLabel={t('common.save')} onSaved={handleSaved} />
     </AuthLayout>
   );
 }

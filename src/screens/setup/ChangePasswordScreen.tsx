@@ -8,12 +8,11 @@ import {PasswordForm} from '../../components/auth/PasswordForm';
 import {SubmitButton} from '../../components/auth/SubmitButton';
 import {useEmailVerification} from '../../hooks/auth/useEmailVerification';
 import {useAction} from '../../hooks/useAction';
-import type {ScreenProps} from '../../navigation/routeTypes';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 
-export function ChangePasswordScreen({
-  navigation,
-}: ScreenProps<'ChangePassword'>) {
+export function ChangePasswordScreen() {
   const {t} = useTranslation();
+  const closeScreen = useCloseScreen();
   const [step, setStep] = useState<'currentPassword' | 'code' | 'newPassword'>(
     'currentPassword',
   );
@@ -29,10 +28,7 @@ export function ChangePasswordScreen({
         icon={KeyRound}
         title={t('accounts.password.chooseTitle')}
         message={t('accounts.password.reasons.forgotten')}>
-        <PasswordForm
-          needsCurrentPassword={false}
-          onSaved={navigation.goBack}
-        />
+        <PasswordForm needsCurrentPassword={false} onSaved={closeScreen} />
       </AuthLayout>
     );
   }
@@ -44,7 +40,7 @@ export function ChangePasswordScreen({
       icon={KeyRound}
       title={t('accounts.password.changeTitle')}
       message={t('accounts.password.changeMessage')}>
-      <PasswordForm needsCurrentPassword onSaved={navigation.goBack} />
+      <PasswordForm needsCurrentPassword onSaved={closeScreen} />
       <SubmitButton
         label={t('accounts.signIn.useCode')}
         variant="secondary"

@@ -23,7 +23,10 @@ export function CreateTeamScreen() {
   return (
     <TeamForm
       title={t('teams.picker.create')}
-      submitLabel={t('teams.form.create')}
+      submitButton={{
+        label: t('teams.form.create'),
+        accessibilityLabel: t('teams.form.createLabel'),
+      }}
       defaultValues={{
         name: '',
         seasonLabel: '',

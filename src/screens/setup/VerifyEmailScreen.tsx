@@ -2,13 +2,14 @@ import {useTranslation} from 'react-i18next';
 import {CodeForm} from '../../components/auth/CodeForm';
 import {useEmailVerification} from '../../hooks/auth/useEmailVerification';
 import {showToast} from '../../hooks/showToast';
-import type {ScreenProps} from '../../navigation/routeTypes';
+import {useCloseScreen} from '../../hooks/useCloseScreen';
 
-export function VerifyEmailScreen({navigation}: ScreenProps<'VerifyEmail'>) {
+export function VerifyEmailScreen() {
   const {t} = useTranslation();
+  const closeScreen = useCloseScreen();
   const codeFormProps = useEmailVerification(() => {
     showToast(t('accounts.verification.done'));
-    navigation.goBack();
+    closeScreen();
   });
 
   return <CodeForm {...codeFormProps} />;

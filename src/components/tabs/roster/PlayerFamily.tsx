@@ -1,7 +1,8 @@
+import Hand from 'lucide-react-native/icons/hand';
 import UserRoundPlus from 'lucide-react-native/icons/user-round-plus';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {compareText} from '../../../../domain/common/compareText';
 import {canLinkOwnAccount} from '../../../../domain/roster/familyLinks';
 import type {Player} from '../../../../domain/roster/models';
@@ -13,6 +14,7 @@ import {useMembers} from '../../../hooks/teams/useMembers';
 import {useAction} from '../../../hooks/useAction';
 import {useConfirmation} from '../../../hooks/useConfirmation';
 import {usePermission} from '../../../hooks/usePermission';
+import {spacing} from '../../../styles/tokens';
 import {Avatar} from '../../ui/Avatar';
 import {Button} from '../../ui/Button';
 import {RowGroup} from '../../ui/Card';
@@ -96,6 +98,7 @@ function LinkMemberButton({
         variant="link"
         isLoading={isLinking}
         onPress={() => setIsPickerVisible(true)}
+        style={styles.button}
       />
       <PersonPickerSheet
         title={t('roster.family.link')}
@@ -127,10 +130,11 @@ function RequestLinkButton({player}: {player: Player}) {
   return (
     <Button
       label={t('roster.family.request')}
-      icon={UserRoundPlus}
+      icon={Hand}
       variant="link"
       isLoading={isRequesting}
       onPress={() => requestLink(player.id)}
+      style={styles.button}
     />
   );
 }
@@ -177,3 +181,7 @@ export function PlayerFamily({player}: {player: Player}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {paddingHorizontal: spacing.lg},
+});

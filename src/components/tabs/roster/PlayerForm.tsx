@@ -6,6 +6,7 @@ import {usePlayerForm} from '../../../hooks/roster/usePlayerForm';
 import {useRemovePlayer} from '../../../hooks/roster/useRemovePlayer';
 import {usePermission} from '../../../hooks/usePermission';
 import {useUnsavedChangesGuard} from '../../../hooks/useUnsavedChangesGuard';
+import {FieldPair} from '../../setup/FieldPair';
 import {Button} from '../../ui/Button';
 import {Card} from '../../ui/Card';
 import {FormScreen} from '../../ui/FormScreen';
@@ -55,40 +56,45 @@ export function PlayerForm({player}: {player?: Player}) {
           form.setValue('imageBase64', image, {shouldDirty: true})
         }
       />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={control}
-        name="firstName"
-        label={t('roster.fields.firstName')}
-        autoFocus={!player}
-        onSubmitEditing={() => form.setFocus('lastName')}
-      />
-      <FormTextField
-        {...NAME_INPUT_PROPS}
-        control={control}
-        name="lastName"
-        label={t('roster.fields.lastName')}
-        onSubmitEditing={() => form.setFocus('number')}
-      />
-      <FormTextField
-        control={control}
-        name="number"
-        label={t('roster.fields.number')}
-        placeholder={t('roster.fields.optional')}
-        hint={t('roster.form.numberHint')}
-        inputMode="numeric"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => form.setFocus('position')}
-      />
-      <FormTextField
-        control={control}
-        name="position"
-        label={t('roster.fields.position')}
-        placeholder={t('roster.fields.optional')}
-        enterKeyHint="done"
-        onSubmitEditing={() => savePlayer()}
-      />
+      <FieldPair>
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="firstName"
+          label={t('roster.fields.firstName')}
+          autoFocus={!player}
+          onSubmitEditing={() => form.setFocus('lastName')}
+        />
+        <FormTextField
+          {...NAME_INPUT_PROPS}
+          control={control}
+          name="lastName"
+          label={t('roster.fields.lastName')}
+          placeholder={t('roster.fields.optional')}
+          onSubmitEditing={() => form.setFocus('number')}
+        />
+      </FieldPair>
+      <FieldPair>
+        <FormTextField
+          control={control}
+          name="number"
+          label={t('roster.fields.number')}
+          placeholder={t('roster.fields.optional')}
+          hint={t('roster.form.numberHint')}
+          inputMode="numeric"
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('position')}
+        />
+        <FormTextField
+          control={control}
+          name="position"
+          label={t('roster.fields.position')}
+          placeholder={t('roster.fields.optional')}
+          enterKeyHint="done"
+          onSubmitEditing={() => savePlayer()}
+        />
+      </FieldPair>
       {!player && (
         <Button
           label={t('roster.form.saveAndAddAnother')}

@@ -1,15 +1,12 @@
-import {
-  FlashList,
-  type FlashListRef,
-  type ListRenderItem,
-} from '@shopify/flash-list';
+import {FlashList, type ListRenderItem} from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import {useCallback, useMemo, useRef, useState} from 'react';
+import {useCallback, useMemo, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {Player} from '../../../../domain/roster/models';
 import {searchPlayers} from '../../../../domain/roster/searchPlayers';
-import {useLayout} from '../../../hooks/useLayout';
+import {usePlayerColumnCount} from '../../../hooks/roster/usePlayerColumnCount';
+import {useGridListRef} from '../../../hooks/useGridListRef';
 import {spacing} from '../../../styles/tokens';
 import {EmptyState} from '../../ui/EmptyState';
 import {SectionLabel} from '../../ui/SectionLabel';
@@ -20,8 +17,6 @@ import {SearchField} from './SearchField';
 
 /** A search reorders the rows, and the list must stay at its top instead of following one of them. */
 const SCROLL_ANCHORING = {disabled: true};
-
-const GRID_COLUMN_COUNT = 3;
 
 interface PlayerListProps {
   players: Player[];
@@ -35,21 +30,14 @@ export function PlayerList({
   onSelect,
 }: PlayerListProps) {
   const {t} = useTranslation();
-  const {isCompact, isSplit} = useLayout();
-  const isGrid = !isCompact && !isSplit;
+  const columnCount = usePlayerColumnCount();
+  const isGrid = columnCount > 1;
+  const listRef = useGridListRef<Player>(columnCount);
   const [query, setQuery] = useState('');
   const matches = useMemo(
     () => searchPlayers(players, query),
     [players, query],
   );
-
-  // FlashList keeps the tiles' height for the rows unless its cache is cleared before it renders them.
-  const listRef = useRef<FlashListRef<Player>>(null);
-  const [wasGrid, setWasGrid] = useState(isGrid);
-  if (wasGrid !== isGrid) {
-    listRef.current?.clearLayoutCacheOnUpdate();
-    setWasGrid(isGrid);
-  }
 
   const renderPlayer: ListRenderItem<Player> = useCallback(
     ({item, index}) =>
@@ -71,7 +59,7 @@ export function PlayerList({
     <View style={[styles.list, isGrid && styles.grid]}>
       <FlashList
         ref={listRef}
-        numColumns={isGrid ? GRID_COLUMN_COUNT : 1}
+        numColumns={columnCount}
         data={matches}
         renderItem={renderPlayer}
         keyExtractor={player => player.id}

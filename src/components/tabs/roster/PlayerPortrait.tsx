@@ -13,8 +13,10 @@ import {
   usePlayerPhoto,
   usePlayerPhotoActions,
 } from '../../../hooks/roster/usePlayerPhoto';
+import {usePortraitHeight} from '../../../hooks/roster/usePortraitHeight';
 import {useAction} from '../../../hooks/useAction';
 import {useIsOnline} from '../../../hooks/useIsOnline';
+import {useLayout} from '../../../hooks/useLayout';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {getInitials} from '../../../i18n/textFormat';
 import {colors, spacing} from '../../../styles/tokens';
@@ -28,6 +30,9 @@ import {PhotoButton} from './PhotoButton';
 /** A longer name is set in smaller type, so that it covers little of the photo. */
 const MAX_SHORT_NAME_LENGTH = 20;
 
+/** The height in dp that the name and the padding take from the jersey. */
+const JERSEY_INSET = 116;
+
 interface PlayerPortraitProps {
   player: Player;
   canEdit: boolean;
@@ -39,6 +44,8 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
   const {t} = useTranslation();
   const teamColor = useTeamColor();
   const isOnline = useIsOnline();
+  const {isShort} = useLayout();
+  const minHeight = usePortraitHeight();
   const {photoUri, isUploadPending} = usePlayerPhoto(player);
   const {enqueuePhoto, removePhoto} = usePlayerPhotoActions();
   const [removeCurrentPhoto] = useAction(() => removePhoto(player));
@@ -47,7 +54,7 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
   const playerName = getPlayerName(player);
 
   return (
-    <Card style={[styles.card, style]}>
+    <Card style={[styles.card, {minHeight}, style]}>
       <Gradient color={teamColor} />
       {photoUri ? (
         <>
@@ -70,7 +77,7 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
         <View style={styles.jersey}>
           <Jersey
             text={player.number?.toString() ?? getInitials(playerName)}
-            size={204}
+            size={minHeight - JERSEY_INSET}
           />
         </View>
       )}
@@ -87,7 +94,9 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
         <Typography
           role="heading"
           variant={
-            playerName.length > MAX_SHORT_NAME_LENGTH ? 'title' : 'display'
+            isShort || playerName.length > MAX_SHORT_NAME_LENGTH
+              ? 'title'
+              : 'display'
           }>
           {playerName}
         </Typography>
@@ -106,7 +115,7 @@ export function PlayerPortrait({player, canEdit, style}: PlayerPortraitProps) {
 }
 
 const styles = StyleSheet.create({
-  card: {minHeight: 320, justifyContent: 'flex-end'},
+  card: {justifyContent: 'flex-end'},
   jersey: {
     flexGrow: 1,
     alignItems: 'center',

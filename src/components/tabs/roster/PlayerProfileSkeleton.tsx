@@ -1,4 +1,5 @@
 import {StyleSheet, View} from 'react-native';
+import {usePortraitHeight} from '../../../hooks/roster/usePortraitHeight';
 import {useLayout} from '../../../hooks/useLayout';
 import {spacing} from '../../../styles/tokens';
 import {Card, RowGroup} from '../../ui/Card';
@@ -15,9 +16,10 @@ function renderRows(rowCount: number) {
 
 export function PlayerProfileSkeleton() {
   const {isCompact} = useLayout();
+  const height = usePortraitHeight();
   return (
     <Skeleton>
-      <View style={styles.columns}>
+      <View style={[styles.columns, {height}]}>
         <Card isPadded style={styles.portrait}>
           <SkeletonBlock width="60%" height={28} />
         </Card>
@@ -31,7 +33,7 @@ export function PlayerProfileSkeleton() {
 }
 
 const styles = StyleSheet.create({
-  columns: {height: 320, flexDirection: 'row', gap: spacing.md},
+  columns: {flexDirection: 'row', gap: spacing.md},
   portrait: {flex: 1, justifyContent: 'flex-end'},
   details: {width: '49%'},
   row: {

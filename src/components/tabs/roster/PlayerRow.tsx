@@ -17,6 +17,7 @@ export function JerseyNumber({number}: Pick<Player, 'number'>) {
     <Typography
       variant="numeral"
       align="center"
+      allowFontScaling={false}
       color={number === null ? 'textSecondary' : 'textPrimary'}
       style={styles.number}>
       {number ?? '–'}

@@ -19,7 +19,7 @@ import {Typography} from '../../ui/Typography';
 export function InviteCodeCard() {
   const {t} = useTranslation();
   const {externalApps} = useServices();
-  const {isCompact} = useLayout();
+  const {isCompact, isShort} = useLayout();
   const {team} = useTeam();
   const inviteCode = formatInviteCode(team.inviteCode);
 
@@ -48,8 +48,9 @@ export function InviteCodeCard() {
           characters: [...team.inviteCode].join(' '),
         })}
         variant="numeral"
-        size={isCompact ? 56 : 80}
+        size={isCompact || isShort ? 56 : 80}
         numberOfLines={1}
+        allowFontScaling={false}
         adjustsFontSizeToFit
         style={styles.code}>
         {inviteCode}

@@ -7,6 +7,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import {useTranslation} from 'react-i18next';
 import {getTimeZoneCity} from '../../../../domain/teams/timeZones';
 import {useTeam} from '../../../hooks/contexts';
+import {useLayout} from '../../../hooks/useLayout';
 import {usePermission} from '../../../hooks/usePermission';
 import {TeamIdentityCard} from '../../setup/TeamIdentityCard';
 import {Button} from '../../ui/Button';
@@ -16,9 +17,17 @@ import {Typography} from '../../ui/Typography';
 
 function ValueRow({
   value,
+  subtitle,
   ...rowProps
 }: ListRowProps & {value: string | number}) {
-  return <ListRow {...rowProps} trailing={<Typography>{value}</Typography>} />;
+  const {isCompact} = useLayout();
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={isCompact ? null : subtitle}
+      trailing={<Typography>{value}</Typography>}
+    />
+  );
 }
 
 export function TeamDetailsSettings() {

@@ -5,6 +5,7 @@ import Shirt from 'lucide-react-native/icons/shirt';
 import {useCallback} from 'react';
 import {useTranslation} from 'react-i18next';
 import {PlayerList} from '../../../components/tabs/roster/PlayerList';
+import {PlayerListSkeleton} from '../../../components/tabs/roster/PlayerListSkeleton';
 import {PlayerProfile} from '../../../components/tabs/roster/PlayerProfile';
 import {PlayerProfileSkeleton} from '../../../components/tabs/roster/PlayerProfileSkeleton';
 import {TabScreen} from '../../../components/tabs/TabScreen';
@@ -12,7 +13,6 @@ import {Button, IconButton} from '../../../components/ui/Button';
 import {EmptyState} from '../../../components/ui/EmptyState';
 import {QueryBoundary} from '../../../components/ui/QueryBoundary';
 import {ScrollContent} from '../../../components/ui/ScrollContent';
-import {ListSkeleton} from '../../../components/ui/Skeleton';
 import {SplitView} from '../../../components/ui/SplitView';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {useLayout} from '../../../hooks/useLayout';
@@ -65,7 +65,7 @@ export function RosterScreen() {
         query={playersQuery}
         skeleton={
           <SplitView
-            list={<ListSkeleton rowCount={8} />}
+            list={<PlayerListSkeleton />}
             detail={<PlayerProfileSkeleton />}
           />
         }>

@@ -5,10 +5,11 @@ import type {TeamDetails} from '../../../../domain/teams/teamDetails';
 import {TeamForm} from '../../../components/setup/TeamForm';
 import {useSession, useTeam} from '../../../hooks/contexts';
 import {showToast} from '../../../hooks/showToast';
-import type {ScreenProps} from '../../../navigation/routeTypes';
+import {useCloseScreen} from '../../../hooks/useCloseScreen';
 
-export function EditTeamScreen({navigation}: ScreenProps<'EditTeam'>) {
+export function EditTeamScreen() {
   const {t} = useTranslation();
+  const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
   const {team} = useTeam();
   // `team` follows other people's edits, whereas the form keeps the values that it opened with.
@@ -30,13 +31,13 @@ export function EditTeamScreen({navigation}: ScreenProps<'EditTeam'>) {
     );
     await callFunction('updateTeam', {teamId: team.id, ...changes});
     showToast(t('teams.form.saved'));
-    navigation.goBack();
+    closeScreen();
   }
 
   return (
     <TeamForm
       title={t('teams.form.editTitle')}
-      submitLabel={t('common.save')}
+      submitButton={{label: t('common.save')}}
       defaultValues={originalDetails}
       onSubmit={saveTeam}
     />
