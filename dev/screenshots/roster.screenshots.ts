@@ -61,22 +61,18 @@ test('roster of a family without a player', async ({openApp}) => {
   await captureScreen(page, 'roster', 'link-requested');
 });
 
-test('roster that fails to load', async ({openApp}) => {
+test('roster that is not on the device yet', async ({openApp}) => {
   const {coach, teamId} = await createTeamFixture();
-  const page = await openApp({user: coach, teamId});
-  await openTab(page, 'Roster');
+  // The queries fail from before the sign-in, so that no roster is cached.
+  const page = await openApp();
   await failQueries(page, 'players');
+  await page.goto(`/?${new URLSearchParams({email: coach.email, teamId})}`);
   await openTab(page, 'Roster');
   await waitForText(page, 'Try again');
   await captureScreen(page, 'roster', 'error');
-});
 
-test('roster while loading', async ({openApp}) => {
-  const {coach} = await createTeamFixture();
-  const page = await openApp({user: coach});
-  await waitForText(page, 'Riverside Hawks');
   await suspendRequests(page, 'firestore');
-  await pressButton(page, /^Riverside Hawks/);
+  await page.reload();
   await openTab(page, 'Roster');
   await captureScreen(page, 'roster', 'loading');
 });

@@ -50,6 +50,7 @@ describe('a profile that is open when a tablet turns to portrait', () => {
 test("the first player's profile stays open in portrait after it was touched", async () => {
   const {family, teamId} = await createTeamFixture();
   const app = await renderApp({user: family, teamId, windowSize: 'tablet'});
+  await app.openTab('Roster');
   fireEvent(await app.findByText('Jersey number'), 'touchStart');
 
   setWindowSize('tabletPortrait');
