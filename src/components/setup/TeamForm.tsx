@@ -28,6 +28,7 @@ const SPORT_LABEL_WIDTH = 73;
 interface TeamFormProps {
   title: string;
   submitButton: Pick<ButtonProps, 'label' | 'accessibilityLabel'>;
+  seasonHint?: string;
   defaultValues: TeamDetails;
   onSubmit(details: TeamDetails): Promise<void>;
 }
@@ -35,6 +36,7 @@ interface TeamFormProps {
 export function TeamForm({
   title,
   submitButton,
+  seasonHint,
   defaultValues,
   onSubmit,
 }: TeamFormProps) {
@@ -96,6 +98,7 @@ export function TeamForm({
           control={control}
           name="seasonLabel"
           label={t('teams.form.season')}
+          hint={seasonHint}
           placeholder={t('teams.form.seasonPlaceholder', {
             year: new Date().getFullYear(),
           })}

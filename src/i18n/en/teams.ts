@@ -22,6 +22,8 @@ export const teams = {
     sport: 'Sport',
     season: 'Season',
     seasonPlaceholder: 'For example, Spring {{year}}',
+    seasonEditHint:
+      'The record and player totals carry on. To start from zero, create a new team.',
     color: 'Team colour',
     colorHint: 'On the crest, the scoreboard and the stream.',
     timeZone: 'Time zone',
@@ -188,7 +190,7 @@ export const teams = {
     action: 'Leave team',
     title: 'Leave {{teamName}}?',
     message:
-      "You'll be unlinked from your players, and you'll need an invite code to come back.",
+      "You'll be unlinked from your players, and your calendar link and any stream destinations of yours stop working. You'll need an invite code to come back.",
     confirm: 'Leave',
   },
   lastCoach: {

@@ -38,6 +38,7 @@ export function EditTeamScreen() {
     <TeamForm
       title={t('teams.form.editTitle')}
       submitButton={{label: t('common.save')}}
+      seasonHint={t('teams.form.seasonEditHint')}
       defaultValues={originalDetails}
       onSubmit={saveTeam}
     />
