@@ -22,6 +22,12 @@ function waitForAnswer(teamId: string) {
   );
 }
 
+function writePastEvent(teamId: string, title: string) {
+  return writeTeamDocuments(teamId, {
+    events: [buildEvent({teamId, title, start: Date.now() - 3 * DAY_MS})],
+  });
+}
+
 describe('the list', () => {
   test('offers a family no way to add events to an empty schedule', async () => {
     const {family, teamId} = await createEmptyTeamFixture();
@@ -34,11 +40,7 @@ describe('the list', () => {
 
   test('shows an earlier event only under Past', async () => {
     const {family, teamId} = await createTeamFixture();
-    await writeTeamDocuments(teamId, {
-      events: [
-        buildEvent({teamId, title: 'Tryouts', start: Date.now() - 3 * DAY_MS}),
-      ],
-    });
+    await writePastEvent(teamId, 'Tryouts');
     const app = await renderApp({user: family, teamId});
     await app.findByRole('button', {name: GAME_ROW_NAME});
     expect(app.queryByText('Tryouts')).toBeNull();
@@ -50,11 +52,7 @@ describe('the list', () => {
 
   test('leads to the past events once the season is over', async () => {
     const {family, teamId} = await createEmptyTeamFixture();
-    await writeTeamDocuments(teamId, {
-      events: [
-        buildEvent({teamId, title: 'Tryouts', start: Date.now() - 3 * DAY_MS}),
-      ],
-    });
+    await writePastEvent(teamId, 'Tryouts');
     const app = await renderApp({user: family, teamId});
 
     await app.pressControl('See past events');
@@ -64,11 +62,7 @@ describe('the list', () => {
 
   test('asks for no answer to a past event', async () => {
     const {family, teamId} = await createTeamFixture();
-    await writeTeamDocuments(teamId, {
-      events: [
-        buildEvent({teamId, title: 'Tryouts', start: Date.now() - 3 * DAY_MS}),
-      ],
-    });
+    await writePastEvent(teamId, 'Tryouts');
     const app = await renderApp({user: family, teamId});
     await app.findByText('Maya Chen');
 

@@ -86,7 +86,8 @@ export function ScheduleScreen() {
         {selectedEvent ? (
           <EventDetailPane
             key={selectedEvent.id}
-            {...paneProps}
+            isListCovered={paneProps.isListCovered}
+            onShowList={paneProps.onShowList}
             event={selectedEvent}
             onEditNote={setSheetTarget}
           />
@@ -104,7 +105,10 @@ export function ScheduleScreen() {
       actions={<ScheduleActions />}
       offlineMessage={t('schedule.offline')}>
       <SplitView
+        {...paneProps}
         isListCovered={paneProps.isListCovered && !query.error}
+        // The pane's own bar has the back button.
+        onShowList={undefined}
         list={
           <>
             <SegmentedControl
