@@ -1,5 +1,10 @@
 import {getTeamDocumentPath, getTeamPath} from '../../domain/paths';
-import {deleteDocument, writeDocuments} from '../support/adminDatabase';
+import {
+  deleteDocument,
+  writeDocuments,
+  writeTeamDocuments,
+} from '../support/adminDatabase';
+import {buildAvailability} from '../support/factories';
 import {readDeviceStorage} from '../support/readDeviceStorage';
 import {renderApp} from '../support/renderApp';
 import {openScoreboard} from '../support/scoringScreens';
@@ -46,6 +51,29 @@ test('a connection that passes no traffic pauses the Scoreboard', async () => {
   app.device.proxy.setMode('dropTraffic');
 
   expect(await app.findByText('Offline – changes paused.')).toBeOnTheScreen();
+});
+
+test("offline, an event's totals count an answer that only the Schedule received", async () => {
+  const {family, teamId, game, linkedPlayer} = fixture;
+  const app = await renderApp({user: family, teamId});
+  await app.pressControl(/^vs Oak Park United/);
+  await app.findByLabelText('Going: 0');
+  await app.pressControl('Back');
+  await writeTeamDocuments(teamId, {
+    availability: [
+      buildAvailability({
+        eventId: game.id,
+        playerId: linkedPlayer.id,
+        status: 'going',
+      }),
+    ],
+  });
+  await app.findByRole('radio', {name: 'Maya Chen: Going', checked: true});
+  app.device.setAirplaneMode(true);
+
+  await app.pressControl(/^vs Oak Park United/);
+
+  expect(await app.findByLabelText('Going: 1')).toBeOnTheScreen();
 });
 
 test('a message that is refused because chat is off gives the reason and can be sent again', async () => {

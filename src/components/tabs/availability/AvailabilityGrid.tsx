@@ -7,6 +7,7 @@ import {
 import type {Player} from '../../../../domain/roster/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {useTeam} from '../../../hooks/contexts';
+import {useCachedAnswers} from '../../../hooks/schedule/useCachedAnswers';
 import {useLatestAnswers} from '../../../hooks/schedule/useLatestAnswers';
 import {useQueriesError} from '../../../hooks/useQueriesError';
 import {useQueries, type QueryStatus} from '../../../hooks/useQuery';
@@ -36,9 +37,11 @@ export function AvailabilityGrid({
   const descriptors = events.map(({id}) =>
     createEventAvailabilityQuery(team.id, id),
   );
-  const {documents, isLoading} = useQueries(descriptors);
+  const {isLoading} = useQueries(descriptors);
   const answersFailure = useQueriesError(descriptors);
-  const answerById = useLatestAnswers(documents);
+  const answerById = useLatestAnswers(
+    useCachedAnswers(events.map(({id}) => id)),
+  );
   const columns = events.map(event => ({
     event,
     goingCount: listPlayerAnswers(event.id, players, answerById).filter(
