@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {sizes} from '../../styles/tokens';
 import {IconButton} from './Button';
 import {HeaderBar} from './HeaderBar';
@@ -18,6 +18,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({title, subtitle, actions}: ScreenHeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {fontScale} = useWindowDimensions();
   // Read once: canGoBack() is also true for the first screen while another one covers it.
   const [hasBackButton] = useState(navigation.canGoBack);
   return (
@@ -33,7 +34,7 @@ export function ScreenHeader({title, subtitle, actions}: ScreenHeaderProps) {
         <Typography
           role="heading"
           variant="title"
-          numberOfLines={1}
+          numberOfLines={fontScale > 1 ? 2 : 1}
           maxFontSizeMultiplier={1.4}>
           {title}
         </Typography>
