@@ -1,6 +1,7 @@
 import type {Page} from '@playwright/test';
 import {PORTS} from '../config';
 import {INVALID_COLLECTION_NAME} from '../../tests/support/browserTest';
+import {pressButton, waitForText} from '../../tests/support/pageActions';
 import {
   WINDOW_SIZES,
   type WindowSizeName,
@@ -51,6 +52,27 @@ export async function suspendRequests(
     url => url.port === String(PORTS[emulatorName]),
     () => {},
   );
+}
+
+/** Submits a valid form while offline, and then to a server that does not answer. */
+export async function captureSubmitStates(
+  page: Page,
+  screenName: string,
+  submitButtonName = 'Save',
+): Promise<void> {
+  await page.context().setOffline(true);
+  await pressButton(page, submitButtonName);
+  await waitForText(page, 'Internet connection required.');
+  await captureScreen(page, screenName, 'offline');
+
+  const probeResponse = page.waitForResponse(
+    response => response.request().method() === 'HEAD',
+  );
+  await page.context().setOffline(false);
+  await probeResponse;
+  await suspendRequests(page, 'functions');
+  await pressButton(page, submitButtonName);
+  await captureScreen(page, screenName, 'saving');
 }
 
 /** Reloads the page with its reads of one collection sent to a name that the server rejects. */

@@ -8,7 +8,7 @@ import {
   readSample,
 } from '../../tests/support/importFixtures';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
-import {captureScreen, suspendRequests} from './captureScreen';
+import {captureScreen, failQueries, suspendRequests} from './captureScreen';
 import {pressButton} from '../../tests/support/pageActions';
 
 async function openImport(openApp: OpenApp, tabName: 'Schedule' | 'Roster') {
@@ -41,6 +41,16 @@ test('import sources', async ({openApp}) => {
   await suspendRequests(page, 'firestore');
   await chooseFile(page, 'schedule-feed.ics');
   await captureScreen(page, 'import', 'loading');
+});
+
+test('import that cannot load the schedule', async ({openApp}) => {
+  const {page} = await openImport(openApp, 'Schedule');
+  await failQueries(page, 'events');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Import a schedule');
+  await chooseFile(page, 'schedule-feed.ics');
+  await page.getByRole('button', {name: 'Try again'}).waitFor();
+  await captureScreen(page, 'import', 'error');
 });
 
 test('import of a whole league', async ({openApp}) => {

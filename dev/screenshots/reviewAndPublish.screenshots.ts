@@ -14,7 +14,12 @@ import {createReplayFixture} from '../../tests/support/replayFixture';
 import {createTeamFixture} from '../../tests/support/teamFixture';
 import {writeSampleRecording} from '../servers/video/writeSampleRecording';
 import {buildLargeRoster} from './buildLargeRoster';
-import {ALL_SIZE_NAMES, captureScreen, suspendRequests} from './captureScreen';
+import {
+  ALL_SIZE_NAMES,
+  captureScreen,
+  captureSubmitStates,
+  suspendRequests,
+} from './captureScreen';
 import {
   createMediaSeasonFixture,
   LONGEST_TITLE,
@@ -64,6 +69,12 @@ test('drafts and their editors', async ({openApp}) => {
   await enterText(page, 'Video link', 'https://example.test/our-game');
   await pressButton(page, 'Save');
   await captureScreen(page, 'facebook-link', 'invalid');
+  await enterText(
+    page,
+    'Video link',
+    'https://www.facebook.com/hawks/videos/1234567890',
+  );
+  await captureSubmitStates(page, 'facebook-link');
 });
 
 test('the first video', async ({openApp}) => {
@@ -86,6 +97,12 @@ test('the first video', async ({openApp}) => {
   await enterText(page, 'YouTube or Facebook link', 'https://fb.watch/abc');
   await pressButton(page, 'Add as a draft');
   await captureScreen(page, 'add-video', 'invalid');
+  await enterText(
+    page,
+    'YouTube or Facebook link',
+    `https://youtu.be/${SAMPLE_VIDEO_ID}`,
+  );
+  await captureSubmitStates(page, 'add-video', 'Add as a draft');
 });
 
 test('a large team with the longest text', async ({openApp}) => {

@@ -16,6 +16,7 @@ import {buildLargeRoster} from './buildLargeRoster';
 import {
   ALL_SIZE_NAMES,
   captureScreen,
+  captureSubmitStates,
   failQueries,
   suspendRequests,
 } from './captureScreen';
@@ -91,15 +92,7 @@ test('empty roster and new player', async ({openApp}) => {
 
   await page.getByLabel('First name').fill('Ava');
   await page.getByLabel('Jersey number').fill('12');
-  await page.context().setOffline(true);
-  await pressButton(page, 'Save');
-  await waitForText(page, 'Internet connection required.');
-  await captureScreen(page, 'player-form', 'offline');
-
-  await page.context().setOffline(false);
-  await suspendRequests(page, 'functions');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'player-form', 'saving');
+  await captureSubmitStates(page, 'player-form');
 });
 
 test('large roster with the longest text', async ({openApp}) => {
@@ -156,6 +149,16 @@ test('player profile of a family', async ({openApp}) => {
 
   await page.context().setOffline(true);
   await captureScreen(page, 'roster', 'offline');
+});
+
+test('player who is removed while the profile is open', async ({openApp}) => {
+  const {coach, family, teamId, otherPlayer} = await createTeamFixture();
+  const page = await openApp({user: family, teamId, windowSize: 'phone'});
+  await openTab(page, 'Roster');
+  await pressButton(page, /^Noor Haddad · Number/);
+  await coach.callFunction('removePlayer', {teamId, playerId: otherPlayer.id});
+  await waitForText(page, 'This player has been removed.');
+  await captureScreen(page, 'player-profile', 'removed');
 });
 
 test('player who is removed while the form is open', async ({openApp}) => {

@@ -24,6 +24,7 @@ import {createTeamFixture} from '../../tests/support/teamFixture';
 import {
   ALL_SIZE_NAMES,
   captureScreen,
+  captureSubmitStates,
   failQueries,
   suspendRequests,
 } from './captureScreen';
@@ -230,14 +231,7 @@ test('Facebook Page form', async ({openApp}) => {
   await pressButton(page, 'Edit Hawks Families');
   await page.getByLabel('Page link').waitFor();
   await captureScreen(page, 'facebook-page-form', 'filled');
-  await page.context().setOffline(true);
-  await pressButton(page, 'Save');
-  await waitForText(page, 'Internet connection required.');
-  await captureScreen(page, 'facebook-page-form', 'offline');
-  await page.context().setOffline(false);
-  await suspendRequests(page, 'functions');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'facebook-page-form', 'saving');
+  await captureSubmitStates(page, 'facebook-page-form');
   await deleteDocument(
     getTeamDocumentPath(teamId, 'destinations', destinationId),
   );

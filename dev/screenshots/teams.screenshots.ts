@@ -7,7 +7,12 @@ import {enterText, openTab, pressButton} from '../../tests/support/pageActions';
 import {createSeasonFixture} from '../../tests/support/seasonFixture';
 import {createEmptyTeamFixture} from '../../tests/support/teamFixture';
 import {createApiUser} from '../apiClient';
-import {captureScreen, failQueries, suspendRequests} from './captureScreen';
+import {
+  captureScreen,
+  captureSubmitStates,
+  failQueries,
+  suspendRequests,
+} from './captureScreen';
 
 const LONGEST_TEAM_TEXT = {
   name: 'North Riverside and Eastern Lakeview United Athletic Academy',
@@ -53,6 +58,13 @@ test('a new team', async ({openApp}) => {
   await openTab(page, 'Team settings');
   await pressButton(page, /First make someone else a coach/);
   await captureScreen(page, 'team-settings', 'last-coach');
+});
+
+test('joining a team without a response', async ({openApp}) => {
+  const page = await openApp({user: await createApiUser()});
+  await pressButton(page, 'Join a team');
+  await enterText(page, 'Invite code', 'HAWK-7M3X');
+  await captureSubmitStates(page, 'join-team', 'Join team');
 });
 
 test('team picker', async ({openApp}) => {
@@ -130,9 +142,7 @@ test('a manager who is demoted and then removed', async ({openApp}) => {
   const page = await openApp({user: manager, teamId});
   await openTab(page, 'Team settings');
   await pressButton(page, 'Edit team');
-  await suspendRequests(page, 'functions');
-  await pressButton(page, 'Save');
-  await captureScreen(page, 'team-form', 'saving');
+  await captureSubmitStates(page, 'team-form');
 
   await coach.callFunction('updateMembership', {...member, role: 'family'});
   await expect(page.getByRole('textbox')).toHaveCount(0);
@@ -153,4 +163,15 @@ test('a member list that is not loaded', async ({openApp}) => {
 
   await page.context().setOffline(true);
   await captureScreen(page, 'team-settings', 'members-offline');
+});
+
+test('a member list that cannot load', async ({openApp}) => {
+  const {family, teamId} = await createEmptyTeamFixture();
+  const page = await openApp({user: family, teamId, windowSize: 'phone'});
+  // The user's own memberships, which open the team, are a collection group query.
+  await failQueries(page, 'memberships(?!%22%2C%22allDescendants)');
+  await openTab(page, 'Team settings');
+  await pressButton(page, 'Members and roles');
+  await page.getByRole('button', {name: 'Try again'}).waitFor();
+  await captureScreen(page, 'team-settings', 'members-error');
 });

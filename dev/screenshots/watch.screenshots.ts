@@ -1,6 +1,9 @@
 import {DAY_MS} from '../../domain/common/time';
 import type {Replay} from '../../domain/media/models';
-import {writeTeamDocuments} from '../../tests/support/adminDatabase';
+import {
+  readTeamCollection,
+  writeTeamDocuments,
+} from '../../tests/support/adminDatabase';
 import {test} from '../../tests/support/browserTest';
 import {waitForPlayback} from '../../tests/support/embeddedVideo';
 import {UNLINKED_FACEBOOK_FIELDS} from '../../tests/support/mediaFactories';
@@ -123,6 +126,31 @@ test('the replays while offline', async ({openApp}) => {
   await pressButton(page, 'See all replays');
   await page.context().setOffline(true);
   await captureScreen(page, 'media-list', 'offline');
+});
+
+test('replays that are unpublished while their list is open', async ({
+  openApp,
+}) => {
+  const {family, teamId} = await createMediaSeasonFixture();
+  const page = await openApp({user: family, teamId});
+  await openTab(page, 'Watch');
+  await pressButton(page, 'See all replays');
+  const mediaItems = await readTeamCollection(teamId, 'mediaItems');
+  await writeTeamDocuments(teamId, {
+    mediaItems: mediaItems.map(({id}) => ({id, published: false})),
+  });
+  await page.getByRole('heading', {name: 'Nothing to watch yet.'}).waitFor();
+  await captureScreen(page, 'media-list', 'empty');
+});
+
+test('a video that cannot load', async ({openApp}) => {
+  const {family, teamId, replay} = await createReplayFixture({published: true});
+  const page = await openApp({user: family, teamId});
+  await failQueries(page, `mediaItems(?=%2F${replay.id})`);
+  await openTab(page, 'Watch');
+  await pressButton(page, /^Hawks vs/);
+  await waitForText(page, 'Try again');
+  await captureScreen(page, 'video-player', 'error');
 });
 
 test('Watch while loading', async ({openApp}) => {
