@@ -13,7 +13,8 @@ function readOffsetMs(format: Intl.DateTimeFormat, instant: EpochMs): number {
     getPart('year'),
     getPart('month') - 1,
     getPart('day'),
-    getPart('hour'),
+    // Hermes on Android gives hour 0 as 24.
+    getPart('hour') % 24,
     getPart('minute'),
   );
   return wallClockMs - Math.floor(instant / MINUTE_MS) * MINUTE_MS;

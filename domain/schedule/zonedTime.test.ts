@@ -1,3 +1,4 @@
+import {emulateAndroidHourCycle} from '../../tests/support/emulateAndroidHourCycle';
 import {getStartOfDate, toInstant, toWallClock} from './zonedTime';
 
 test('toInstant applies the offset that the zone has on that date', () => {
@@ -56,5 +57,16 @@ test('getStartOfDate stays on the date where a clock change skips midnight', () 
   expect(toWallClock(instant, timeZone)).toEqual({
     date: '2027-03-14',
     time: '01:00',
+  });
+});
+
+describe('on Android', () => {
+  beforeEach(emulateAndroidHourCycle);
+  afterEach(() => jest.restoreAllMocks());
+
+  test('toWallClock keeps the date in a zone with offset 0', () => {
+    expect(
+      toWallClock(Date.parse('2027-01-16T10:00:00Z'), 'Atlantic/Reykjavik'),
+    ).toEqual({date: '2027-01-16', time: '10:00'});
   });
 });

@@ -1,3 +1,4 @@
+import {emulateAndroidHourCycle} from '../../tests/support/emulateAndroidHourCycle';
 import {createDateFormatter} from './dateFormatter';
 
 const SETTINGS = {
@@ -7,7 +8,10 @@ const SETTINGS = {
 };
 const INSTANT = Date.parse('2027-03-17T00:30:00Z');
 
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 test('formats a time in the zone of the device', () => {
   expect(createDateFormatter(SETTINGS).formatDate(INSTANT, 'time')).toMatch(
@@ -32,6 +36,15 @@ test('pads an early hour on a 24-hour clock', () => {
   });
 
   expect(formatter.formatDate(INSTANT, 'time', 'Europe/Berlin')).toBe('01:30');
+});
+
+test('shows the hour after midnight as 00 on Android', () => {
+  emulateAndroidHourCycle();
+  const {formatDate} = createDateFormatter({...SETTINGS, is24HourClock: true});
+
+  expect(
+    formatDate(Date.parse('2027-03-24T00:24:00Z'), 'dateAndTime', 'UTC'),
+  ).toBe('Wed, Mar 24, 00:24');
 });
 
 test('orders day and month by the locale of the device', () => {

@@ -47,6 +47,21 @@ export interface DateFormatter extends RegionSettings {
   countDaysFromToday(instant: EpochMs, timeZone?: string): number;
 }
 
+/** Hermes on Android gives hour 0 as 24. Its `formatToParts` is slow, so only a text with 24 goes through it. */
+function formatOn24HourClock(
+  format: Intl.DateTimeFormat,
+  instant: EpochMs,
+): string {
+  const text = format.format(instant);
+  if (!text.includes('24')) {
+    return text;
+  }
+  return format
+    .formatToParts(instant)
+    .map(({type, value}) => (type === 'hour' && value === '24' ? '00' : value))
+    .join('');
+}
+
 export function createDateFormatter(settings: RegionSettings): DateFormatter {
   // Constructing an Intl.DateTimeFormat costs far more than formatting with one.
   const formatByKey = new Map<string, Intl.DateTimeFormat>();
@@ -66,7 +81,9 @@ export function createDateFormatter(settings: RegionSettings): DateFormatter {
           hourCycle,
         });
       formatByKey.set(key, format);
-      return format.format(instant);
+      return settings.is24HourClock
+        ? formatOn24HourClock(format, instant)
+        : format.format(instant);
     },
     countDaysFromToday: (instant, timeZone = settings.timeZone) =>
       differenceInCalendarDays(
