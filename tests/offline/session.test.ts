@@ -12,6 +12,7 @@ import {
 } from '../support/adminDatabase';
 import {getErrorCode} from '../support/getErrorCode';
 import {startHeadlessApp, type HeadlessApp} from '../support/headlessApp';
+import {setUpListenerRecovery} from '../support/listenerRecovery';
 import {readDeviceStorage} from '../support/readDeviceStorage';
 import {createTeamFixture, type TeamFixture} from '../support/teamFixture';
 import {createTestDevice, type TestDevice} from '../support/testDevice';
@@ -21,9 +22,11 @@ let fixture: TeamFixture;
 let device: TestDevice;
 let app: HeadlessApp;
 
+setUpListenerRecovery(() => device.listRunningClients());
+
 beforeEach(async () => {
-  fixture = await createTeamFixture();
   device = await createTestDevice();
+  fixture = await createTeamFixture();
   app = await startHeadlessApp(device, fixture.family);
   const queries = [
     createPlayersQuery(fixture.teamId),
