@@ -1,4 +1,5 @@
 import {fireEvent} from '@testing-library/react-native';
+import {waitForPendingWrites} from 'firebase/firestore';
 import {DeviceEventEmitter} from 'react-native';
 import type {ApiUser} from '../../dev/apiClient';
 import * as links from '../../domain/chat/links';
@@ -217,10 +218,10 @@ describe('moderation', () => {
     await app.pressControl('Delete');
 
     expect(await app.findByText('Message deleted')).toBeOnTheScreen();
-    await waitUntil(
-      async () =>
-        (await readTeamCollection(fixture.teamId, 'messages'))[0]?.body === '',
-    );
+    await waitForPendingWrites(app.services.firebase.openFirestore());
+    expect(await readTeamCollection(fixture.teamId, 'messages')).toMatchObject([
+      {body: ''},
+    ]);
   });
 
   test("a family member cannot erase or pin another member's message", async () => {
