@@ -50,6 +50,7 @@ module.exports = {
       setupFilesAfterEnv: [
         '<rootDir>/tests/support/setUpReactNative.ts',
         '<rootDir>/tests/support/setUpFirebase.ts',
+        '<rootDir>/tests/support/retryListenerTests.ts',
       ],
     },
   ],

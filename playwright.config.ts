@@ -29,7 +29,7 @@ export default defineConfig({
     },
   },
   projects: [
-    // The emulator can lose a commit for a new listener. Only Jest recovers: see listenerRecovery.ts.
+    // tests/support/retryListenerTests.ts gives the reason for the retries.
     {name: 'e2e', testDir: 'tests/e2e', testMatch: '*.e2e.ts', retries: 2},
     {
       name: 'screenshots',

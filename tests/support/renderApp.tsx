@@ -18,7 +18,6 @@ import {restoreSignIn} from '../../dev/restoreSignIn';
 import type {AppServices} from '../../src/services/AppServices';
 import type {DateTimePickerProps} from '../../src/services/deviceServices';
 import {TEST_TIME_ZONE} from './factories';
-import {setUpListenerRecovery} from './listenerRecovery';
 import {createTestDevice, type TestDevice} from './testDevice';
 import {createTestStreamingServices} from './testStreamingServices';
 import {TestVideoWebView} from './TestVideoWebView';
@@ -42,10 +41,6 @@ export type TestApp = Awaited<ReturnType<typeof renderApp>>;
 const servicesByAppId = new Map<string, AppServices>();
 const openDevices = new Set<TestDevice>();
 const reportedErrors: unknown[] = [];
-
-setUpListenerRecovery(() =>
-  [...servicesByAppId.values()].map(({firebase}) => firebase),
-);
 
 afterEach(async () => {
   const unexpectedErrors = [...reportedErrors];

@@ -42,8 +42,6 @@ export async function createTestDevice(roundTripMs = 0) {
       firebase = createEmulatorClients(clientOptions);
       return firebase;
     },
-    listRunningClients: () => (firebase ? [firebase] : []),
-
     setAirplaneMode(isEnabled: boolean) {
       proxy.setMode(isEnabled ? 'disconnected' : 'connected');
       connectivityMonitor.setNetworkAvailable(!isEnabled);
