@@ -1,23 +1,13 @@
-import {useTranslation} from 'react-i18next';
-import {useConfirmation} from './useConfirmation';
+import {useDiscardDialog} from './useDiscardDialog';
 
 /** Returns a function that calls `onDiscard`. While `hasUnsavedChanges`, it asks the user first. */
 export function useDiscardConfirmation(
   hasUnsavedChanges: boolean,
   onDiscard: () => void,
 ): () => Promise<void> {
-  const {t} = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardDialog();
   return async () => {
-    const shouldDiscard =
-      !hasUnsavedChanges ||
-      (await requestConfirmation({
-        title: t('common.unsavedChanges.title'),
-        confirmLabel: t('common.discard'),
-        cancelLabel: t('common.unsavedChanges.keepEditing'),
-        isDestructive: true,
-      }));
-    if (shouldDiscard) {
+    if (!hasUnsavedChanges || (await confirmDiscard())) {
       onDiscard();
     }
   };
