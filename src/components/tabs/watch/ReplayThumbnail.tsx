@@ -8,6 +8,7 @@ import {getTeamSide} from '../../../../domain/scoring/sides';
 import {useTeam} from '../../../hooks/contexts';
 import {useMatchup} from '../../../hooks/scoring/useMatchup';
 import {useTeamColor} from '../../../hooks/useTeamColor';
+import {formatScore} from '../../../i18n/scoringText';
 import {formatDuration} from '../../../i18n/textFormat';
 import {colors, spacing} from '../../../styles/tokens';
 import {Card} from '../../ui/Card';
@@ -32,7 +33,7 @@ export function ReplayThumbnail({replay, game, isSmall}: ReplayThumbnailProps) {
     game?.result &&
     convertToSideScores(game.result, getTeamSide(game));
   const scoreText = scores
-    ? `${scores.home}–${scores.away}`
+    ? formatScore({homeScore: scores.home, awayScore: scores.away})
     : t('scoring.versus');
   const crestSize = isSmall ? 30 : 40;
   return (
