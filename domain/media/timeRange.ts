@@ -1,3 +1,4 @@
+import {clampValue} from '../common/clampValue';
 import {MAX_HIGHLIGHT_DURATION_SEC, type TimeRange} from './models';
 
 export function getEndSec({startSec, durationSec}: TimeRange): number {
@@ -12,14 +13,6 @@ export function isOverlapping(first: TimeRange, second: TimeRange): boolean {
   return (
     first.startSec < getEndSec(second) && second.startSec < getEndSec(first)
   );
-}
-
-export function clampValue(
-  value: number,
-  minimum: number,
-  maximum: number,
-): number {
-  return Math.max(minimum, Math.min(maximum, value));
 }
 
 /** Cuts `range` to the video and keeps at least one second. A `videoDurationSec` of 0 sets no upper bound. */

@@ -3,15 +3,12 @@ import {
   heightPercentageToDP,
   widthPercentageToDP,
 } from 'react-native-responsive-screen';
+import {clampValue} from '../../domain/common/clampValue';
 
 // These values depend on the device and not on its rotation, so they are computed once.
 
 /** The longest screen side, in dp, up to which text keeps the size of its token. */
 const BASE_SCREEN_LENGTH = 1194;
-
-function clampValue(value: number, minimum: number, maximum: number) {
-  return Math.min(Math.max(value, minimum), maximum);
-}
 
 /** Enlarges text on the largest tablets. It is clamped because RFValue is linear in the screen length. */
 export const textScale = clampValue(

@@ -1,6 +1,6 @@
 import {StyleSheet, View, type DimensionValue} from 'react-native';
 import type {TimeRange} from '../../../../../domain/media/models';
-import {clampValue} from '../../../../../domain/media/timeRange';
+import {clampValue} from '../../../../../domain/common/clampValue';
 import {useTeamColor} from '../../../../hooks/useTeamColor';
 import {colors, radii, spacing} from '../../../../styles/tokens';
 

@@ -11,7 +11,7 @@ import {
   getVideoOffsetSec,
   listChapters,
 } from '../../../../../domain/media/replayTimeline';
-import {clampValue} from '../../../../../domain/media/timeRange';
+import {clampValue} from '../../../../../domain/common/clampValue';
 import {isScoringPlay} from '../../../../../domain/scoring/plays';
 import {usePlays} from '../../../../hooks/scoring/usePlays';
 import {formatDuration} from '../../../../i18n/textFormat';
