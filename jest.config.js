@@ -37,6 +37,9 @@ module.exports = {
       testMatch: ['<rootDir>/{src,modules,tests}/**/*.test.tsx'],
       modulePathIgnorePatterns,
       preset: '@react-native/jest-preset',
+      // A retried test must not see the spies and recorded calls of its failed attempt.
+      clearMocks: true,
+      restoreMocks: true,
       resolver: '<rootDir>/tests/support/jestResolver.js',
       // react-native-nodemediaclient ships .jsx files, which the preset does not transform.
       transform: {'\\.jsx$': 'babel-jest'},

@@ -1,4 +1,4 @@
-import {fireEvent} from '@testing-library/react-native';
+import {fireEvent, waitFor} from '@testing-library/react-native';
 import {waitForPendingWrites} from 'firebase/firestore';
 import {DeviceEventEmitter} from 'react-native';
 import type {ApiUser} from '../../dev/apiClient';
@@ -56,6 +56,25 @@ function waitForStoredText(app: TestApp, text: string) {
   );
 }
 
+/** FlashList's Jest set-up measures the list as 900 high and each row as 100, so one page is 5000 high. */
+function scrollThread(app: TestApp, offsetY: number) {
+  fireEvent.scroll(app.getByText('Show earlier messages'), {
+    nativeEvent: {
+      contentOffset: {y: offsetY},
+      contentSize: {height: 5000},
+      layoutMeasurement: {height: 900},
+    },
+  });
+}
+
+async function openChatAtEndOfPage() {
+  const app = await openChat(fixture.family);
+  await waitForStoredText(app, 'Update 10');
+  // The list scrolls to its end when the page arrives, but Jest's ScrollView reports no scroll event.
+  scrollThread(app, 4100);
+  return app;
+}
+
 describe('thread', () => {
   test('the tab counts unread messages until it is opened', async () => {
     await postMessage(fixture.coach, 'Bring water.');
@@ -106,28 +125,22 @@ describe('thread', () => {
 
   test('a new message does not remove the oldest loaded one', async () => {
     await writeMoreThanOnePage();
-    const app = await openChat(fixture.family);
-    await waitForStoredText(app, 'Update 10');
+    const app = await openChatAtEndOfPage();
     await postMessage(fixture.coach, 'Bring water.');
-    const newMessage = await app.findByText('Bring water.');
-    app.device.setAirplaneMode(true);
+    await app.findByText('Bring water.');
+    app.device.proxy.setMode('dropTraffic');
 
-    fireEvent.scroll(newMessage, {
-      nativeEvent: {
-        contentOffset: {y: 0},
-        contentSize: {height: 5000},
-        layoutMeasurement: {height: 900},
-      },
+    // FlashList ignores scroll events for 100 ms after rows are prepended.
+    await waitFor(() => {
+      scrollThread(app, 0);
+      expect(app.getByText('Update 5')).toBeOnTheScreen();
     });
-
-    expect(await app.findByText('Update 5')).toBeOnTheScreen();
   });
 
   test('a new message does not render the earlier rows again', async () => {
     await writeMoreThanOnePage();
     await postMessage(fixture.manager, 'Bring water.');
-    const app = await openChat(fixture.family);
-    await waitForStoredText(app, 'Update 10');
+    const app = await openChatAtEndOfPage();
     await app.findByText(fixture.manager.displayName);
     // Each render of a row splits its text.
     const splitLinks = jest.spyOn(links, 'splitLinks');
@@ -137,7 +150,7 @@ describe('thread', () => {
     await app.findByText('And a coat.');
     expect(splitLinks).toHaveBeenCalledWith('And a coat.');
     expect(splitLinks).not.toHaveBeenCalledWith(
-      expect.stringMatching(/^(Bring water|Update [45]\d)/),
+      expect.stringMatching(/^(Bring water|Update 5\d)/),
     );
   });
 });

@@ -44,8 +44,6 @@ function TestScreen({
   );
 }
 
-beforeEach(() => jest.clearAllMocks());
-
 test('an open sheet hides the screen from screen readers', async () => {
   render(<TestScreen isSheetVisible />);
 

@@ -4,8 +4,6 @@ import {captureNativeView} from './captureNativeView';
 
 jest.mock('react-native-view-shot', () => ({captureRef: jest.fn()}));
 
-afterEach(() => jest.restoreAllMocks());
-
 test.each([
   ['points', 'ios', {width: 640, height: 360}],
   ['pixels', 'android', {width: 1280, height: 720}],

@@ -24,8 +24,6 @@ function emitNativeEvent(code: number) {
 
 jest.useFakeTimers();
 
-beforeEach(() => jest.clearAllMocks());
-
 test('only previews while the target is null', () => {
   renderPublisher({target: null});
 
