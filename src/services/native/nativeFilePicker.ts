@@ -9,7 +9,8 @@ import {readResponseText} from '../import/readResponseText';
 export const nativeFilePicker: FilePicker = {
   async pickFile() {
     try {
-      const [file] = await pick();
+      // In the default mode, iOS leaves a copy of the file in the app's temporary directory.
+      const [file] = await pick({mode: 'open'});
       return {
         name: file.name ?? '',
         byteCount: file.size ?? 0,
