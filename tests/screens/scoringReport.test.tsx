@@ -119,6 +119,22 @@ test("a final game shows each player's totals", async () => {
   ).toBeOnTheScreen();
 });
 
+test("a final game keeps a removed player's totals", async () => {
+  const {coach, family, teamId, otherPlayer, sendChanges} =
+    await createScoringFixture();
+  await sendChanges(
+    {type: 'playerAction', playerId: otherPlayer.id, actionType: 'save'},
+    FINAL,
+  );
+  await coach.callFunction('removePlayer', {teamId, playerId: otherPlayer.id});
+
+  const app = await openGameDetail(family, teamId);
+
+  expect(
+    await app.findByLabelText('Former player, Saves: 1'),
+  ).toBeOnTheScreen();
+});
+
 test("reopening a game on the game's page opens its Scoreboard", async () => {
   const {coach, teamId, sendChanges} = await createScoringFixture();
   await sendChanges(HOME_POINT, FINAL);

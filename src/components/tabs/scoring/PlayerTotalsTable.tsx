@@ -1,14 +1,16 @@
 import {useTranslation} from 'react-i18next';
-import type {Player} from '../../../../domain/roster/models';
 import type {ActionType, GameState} from '../../../../domain/scoring/models';
 import {listActionTypes, SPORT_RULES} from '../../../../domain/scoring/sports';
 import {useTeam} from '../../../hooks/contexts';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
 import {formatPlayerLabel, formatTotalName} from '../../../i18n/scoringText';
+import {Avatar} from '../../ui/Avatar';
 import {PlayerAvatar} from '../roster/PlayerAvatar';
 import {StatisticsTable} from './StatisticsTable';
 
-/** One game's totals for each player with a recorded action, in descending order of score. */
+const AVATAR_SIZE = 28;
+
+/** One game's totals for each current or former player with a recorded action, in descending order of score. */
 export function PlayerTotalsTable({
   gameState: {playerTotals},
 }: {
@@ -17,21 +19,40 @@ export function PlayerTotalsTable({
   const {t} = useTranslation();
   const {sport} = useTeam().team;
   const {scoringAction} = SPORT_RULES[sport];
-  const getTotal = ({id}: Player, actionType: ActionType) =>
-    playerTotals[id]?.[actionType];
-  const players = usePlayers()
-    .players.filter(({id}) => playerTotals[id])
-    .sort(
-      (first, second) =>
-        (getTotal(second, scoringAction) ?? 0) -
-        (getTotal(first, scoringAction) ?? 0),
-    );
-  if (players.length === 0) {
+  const {players, playerById, isLoading, error} = usePlayers();
+  const getTotal = (playerId: string, actionType: ActionType) =>
+    playerTotals[playerId]?.[actionType];
+  const playerIds = [
+    ...players.map(({id}) => id).filter(id => playerTotals[id]),
+    ...Object.keys(playerTotals).filter(id => !playerById.has(id)),
+  ].sort(
+    (firstId, secondId) =>
+      (getTotal(secondId, scoringAction) ?? 0) -
+      (getTotal(firstId, scoringAction) ?? 0),
+  );
+  // Without the roster, every player would be labelled as a former one.
+  if (isLoading || error || playerIds.length === 0) {
     return null;
   }
   const actionTypes = listActionTypes(sport).filter(actionType =>
-    players.some(player => getTotal(player, actionType)),
+    playerIds.some(playerId => getTotal(playerId, actionType)),
   );
+
+  function buildRow(playerId: string) {
+    const player = playerById.get(playerId);
+    const label = formatPlayerLabel(t, player);
+    return {
+      id: playerId,
+      label,
+      leading: player ? (
+        <PlayerAvatar player={player} size={AVATAR_SIZE} />
+      ) : (
+        <Avatar name={label} size={AVATAR_SIZE} />
+      ),
+      values: actionTypes.map(actionType => getTotal(playerId, actionType)),
+    };
+  }
+
   return (
     <StatisticsTable
       title={t('scoring.report.playerTotals')}
@@ -40,12 +61,7 @@ export function PlayerTotalsTable({
         minWidth: 44,
         isPrimary: actionType === scoringAction,
       }))}
-      rows={players.map(player => ({
-        id: player.id,
-        label: formatPlayerLabel(t, player),
-        leading: <PlayerAvatar player={player} size={28} />,
-        values: actionTypes.map(actionType => getTotal(player, actionType)),
-      }))}
+      rows={playerIds.map(buildRow)}
     />
   );
 }
