@@ -1,9 +1,7 @@
-import {startOfDay} from 'date-fns/startOfDay';
-import {fromZonedTime} from 'date-fns-tz/fromZonedTime';
-import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import {useCallback, useEffect, useState} from 'react';
 import {AppState} from 'react-native';
 import {MINUTE_MS, type EpochMs} from '../../domain/common/time';
+import {getStartOfDate, toWallClock} from '../../domain/schedule/zonedTime';
 import {useDateFormatter} from './useDateFormatter';
 
 /** Reads `getValue` at each interval and each return to the foreground, and renders when it changes. */
@@ -32,11 +30,7 @@ export function useCurrentTime(intervalMs = MINUTE_MS): EpochMs {
 export function useStartOfToday(): EpochMs {
   const {timeZone} = useDateFormatter();
   const getStartOfToday = useCallback(
-    () =>
-      fromZonedTime(
-        startOfDay(toZonedTime(Date.now(), timeZone)),
-        timeZone,
-      ).getTime(),
+    () => getStartOfDate(toWallClock(Date.now(), timeZone).date, timeZone),
     [timeZone],
   );
   return usePolledValue(getStartOfToday, MINUTE_MS);

@@ -1,6 +1,5 @@
-import {differenceInCalendarDays} from 'date-fns/differenceInCalendarDays';
-import {toZonedTime} from 'date-fns-tz/toZonedTime';
 import type {EpochMs} from '../../domain/common/time';
+import {countDaysBetween, toWallClock} from '../../domain/schedule/zonedTime';
 import type {RegionSettings} from '../services/deviceServices';
 
 /** The examples are for en-US. */
@@ -44,7 +43,7 @@ export type DateStyle = keyof typeof DATE_STYLES;
 export interface DateFormatter extends RegionSettings {
   formatDate(instant: EpochMs, style: DateStyle, timeZone?: string): string;
   /** 0 for today, 1 for tomorrow and -1 for yesterday. */
-  countDaysFromToday(instant: EpochMs, timeZone?: string): number;
+  countDaysFromToday(instant: EpochMs): number;
 }
 
 /** Hermes on Android gives hour 0 as 24. Its `formatToParts` is slow, so only a text with 24 goes through it. */
@@ -85,10 +84,10 @@ export function createDateFormatter(settings: RegionSettings): DateFormatter {
         ? formatOn24HourClock(format, instant)
         : format.format(instant);
     },
-    countDaysFromToday: (instant, timeZone = settings.timeZone) =>
-      differenceInCalendarDays(
-        toZonedTime(instant, timeZone),
-        toZonedTime(Date.now(), timeZone),
+    countDaysFromToday: instant =>
+      countDaysBetween(
+        toWallClock(Date.now(), settings.timeZone).date,
+        toWallClock(instant, settings.timeZone).date,
       ),
   };
 }
