@@ -58,6 +58,11 @@ export function createEventTimeFormatter(
     return formatDate(parseAsUtc(date), style, 'UTC');
   }
 
+  /** "Sat, Mar 13". Formatting `start` itself can give the previous day for an event without a time. */
+  function formatDay(event: EventStart, style: DateStyle = 'date'): string {
+    return formatCalendarDate(getDisplayDate(event), style);
+  }
+
   function formatRelativeDate(date: CalendarDate) {
     const today = toWallClock(Date.now(), deviceTimeZone).date;
     const dayName = RELATIVE_DAY_NAMES[countDaysBetween(today, date) + 1];
@@ -100,7 +105,7 @@ export function createEventTimeFormatter(
   /** "Sat, Mar 13, 5:30 PM". It names no relative day, so it stays true in a notification. */
   function formatStart(event: EventStart): string {
     return t('schedule.time.dayAndTime', {
-      day: formatCalendarDate(getDisplayDate(event), 'date'),
+      day: formatDay(event),
       time: formatStartTime(event),
     });
   }
@@ -108,10 +113,11 @@ export function createEventTimeFormatter(
   function formatPeriodInZone(
     period: EventPeriod,
     timeZone: string,
-    formatDay: (date: CalendarDate) => string,
+    formatPeriodDate: (date: CalendarDate) => string,
   ): string {
     const {start, end, timing} = toWallClockPeriod(period, timeZone);
-    const [firstDay, lastDay] = [formatDay(start.date), formatDay(end.date)];
+    const firstDay = formatPeriodDate(start.date);
+    const lastDay = formatPeriodDate(end.date);
     const isSingleDay = start.date === end.date;
     if (timing !== 'timed') {
       return joinDetails(
@@ -181,6 +187,7 @@ export function createEventTimeFormatter(
     hasTeamTime,
     getDisplayDate,
     formatCalendarDate,
+    formatDay,
     formatStartTime,
     formatStart,
     formatPeriod,

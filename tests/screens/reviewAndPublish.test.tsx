@@ -106,6 +106,27 @@ test('a video that is added by link becomes a draft', async () => {
   expect(await app.findByText('1 draft is ready')).toBeOnTheScreen();
 });
 
+test("a game without a time keeps its date on a device west of the team's zone", async () => {
+  const {coach, teamId, game} = await createTeamFixture();
+  const start = Date.parse('2020-03-07T00:00-08:00');
+  await writeTeamDocuments(teamId, {
+    events: [
+      {id: game.id, timing: 'timeToBeDecided', start, end: start + DAY_MS},
+    ],
+  });
+  const app = await renderApp({
+    user: coach,
+    teamId,
+    deviceTimeZone: 'Pacific/Honolulu',
+  });
+  await app.openTab('Watch');
+  await app.pressControl(/^Review and publish/);
+
+  await app.pressControl('Add a video');
+
+  expect(await app.findByText('Sat, Mar 7')).toBeOnTheScreen();
+});
+
 test('a link to another site shows its error on the field and stays typed', async () => {
   const app = await submitVideoLink('https://example.test/game');
 

@@ -8,20 +8,10 @@ import {writePracticeSeries} from '../support/scheduleFixture';
 import {createTeamFixture} from '../support/teamFixture';
 
 /** Opens a schedule with tomorrow's game and three practices, as its coach. */
-async function openSchedule(deviceTimeZone = 'America/Los_Angeles') {
+async function openSchedule(deviceTimeZone?: string) {
   const {coach, teamId, game} = await createTeamFixture();
   await writePracticeSeries(teamId);
-  const app = await renderApp({
-    user: coach,
-    teamId,
-    services: {
-      getRegionSettings: () => ({
-        locale: 'en-US',
-        timeZone: deviceTimeZone,
-        is24HourClock: false,
-      }),
-    },
-  });
+  const app = await renderApp({user: coach, teamId, deviceTimeZone});
   const readEvents = async () =>
     (await readTeamCollection(teamId, 'events')).sort(
       (first, second) => first.start - second.start,

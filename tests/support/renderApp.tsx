@@ -33,6 +33,8 @@ interface RenderAppOptions {
   /** Starts the app on the device of an unmounted one, as a restart does. */
   device?: TestDevice;
   windowSize?: WindowSizeName;
+  /** Defaults to the zone of the fixtures' team. */
+  deviceTimeZone?: string;
   services?: Partial<AppServices>;
 }
 
@@ -148,7 +150,7 @@ export async function renderApp(options: RenderAppOptions = {}) {
     filePicker: {pickFile: async () => null},
     getRegionSettings: () => ({
       locale: 'en-US',
-      timeZone: TEST_TIME_ZONE,
+      timeZone: options.deviceTimeZone ?? TEST_TIME_ZONE,
       is24HourClock: false,
     }),
     DateTimePicker: TestDateTimePicker,

@@ -14,7 +14,7 @@ import {Typography} from '../../ui/Typography';
 export function EventHeroCard({event}: {event: TeamEvent}) {
   const teamColor = useTeamColor();
   const {isCompact} = useLayout();
-  const {getDisplayDate, formatCalendarDate} = useEventTimeFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const isCancelled = event.status === 'cancelled';
   const Icon = event.type === 'practice' ? TrafficCone : CalendarDays;
   return (
@@ -25,7 +25,7 @@ export function EventHeroCard({event}: {event: TeamEvent}) {
       </View>
       <View style={styles.text}>
         <Typography variant="overline" color="textOnGradient">
-          {formatCalendarDate(getDisplayDate(event), 'date')}
+          {formatDay(event)}
         </Typography>
         <Typography
           role="heading"

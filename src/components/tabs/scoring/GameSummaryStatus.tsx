@@ -26,7 +26,7 @@ export function GameSummaryStatus({
 }: GameSummaryStatusProps) {
   const {t} = useTranslation();
   const {team} = useTeam();
-  const {formatCalendarDate, getDisplayDate} = useEventTimeFormatter();
+  const {formatDay} = useEventTimeFormatter();
   switch (event.status) {
     case 'scheduled':
       return (
@@ -34,7 +34,7 @@ export function GameSummaryStatus({
           variant="secondaryStrong"
           color="textOnGradient"
           align="center">
-          {formatCalendarDate(getDisplayDate(event), 'date')}
+          {formatDay(event)}
         </Typography>
       );
     case 'live':

@@ -5,6 +5,7 @@ import type {Replay} from '../../../../domain/media/models';
 import {getGameOutcome} from '../../../../domain/scoring/results';
 import {useTeam} from '../../../hooks/contexts';
 import {useEvent} from '../../../hooks/schedule/useEvent';
+import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {useDateFormatter} from '../../../hooks/useDateFormatter';
 import {useLayout} from '../../../hooks/useLayout';
 import {useExpiryText} from '../../../hooks/watch/useExpiryText';
@@ -26,6 +27,7 @@ function ReplayCardContent({
   const playMediaItems = usePlayMediaItems();
   const {team} = useTeam();
   const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const {isCompact} = useLayout();
   const {data: game} = useEvent(replay.eventId);
   const expiryText = useExpiryText(replay);
@@ -33,7 +35,9 @@ function ReplayCardContent({
   const details = joinDetails(
     hasOtherParts && t('media.part', {partNumber: replay.partNumber}),
     result && t(`scoring.outcomes.${getGameOutcome(result)}`),
-    formatDate(game?.start ?? replay.createdAt, 'shortDate'),
+    game
+      ? formatDay(game, 'shortDate')
+      : formatDate(replay.createdAt, 'shortDate'),
   );
   return (
     <Touchable

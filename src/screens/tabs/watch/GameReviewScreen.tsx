@@ -5,7 +5,7 @@ import {OfflineBanner} from '../../../components/ui/OfflineBanner';
 import {Screen} from '../../../components/ui/Screen';
 import {ScreenHeader} from '../../../components/ui/ScreenHeader';
 import {useEvent} from '../../../hooks/schedule/useEvent';
-import {useDateFormatter} from '../../../hooks/useDateFormatter';
+import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
 import {useLayout} from '../../../hooks/useLayout';
 import type {ScreenProps} from '../../../navigation/routeTypes';
 import {breakpoints} from '../../../styles/tokens';
@@ -13,14 +13,14 @@ import {breakpoints} from '../../../styles/tokens';
 export function GameReviewScreen({route}: ScreenProps<'GameReview'>) {
   const {eventId} = route.params;
   const {t} = useTranslation();
-  const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const {gutter} = useLayout();
   const {data: game} = useEvent(eventId);
   return (
     <Screen>
       <ScreenHeader
         title={game?.title ?? t('media.review.title')}
-        subtitle={game && formatDate(game.start, 'date')}
+        subtitle={game && formatDay(game)}
       />
       <OfflineBanner message={t('media.review.offlineBanner')} />
       <View style={[styles.content, {paddingHorizontal: gutter}]}>

@@ -10,6 +10,7 @@ import {
   getPlayableVideo,
 } from '../../../../../domain/media/playback';
 import {useEvent} from '../../../../hooks/schedule/useEvent';
+import {useEventTimeFormatter} from '../../../../hooks/schedule/useEventTimeFormatter';
 import {useCurrentTime} from '../../../../hooks/useCurrentTime';
 import {useDateFormatter} from '../../../../hooks/useDateFormatter';
 import {usePermission} from '../../../../hooks/usePermission';
@@ -35,6 +36,7 @@ export function MediaItemDetails({
   const navigation = useNavigation();
   const playMediaItems = usePlayMediaItems();
   const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const canEdit = usePermission('manageTeam');
   const {data: game} = useEvent(item.eventId);
   const problem = findPlaybackProblem(
@@ -47,7 +49,7 @@ export function MediaItemDetails({
       <VideoDetails
         title={item.title}
         subtitle={joinDetails(
-          formatDate(game?.start ?? item.createdAt, 'date'),
+          game ? formatDay(game) : formatDate(item.createdAt, 'date'),
           item.durationSec > 0 && formatDuration(item.durationSec),
           t(`common.platforms.${item.platform}`),
         )}

@@ -4,9 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {linkedReplaySchema} from '../../../../../domain/media/contract';
 import type {TeamEvent} from '../../../../../domain/schedule/models';
 import {useSession} from '../../../../hooks/contexts';
+import {useEventTimeFormatter} from '../../../../hooks/schedule/useEventTimeFormatter';
 import {showToast} from '../../../../hooks/showToast';
 import {useCloseScreen} from '../../../../hooks/useCloseScreen';
-import {useDateFormatter} from '../../../../hooks/useDateFormatter';
 import type {CollectionResult} from '../../../../hooks/useQuery';
 import {useUnsavedChangesGuard} from '../../../../hooks/useUnsavedChangesGuard';
 import {useValidatedForm} from '../../../../hooks/useValidatedForm';
@@ -31,7 +31,7 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
   const {t} = useTranslation();
   const closeScreen = useCloseScreen();
   const {callFunction} = useSession();
-  const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const [replayId] = useState(createId);
   const [selectedGame, setSelectedGame] = useState(latestGame);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -80,10 +80,7 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
       />
       <SelectField
         label={t('media.addVideo.game')}
-        valueText={joinDetails(
-          selectedGame.title,
-          formatDate(selectedGame.start, 'date'),
-        )}
+        valueText={joinDetails(selectedGame.title, formatDay(selectedGame))}
         error={eventId.fieldState.error?.message}
         onPress={() => setIsPickerOpen(true)}
       />
@@ -108,7 +105,7 @@ export function AddVideoForm({gamesQuery, latestGame}: AddVideoFormProps) {
           <ListRow
             key={game.id}
             title={game.title}
-            subtitle={formatDate(game.start, 'dateWithYear')}
+            subtitle={formatDay(game, 'dateWithYear')}
             isSelected={game.id === selectedGame.id}
             onPress={() => selectGame(game)}
           />

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {TeamEvent} from '../../../../../domain/schedule/models';
-import {useDateFormatter} from '../../../../hooks/useDateFormatter';
+import {useEventTimeFormatter} from '../../../../hooks/schedule/useEventTimeFormatter';
 import {useTeamColor} from '../../../../hooks/useTeamColor';
 import {IdentityCard} from '../../../setup/IdentityCard';
 import {Crest} from '../../../ui/Crest';
@@ -15,14 +15,14 @@ interface GameIdentityCardProps {
 /** The game that a form's video belongs to. */
 export function GameIdentityCard({game, children}: GameIdentityCardProps) {
   const {t} = useTranslation();
-  const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const teamColor = useTeamColor();
   return (
     <IdentityCard
       color={teamColor}
       image={<Crest name={game.opponent ?? t('scoring.opponent')} size={72} />}
       title={game.title}
-      subtitle={formatDate(game.start, 'date')}>
+      subtitle={formatDay(game)}>
       {children}
     </IdentityCard>
   );

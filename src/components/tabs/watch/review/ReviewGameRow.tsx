@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useEvent} from '../../../../hooks/schedule/useEvent';
-import {useDateFormatter} from '../../../../hooks/useDateFormatter';
+import {useEventTimeFormatter} from '../../../../hooks/schedule/useEventTimeFormatter';
 import type {ReviewGame} from '../../../../hooks/watch/useReviewGames';
 import {joinDetails} from '../../../../i18n/textFormat';
 import {Chip} from '../../../ui/Chip';
@@ -20,13 +20,13 @@ export function ReviewGameRow({
   onPress,
 }: ReviewGameRowProps) {
   const {t} = useTranslation();
-  const {formatDate} = useDateFormatter();
+  const {formatDay} = useEventTimeFormatter();
   const {data: game} = useEvent(eventId);
   return (
     <ListRow
       title={game?.title ?? replays[0]?.title ?? ''}
       subtitle={joinDetails(
-        game && formatDate(game.start, 'date'),
+        game && formatDay(game),
         replays.length > 1 &&
           t('media.review.partCount', {count: replays.length}),
       )}
