@@ -116,6 +116,20 @@ test('a repeated jersey number is corrected in the preview', async () => {
   ).toBeOnTheScreen();
 });
 
+test("discarding a row's changes keeps the file's values", async () => {
+  const {app} = await openImport('Roster', readSample('roster.csv'));
+  await app.pressControl(/^Choose a file/);
+  await app.pressControl(/Tess Example/);
+  await app.enterText('First name', 'Tessa');
+
+  await app.pressControl('Close');
+  await app.pressControl('Discard');
+
+  expect(
+    await app.findByRole('button', {name: /Tess Example/}),
+  ).toBeOnTheScreen();
+});
+
 test('a column of pasted rows can be reassigned', async () => {
   const {app} = await openImport('Roster');
   await app.pressControl(/^Paste from a spreadsheet/);

@@ -199,6 +199,20 @@ describe('answering', () => {
     });
   });
 
+  test('discards a typed note after a confirmation', async () => {
+    const {family, teamId} = await createTeamFixture();
+    const app = await renderApp({user: family, teamId});
+    await app.pressControl('Maya Chen: Maybe', 'radio');
+    await app.pressControl('Note for Maya Chen');
+    await app.enterText('Note', 'Dentist');
+
+    await app.pressControl('Close');
+    await app.pressControl('Discard');
+
+    await app.waitForTextRemoval('Save note');
+    expect(app.queryByText('“Dentist”')).toBeNull();
+  });
+
   test('takes a note that the coach sees', async () => {
     const {coach, family, teamId, game, linkedPlayer} =
       await createTeamFixture();

@@ -68,6 +68,17 @@ test('the feed holds no player name, even from a title or notes', async () => {
   expect(feed).not.toMatch(/Maya|Chen|Noor|Haddad/);
 });
 
+test('a refresh that races with an edit leaves no stale cache', async () => {
+  const {coach, teamId, game} = fixture;
+
+  await Promise.all([
+    fetchFeed(),
+    coach.callFunction('cancelEvent', {teamId, eventId: game.id}),
+  ]);
+
+  expect(await fetchEntries()).toMatchObject([{status: 'CANCELLED'}]);
+});
+
 describe('after a refresh', () => {
   const NEW_PLAYER = {
     firstName: 'Ines',
