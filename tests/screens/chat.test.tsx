@@ -58,7 +58,7 @@ function waitForStoredText(app: TestApp, text: string) {
 
 /** FlashList's Jest set-up measures the list as 900 high and each row as 100, so one page is 5000 high. */
 function scrollThread(app: TestApp, offsetY: number) {
-  fireEvent.scroll(app.getByText('Show earlier messages'), {
+  fireEvent.scroll(app.getByTestId('message-list'), {
     nativeEvent: {
       contentOffset: {y: offsetY},
       contentSize: {height: 5000},
@@ -70,6 +70,7 @@ function scrollThread(app: TestApp, offsetY: number) {
 async function openChatAtEndOfPage() {
   const app = await openChat(fixture.family);
   await waitForStoredText(app, 'Update 10');
+  await app.findByText('Show earlier messages');
   // The list scrolls to its end when the page arrives, but Jest's ScrollView reports no scroll event.
   scrollThread(app, 4100);
   return app;
@@ -128,7 +129,7 @@ describe('thread', () => {
     const app = await openChatAtEndOfPage();
     await postMessage(fixture.coach, 'Bring water.');
     await app.findByText('Bring water.');
-    app.device.proxy.setMode('dropTraffic');
+    app.device.setAirplaneMode(true);
 
     // FlashList ignores scroll events for 100 ms after rows are prepended.
     await waitFor(() => {

@@ -129,6 +129,7 @@ function MessageListContent({
     <View onLayout={restoreEndPosition} style={styles.container}>
       <FlashList
         ref={listRef}
+        testID="message-list"
         data={rows}
         keyExtractor={getRowKey}
         renderItem={renderRow}
