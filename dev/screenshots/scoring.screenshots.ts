@@ -192,7 +192,8 @@ test('Scoreboard with the longest names and a large team', async ({
 });
 
 test('a game report as a family sees it', async ({openApp}) => {
-  const {family, teamId, sendChange} = await createLiveGameFixture();
+  const {coach, family, teamId, players, sendChange} =
+    await createLiveGameFixture();
   const page = await openApp({user: family, teamId});
   await page.getByText('Goal · #9 Maya Chen').waitFor();
   await captureScreen(page, 'game-summary', 'live');
@@ -201,6 +202,10 @@ test('a game report as a family sees it', async ({openApp}) => {
   await waitForText(page, 'Player totals');
   await captureScreen(page, 'game-summary', 'final');
   await captureGameReport(page, 'final', 'Player totals');
+  const scorerId = players.find(({number}) => number === 9)?.id ?? '';
+  await coach.callFunction('removePlayer', {teamId, playerId: scorerId});
+  await waitForText(page, 'Former player');
+  await captureGameReport(page, 'removed-player', 'Player totals');
 });
 
 test('season totals', async ({openApp}) => {
