@@ -11,7 +11,11 @@ export function AccountDeletionOverlay() {
       accessibilityViewIsModal
       style={[StyleSheet.absoluteFill, styles.overlay]}>
       <ActivityIndicator size="large" color={colors.textPrimary} />
-      <Typography role="alert" aria-live="polite" variant="heading">
+      <Typography
+        role="alert"
+        aria-live="polite"
+        variant="heading"
+        align="center">
         {t('accounts.deletion.progress')}
       </Typography>
     </View>
@@ -23,6 +27,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.lg,
+    padding: spacing.xl,
     backgroundColor: colors.background,
   },
 });

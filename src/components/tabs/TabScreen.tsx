@@ -32,7 +32,6 @@ function TeamSwitcher() {
           <Typography
             variant="heading"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.4}
             style={styles.shrinkable}>
             {team.name}
           </Typography>
@@ -40,11 +39,7 @@ function TeamSwitcher() {
             <ChevronDown size={16} color={colors.textSecondary} />
           </View>
         </View>
-        <Typography
-          variant="secondary"
-          color="textSecondary"
-          numberOfLines={1}
-          maxFontSizeMultiplier={1.4}>
+        <Typography variant="secondary" color="textSecondary" numberOfLines={1}>
           {formatTeamSeason(t, team)}
         </Typography>
       </View>

@@ -11,6 +11,7 @@ import {
   tones,
   type Tone,
 } from '../../styles/tokens';
+import {FontScaleLimit} from './FontScaleLimit';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
 
@@ -57,7 +58,9 @@ export function Banner({
       </Typography>
       {action && (
         <Touchable onPress={action.onPress} style={styles.action}>
-          <Typography variant="secondaryStrong">{action.label}</Typography>
+          <FontScaleLimit>
+            <Typography variant="secondaryStrong">{action.label}</Typography>
+          </FontScaleLimit>
         </Touchable>
       )}
     </View>

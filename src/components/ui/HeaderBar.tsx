@@ -2,6 +2,7 @@ import type {ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {spacing} from '../../styles/tokens';
+import {FontScaleLimit} from './FontScaleLimit';
 
 interface HeaderBarProps {
   actions?: ReactNode;
@@ -18,8 +19,10 @@ export function HeaderBar({actions, children}: HeaderBarProps) {
         isCompact || isShort ? styles.phoneBar : styles.tabletBar,
         {paddingHorizontal: gutter},
       ]}>
-      <View style={styles.content}>{children}</View>
-      {actions}
+      <FontScaleLimit>
+        <View style={styles.content}>{children}</View>
+        {actions}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import type {LucideIcon} from 'lucide-react-native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type {ReactNode} from 'react';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
 import {colors, spacing} from '../../styles/tokens';
 import {Touchable} from './Touchable';
 import {Typography} from './Typography';
@@ -35,6 +36,7 @@ export function ListRow({
   accessibilityLabel,
   onPress,
 }: ListRowProps) {
+  const {isTextLarge} = useLayout();
   const style = [styles.row, isSelected && styles.selected];
   const content = (
     <>
@@ -46,7 +48,7 @@ export function ListRow({
       )}
       {leading}
       <View style={styles.body}>
-        <View style={styles.text}>
+        <View style={[styles.text, isTextLarge && styles.largeText]}>
           <Typography
             variant="bodyStrong"
             color={isDestructive ? 'error' : 'textPrimary'}
@@ -103,4 +105,5 @@ const styles = StyleSheet.create({
     rowGap: spacing.xs,
   },
   text: {flexGrow: 1, flexBasis: '45%', gap: 2},
+  largeText: {flexBasis: '70%'},
 });

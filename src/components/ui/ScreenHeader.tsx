@@ -2,7 +2,8 @@ import {useNavigation} from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import {useState, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
+import {useLayout} from '../../hooks/useLayout';
 import {sizes} from '../../styles/tokens';
 import {IconButton} from './Button';
 import {HeaderBar} from './HeaderBar';
@@ -18,7 +19,7 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({title, subtitle, actions}: ScreenHeaderProps) {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {fontScale} = useWindowDimensions();
+  const {fontScale, isShort} = useLayout();
   // Read once: canGoBack() is also true for the first screen while another one covers it.
   const [hasBackButton] = useState(navigation.canGoBack);
   return (
@@ -34,16 +35,14 @@ export function ScreenHeader({title, subtitle, actions}: ScreenHeaderProps) {
         <Typography
           role="heading"
           variant="title"
-          numberOfLines={fontScale > 1 ? 2 : 1}
-          maxFontSizeMultiplier={1.4}>
+          numberOfLines={fontScale > 1 && !isShort ? 2 : 1}>
           {title}
         </Typography>
         {subtitle ? (
           <Typography
             variant="secondary"
             color="textSecondary"
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.4}>
+            numberOfLines={1}>
             {subtitle}
           </Typography>
         ) : null}

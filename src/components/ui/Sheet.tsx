@@ -17,14 +17,12 @@ import {useServices} from '../../hooks/contexts';
 import {useLayout} from '../../hooks/useLayout';
 import {colors, radii, sizes, spacing} from '../../styles/tokens';
 import {IconButton} from './Button';
+import {FontScaleLimit} from './FontScaleLimit';
 import {KeyboardAwareScrollView} from './KeyboardAwareScrollView';
 import {SheetStackLayer, useSheetStackEntry} from './SheetStack';
 import {Typography} from './Typography';
 
 const TRANSITION_MS = 180;
-
-/** The header does not scroll, so it must leave space for the content. */
-const MAX_HEADER_FONT_SCALE = 1.4;
 
 export interface SheetProps {
   title: string;
@@ -129,25 +127,25 @@ export function Sheet({
             ]}>
             <SheetStackLayer sheetId={sheetId} style={styles.body}>
               <View style={styles.header}>
-                <View style={styles.headerText}>
-                  <Typography
-                    ref={titleRef}
-                    role="heading"
-                    variant="title"
-                    numberOfLines={3}
-                    maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-                    {title}
-                  </Typography>
-                  {subtitle ? (
+                <FontScaleLimit>
+                  <View style={styles.headerText}>
                     <Typography
-                      variant="secondary"
-                      color="textSecondary"
-                      numberOfLines={3}
-                      maxFontSizeMultiplier={MAX_HEADER_FONT_SCALE}>
-                      {subtitle}
+                      ref={titleRef}
+                      role="heading"
+                      variant="title"
+                      numberOfLines={3}>
+                      {title}
                     </Typography>
-                  ) : null}
-                </View>
+                    {subtitle ? (
+                      <Typography
+                        variant="secondary"
+                        color="textSecondary"
+                        numberOfLines={3}>
+                        {subtitle}
+                      </Typography>
+                    ) : null}
+                  </View>
+                </FontScaleLimit>
                 {hasCloseButton && (
                   <IconButton
                     label={t('common.close')}

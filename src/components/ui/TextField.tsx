@@ -10,7 +10,7 @@ import {StyleSheet, TextInput, View, type TextInputProps} from 'react-native';
 import {textScale} from '../../styles/deviceSizing';
 import {colors, fonts, radii, spacing} from '../../styles/tokens';
 import {Field, type FieldProps} from './Field';
-import {MAX_FONT_SCALE} from './Typography';
+import {MAX_FONT_SCALE} from './FontScaleLimit';
 
 export interface TextFieldProps
   extends

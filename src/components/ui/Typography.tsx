@@ -1,5 +1,6 @@
 import type {Ref} from 'react';
-import {Text, type TextProps, type TextStyle} from 'react-native';
+import {PixelRatio, Text, type TextProps, type TextStyle} from 'react-native';
+import {clampValue} from '../../../domain/common/clampValue';
 import {textScale} from '../../styles/deviceSizing';
 import {
   colors,
@@ -7,8 +8,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../styles/tokens';
-
-export const MAX_FONT_SCALE = 2;
+import {useMaxFontScale} from './FontScaleLimit';
 
 export interface TypographyProps extends TextProps {
   variant?: TextVariant;
@@ -19,14 +19,22 @@ export interface TypographyProps extends TextProps {
   ref?: Ref<Text>;
 }
 
+/** Enlarged text needs more lines for the same words. A single line stays one, because layouts depend on it. */
+function scaleLineCount(lineCount: number, maxFontScale: number): number {
+  const fontScale = clampValue(PixelRatio.getFontScale(), 1, maxFontScale);
+  return lineCount === 1 ? 1 : Math.floor(lineCount * fontScale);
+}
+
 export function Typography({
   variant = 'body',
   color = 'textPrimary',
   align,
   size,
+  numberOfLines,
   style,
   ...textProps
 }: TypographyProps) {
+  const maxFontScale = useMaxFontScale();
   const variantStyle = textVariants[variant];
   const fontSize = Math.round((size ?? variantStyle.fontSize) * textScale);
   const lineHeight = Math.round(
@@ -34,7 +42,10 @@ export function Typography({
   );
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={maxFontScale}
+      numberOfLines={
+        numberOfLines && scaleLineCount(numberOfLines, maxFontScale)
+      }
       // React Native translates `aria-live` on a View, but not on a Text.
       accessibilityLiveRegion={
         textProps['aria-live'] === 'polite' ? 'polite' : undefined

@@ -4,8 +4,9 @@ import {getReplyStatus} from '../../../../domain/availability/availability';
 import type {PlayerAnswer} from '../../../../domain/availability/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
+import {useLayout} from '../../../hooks/useLayout';
 import {formatNamedAnswer, formatReplyStatus} from '../../../i18n/scheduleText';
-import {spacing} from '../../../styles/tokens';
+import {sizes, spacing} from '../../../styles/tokens';
 import {Chip} from '../../ui/Chip';
 import {Touchable} from '../../ui/Touchable';
 import type {AnswerTarget} from './AnswerSheet';
@@ -21,6 +22,7 @@ interface AnswerChipsProps {
 export function AnswerChips({event, playerAnswers, onPress}: AnswerChipsProps) {
   const {t} = useTranslation();
   const {formatStart} = useEventTimeFormatter();
+  const {isTextLarge} = useLayout();
   const replies = playerAnswers.map(({player, answer}) => ({
     player,
     status: getReplyStatus(answer),
@@ -38,7 +40,7 @@ export function AnswerChips({event, playerAnswers, onPress}: AnswerChipsProps) {
       onPress={() =>
         onPress({event, players: replies.map(({player}) => player)})
       }
-      style={styles.chips}>
+      style={isTextLarge ? styles.row : styles.column}>
       {replies.map(({player, status}) => (
         <Chip
           key={player.id}
@@ -53,7 +55,16 @@ export function AnswerChips({event, playerAnswers, onPress}: AnswerChipsProps) {
 }
 
 const styles = StyleSheet.create({
-  chips: {
+  row: {
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingTop: 0,
+  },
+  column: {
     maxWidth: '36%',
     alignItems: 'flex-end',
     justifyContent: 'center',

@@ -14,6 +14,7 @@ import {useQueries, type QueryStatus} from '../../../hooks/useQuery';
 import {createEventAvailabilityQuery} from '../../../services/queries/scheduleQueries';
 import {spacing} from '../../../styles/tokens';
 import {GroupedRow} from '../../ui/Card';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {QueryBoundary} from '../../ui/QueryBoundary';
 import type {AnswerTarget} from './AnswerSheet';
 import {GridHeader} from './GridHeader';
@@ -74,10 +75,12 @@ export function AvailabilityGrid({
           nameColumnWidth={rowProps.nameColumnWidth}
         />
       }>
-      <GridHeader
-        columns={columns}
-        nameColumnWidth={rowProps.nameColumnWidth}
-      />
+      <FontScaleLimit>
+        <GridHeader
+          columns={columns}
+          nameColumnWidth={rowProps.nameColumnWidth}
+        />
+      </FontScaleLimit>
       <FlashList
         data={players}
         renderItem={renderPlayer}

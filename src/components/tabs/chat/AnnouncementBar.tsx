@@ -9,6 +9,7 @@ import {useLayout} from '../../../hooks/useLayout';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {colors, spacing} from '../../../styles/tokens';
 import {Card} from '../../ui/Card';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Gradient} from '../../ui/Gradient';
 import {Sheet} from '../../ui/Sheet';
 import {Touchable} from '../../ui/Touchable';
@@ -28,17 +29,19 @@ export function AnnouncementBar({announcement}: {announcement: Announcement}) {
       <Gradient color={teamColor} direction="horizontal" />
       <Touchable onPress={() => setIsSheetVisible(true)} style={styles.bar}>
         <Pin size={18} color={colors.textPrimary} />
-        <View style={styles.text}>
-          <Typography
-            variant="overline"
-            color="textOnGradient"
-            numberOfLines={1}>
-            {t('chat.announcement.pinnedBy', {name: displayName})}
-          </Typography>
-          <Typography size={14} numberOfLines={isShort ? 1 : 2}>
-            {announcement.body}
-          </Typography>
-        </View>
+        <FontScaleLimit>
+          <View style={styles.text}>
+            <Typography
+              variant="overline"
+              color="textOnGradient"
+              numberOfLines={1}>
+              {t('chat.announcement.pinnedBy', {name: displayName})}
+            </Typography>
+            <Typography size={14} numberOfLines={isShort ? 1 : 2}>
+              {announcement.body}
+            </Typography>
+          </View>
+        </FontScaleLimit>
         <ChevronRight size={18} color={colors.textSecondary} />
       </Touchable>
       <Sheet

@@ -9,7 +9,8 @@ import {textScale} from '../../../styles/deviceSizing';
 import {colors, fonts, radii, sizes, spacing} from '../../../styles/tokens';
 import {IconButton} from '../../ui/Button';
 import {FieldError} from '../../ui/Field';
-import {MAX_FONT_SCALE, Typography} from '../../ui/Typography';
+import {MAX_FONT_SCALE} from '../../ui/FontScaleLimit';
+import {Typography} from '../../ui/Typography';
 
 /** The character count appears from this length. */
 const MIN_COUNTED_LENGTH = MAX_MESSAGE_LENGTH - 200;

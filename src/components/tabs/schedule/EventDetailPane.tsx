@@ -4,6 +4,7 @@ import {StyleSheet, View} from 'react-native';
 import {formatEventHeading} from '../../../i18n/scheduleText';
 import {sizes, spacing} from '../../../styles/tokens';
 import {IconButton} from '../../ui/Button';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Typography} from '../../ui/Typography';
 import {EventActions} from './EventActions';
 import {EventDetail, type EventDetailProps} from './EventDetail';
@@ -32,22 +33,24 @@ export function EventDetailPane({
             onPress={onShowList}
           />
         )}
-        <View style={styles.heading}>
-          <Typography
-            role="heading"
-            variant="title"
-            numberOfLines={1}
-            style={styles.text}>
-            {title}
-          </Typography>
-          <Typography
-            variant="secondary"
-            color="textSecondary"
-            style={styles.text}>
-            {subtitle}
-          </Typography>
-        </View>
-        <EventActions event={event} variant="link" />
+        <FontScaleLimit>
+          <View style={styles.heading}>
+            <Typography
+              role="heading"
+              variant="title"
+              numberOfLines={1}
+              style={styles.text}>
+              {title}
+            </Typography>
+            <Typography
+              variant="secondary"
+              color="textSecondary"
+              style={styles.text}>
+              {subtitle}
+            </Typography>
+          </View>
+          <EventActions event={event} variant="link" />
+        </FontScaleLimit>
       </View>
       <EventDetail event={event} onEditNote={onEditNote} />
     </>

@@ -6,6 +6,7 @@ import type {PlayerAnswer} from '../../../../domain/availability/models';
 import type {TeamEvent} from '../../../../domain/schedule/models';
 import type {EventListItem} from '../../../hooks/schedule/useEventListItems';
 import {useEventTimeFormatter} from '../../../hooks/schedule/useEventTimeFormatter';
+import {useLayout} from '../../../hooks/useLayout';
 import {formatEventLabel, formatEventType} from '../../../i18n/scheduleText';
 import {joinDetails} from '../../../i18n/textFormat';
 import {colors, spacing} from '../../../styles/tokens';
@@ -27,6 +28,20 @@ interface EventRowProps {
   onPressAnswers(target: AnswerTarget): void;
 }
 
+function EventStatus({event}: {event: TeamEvent}) {
+  const {t} = useTranslation();
+  if (event.status === 'scheduled') {
+    return null;
+  }
+  return event.status === 'cancelled' ? (
+    <Typography variant="secondaryStrong" size={12} color="error">
+      {t('schedule.statuses.cancelled')}
+    </Typography>
+  ) : (
+    <GameScoreChip event={event} />
+  );
+}
+
 function EventRow({
   event,
   ownAnswers,
@@ -37,19 +52,19 @@ function EventRow({
   const {t} = useTranslation();
   const {formatStart, formatStartTime, formatLastDay, hasTeamTime} =
     useEventTimeFormatter();
+  const {isTextLarge} = useLayout();
   const isCancelled = event.status === 'cancelled';
   const startTime = formatStartTime(event);
   const detailLines = hasTeamTime(event)
     ? [startTime, event.location].filter(Boolean)
     : [joinDetails(startTime, event.location)];
-  const hasScore = event.status === 'live' || event.status === 'final';
   return (
-    <View style={[styles.row, isSelected && styles.selected]}>
+    <View style={[!isTextLarge && styles.row, isSelected && styles.selected]}>
       <Touchable
         aria-label={formatEventLabel(t, event, formatStart(event))}
         aria-selected={isSelected}
         onPress={() => onOpen(event.id)}
-        style={styles.summary}>
+        style={[styles.summary, !isTextLarge && styles.filling]}>
         <EventDate event={event} hasMonth />
         <EventAccent isHighlighted={event.type === 'game' && !isCancelled} />
         <View style={styles.text}>
@@ -75,17 +90,9 @@ function EventRow({
               {line}
             </Typography>
           ))}
+          {isTextLarge && <EventStatus event={event} />}
         </View>
-        {isCancelled && (
-          <Typography
-            variant="secondaryStrong"
-            size={12}
-            color="error"
-            maxFontSizeMultiplier={1.4}>
-            {t('schedule.statuses.cancelled')}
-          </Typography>
-        )}
-        {hasScore && <GameScoreChip event={event} />}
+        {!isTextLarge && <EventStatus event={event} />}
       </Touchable>
       {event.status === 'scheduled' && ownAnswers.length > 0 && (
         <AnswerChips
@@ -120,13 +127,13 @@ export const SectionedEventRow = memo(SectionedEventRowView, isEqual);
 const styles = StyleSheet.create({
   row: {flexDirection: 'row'},
   selected: {backgroundColor: colors.surfaceSelected},
+  filling: {flex: 1},
   summary: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
     padding: spacing.md,
   },
-  text: {flex: 1},
+  text: {flex: 1, alignItems: 'flex-start'},
   cancelledTitle: {textDecorationLine: 'line-through'},
 });

@@ -13,6 +13,7 @@ import {useTeamColor} from '../../../hooks/useTeamColor';
 import {formatNamedScore} from '../../../i18n/scoringText';
 import {spacing} from '../../../styles/tokens';
 import {Card} from '../../ui/Card';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Gradient} from '../../ui/Gradient';
 import {Touchable} from '../../ui/Touchable';
 import {GameButtons} from './GameButtons';
@@ -58,13 +59,15 @@ export function GameSummaryCard({
 
   const isPhoneSize = isSmall || isCompact || isShort;
   const matchupRow = (
-    <MatchupRow matchup={matchup} scores={scores} isSmall={isPhoneSize}>
-      <GameSummaryStatus
-        event={event}
-        liveGameState={liveGameState}
-        result={result}
-      />
-    </MatchupRow>
+    <FontScaleLimit>
+      <MatchupRow matchup={matchup} scores={scores} isSmall={isPhoneSize}>
+        <GameSummaryStatus
+          event={event}
+          liveGameState={liveGameState}
+          result={result}
+        />
+      </MatchupRow>
+    </FontScaleLimit>
   );
   return (
     <Card style={[styles.card, isPhoneSize && styles.smallCard]}>

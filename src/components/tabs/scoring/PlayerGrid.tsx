@@ -6,6 +6,7 @@ import {getPlayerName} from '../../../../domain/roster/players';
 import {useLineup} from '../../../hooks/scoring/useLineup';
 import {formatPlayerLabel} from '../../../i18n/scoringText';
 import {colors, opacities, radii, spacing} from '../../../styles/tokens';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Skeleton, SkeletonBlock} from '../../ui/Skeleton';
 import {Touchable} from '../../ui/Touchable';
 import {Typography} from '../../ui/Typography';
@@ -49,11 +50,7 @@ function PlayerTileContent({
           isDisabled && styles.disabled,
         ]}>
         {hasNumber && (
-          <Typography
-            variant="numeral"
-            size={isWide ? 28 : 24}
-            color={color}
-            maxFontSizeMultiplier={1.3}>
+          <Typography variant="numeral" size={isWide ? 28 : 24} color={color}>
             {player.number}
           </Typography>
         )}
@@ -106,14 +103,16 @@ export function PlayerGrid({
       role="radiogroup"
       aria-label={t('scoring.scoreboard.players')}
       style={styles.grid}>
-      {lineup.map(player => (
-        <PlayerTile
-          key={player.id}
-          player={player}
-          isSelected={player.id === selectedPlayerId}
-          {...tileProps}
-        />
-      ))}
+      <FontScaleLimit>
+        {lineup.map(player => (
+          <PlayerTile
+            key={player.id}
+            player={player}
+            isSelected={player.id === selectedPlayerId}
+            {...tileProps}
+          />
+        ))}
+      </FontScaleLimit>
     </View>
   );
 }

@@ -8,11 +8,16 @@ import {Button} from '../../ui/Button';
 
 interface ReopenButtonProps {
   eventId: string;
+  isLabelHidden?: boolean;
   onReopened?(): void;
 }
 
 /** Renders nothing for a member who is not a coach or manager. */
-export function ReopenButton({eventId, onReopened}: ReopenButtonProps) {
+export function ReopenButton({
+  eventId,
+  isLabelHidden,
+  onReopened,
+}: ReopenButtonProps) {
   const {t} = useTranslation();
   const {callFunction} = useSession();
   const {team} = useTeam();
@@ -39,6 +44,7 @@ export function ReopenButton({eventId, onReopened}: ReopenButtonProps) {
       label={t('scoring.reopen.button')}
       icon={LockOpen}
       variant="secondary"
+      isLabelHidden={isLabelHidden}
       isLoading={isReopening}
       onPress={confirmAndReopen}
     />

@@ -11,6 +11,7 @@ import {joinDetails} from '../../../i18n/textFormat';
 import {colors, spacing, teamColors} from '../../../styles/tokens';
 import {Card} from '../../ui/Card';
 import {Crest} from '../../ui/Crest';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Gradient} from '../../ui/Gradient';
 import {Typography} from '../../ui/Typography';
 import {ScoreButtons} from './ScoreButtons';
@@ -106,7 +107,9 @@ export function ScorePanels({scoreboard}: {scoreboard: ScoreboardModel}) {
               startOpacity={color ? 0.45 : 0.3}
             />
 
-            <PanelHeader scoreboard={scoreboard} side={side} />
+            <FontScaleLimit>
+              <PanelHeader scoreboard={scoreboard} side={side} />
+            </FontScaleLimit>
             <FittedScore scoreboard={scoreboard} side={side} />
 
             {!scoreboard.gameState.isFinal && (

@@ -21,7 +21,7 @@ const DELAYED_FADE_IN = {
 
 export function ScoreboardHeader({scoreboard}: {scoreboard: ScoreboardModel}) {
   const {t} = useTranslation();
-  const {isCompact} = useLayout();
+  const {isCompact, fontScale} = useLayout();
   const isOnline = useIsOnline();
   const {event, gameState, pendingCount} = scoreboard;
   return (
@@ -43,7 +43,12 @@ export function ScoreboardHeader({scoreboard}: {scoreboard: ScoreboardModel}) {
             <UndoButton scoreboard={scoreboard} />
           )}
           {!gameState.isFinal && <FinalButton scoreboard={scoreboard} />}
-          {event.status === 'final' && <ReopenButton eventId={event.id} />}
+          {event.status === 'final' && (
+            <ReopenButton
+              eventId={event.id}
+              isLabelHidden={isCompact && fontScale > 1}
+            />
+          )}
         </>
       }
     />

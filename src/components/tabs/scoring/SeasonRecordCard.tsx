@@ -3,6 +3,7 @@ import {StyleSheet, View} from 'react-native';
 import {useTeam} from '../../../hooks/contexts';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {Card} from '../../ui/Card';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {Gradient} from '../../ui/Gradient';
 import {Typography} from '../../ui/Typography';
 import {StatisticList} from './StatisticList';
@@ -34,12 +35,14 @@ export function SeasonRecordCard() {
           {seasonLabel}
         </Typography>
       </View>
-      <StatisticList
-        statistics={RECORD_FIELDS.map(field => ({
-          label: t(`scoring.season.${field}`),
-          value: record[field],
-        }))}
-      />
+      <FontScaleLimit>
+        <StatisticList
+          statistics={RECORD_FIELDS.map(field => ({
+            label: t(`scoring.season.${field}`),
+            value: record[field],
+          }))}
+        />
+      </FontScaleLimit>
     </Card>
   );
 }

@@ -13,6 +13,7 @@ import {
 } from '../../../services/streaming/videoSettings';
 import type {BroadcastStore} from '../../../stores/streaming/broadcastStore';
 import {colors, radii} from '../../../styles/tokens';
+import {FontScaleLimit} from '../../ui/FontScaleLimit';
 import {OverlayCapture} from './OverlayCapture';
 
 interface CameraPreviewProps {
@@ -99,7 +100,7 @@ export function CameraPreview({
             />
           )}
         </View>
-        {children}
+        <FontScaleLimit>{children}</FontScaleLimit>
       </View>
     </View>
   );

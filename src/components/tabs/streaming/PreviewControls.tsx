@@ -67,6 +67,11 @@ export function PreviewControls({
 const styles = StyleSheet.create({
   layer: {justifyContent: 'flex-end', gap: spacing.sm, padding: spacing.md},
   hidden: {display: 'none'},
-  row: {flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm},
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+  },
   zoom: {width: ZOOM_FACTORS.length * sizes.control, marginRight: 'auto'},
 });

@@ -4,11 +4,15 @@ import {StyleSheet, View} from 'react-native';
 import type {Highlight} from '../../../../domain/media/models';
 import {getPlayerName} from '../../../../domain/roster/players';
 import {usePlayers} from '../../../hooks/roster/usePlayers';
+import {useLayout} from '../../../hooks/useLayout';
 import {useTeamColor} from '../../../hooks/useTeamColor';
 import {getInitials} from '../../../i18n/textFormat';
 import {applyOpacity, colors, radii, spacing} from '../../../styles/tokens';
 import {Gradient} from '../../ui/Gradient';
 import {Typography} from '../../ui/Typography';
+
+/** At a font scale of 100%. */
+const MIN_TEXT_WIDTH = 130;
 
 interface HighlightSummaryProps {
   highlight: Highlight;
@@ -23,6 +27,7 @@ export function HighlightSummary({
   details,
   children,
 }: HighlightSummaryProps) {
+  const {fontScale} = useLayout();
   const teamColor = useTeamColor();
   const player = usePlayers().playerById.get(highlight.playerIds[0] ?? '');
   return (
@@ -41,7 +46,7 @@ export function HighlightSummary({
         )}
       </View>
       <View style={styles.content}>
-        <View style={styles.text}>
+        <View style={[styles.text, {flexBasis: MIN_TEXT_WIDTH * fontScale}]}>
           <Typography variant="bodyStrong" numberOfLines={2}>
             {highlight.title}
           </Typography>
@@ -74,5 +79,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
   },
-  text: {flexGrow: 1, flexBasis: 130, gap: 2},
+  text: {flexGrow: 1, gap: 2},
 });
