@@ -151,7 +151,7 @@ describe('thread', () => {
     await app.findByText('And a coat.');
     expect(splitLinks).toHaveBeenCalledWith('And a coat.');
     expect(splitLinks).not.toHaveBeenCalledWith(
-      expect.stringMatching(/^(Bring water|Update 5\d)/),
+      expect.stringMatching(/^(Bring water|Update [45]\d)/),
     );
   });
 });
