@@ -5,6 +5,7 @@ import {StyleSheet, View} from 'react-native';
 import {useLayout} from '../../hooks/useLayout';
 import {colors, spacing} from '../../styles/tokens';
 import {IconButton} from './Button';
+import {FontScaleLimit} from './FontScaleLimit';
 import {Typography} from './Typography';
 
 interface SplitViewProps {
@@ -55,14 +56,15 @@ export function SplitView({
                 icon={ChevronLeft}
                 onPress={onShowList}
               />
-              <Typography
-                role="heading"
-                variant="title"
-                numberOfLines={1}
-                maxFontSizeMultiplier={1.4}
-                style={styles.title}>
-                {detailTitle}
-              </Typography>
+              <FontScaleLimit>
+                <Typography
+                  role="heading"
+                  variant="title"
+                  numberOfLines={1}
+                  style={styles.title}>
+                  {detailTitle}
+                </Typography>
+              </FontScaleLimit>
             </View>
           )}
           {detail}
